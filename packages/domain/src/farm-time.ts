@@ -1,0 +1,41 @@
+export const DEFAULT_TIME_ZONE = 'Africa/Johannesburg';
+export const DAY_MS = 86_400_000;
+
+/** What a clock on the farm's wall shows at that moment, as if the farm were on UTC. */
+function wallClockMs(epochMs: number, timeZone: string): number {
+  const parts = new Intl.DateTimeFormat('en-GB', {
+    timeZone,
+    hourCycle: 'h23',
+    year: 'numeric',
+    month: 'numeric',
+    day: 'numeric',
+    hour: 'numeric',
+    minute: 'numeric',
+  }).formatToParts(epochMs);
+  const part = (type: Intl.DateTimeFormatPartTypes): number =>
+    Number(parts.find((candidate) => candidate.type === type)?.value);
+  return Date.UTC(part('year'), part('month') - 1, part('day'), part('hour'), part('minute'));
+}
+
+/** The farm's date at that moment, as `YYYY-MM-DD`. */
+export function farmDate(epochMs: number, timeZone: string): string {
+  return new Date(wallClockMs(epochMs, timeZone)).toISOString().slice(0, 10);
+}
+
+/** The farm's time of day at that moment, as `hh:mm`. */
+export function farmTime(epochMs: number, timeZone: string): string {
+  return new Date(wallClockMs(epochMs, timeZone)).toISOString().slice(11, 16);
+}
+
+/** The moment at which the farm's clocks show that date and `hh:mm`. */
+export function farmMomentMs(date: string, time: string, timeZone: string): number {
+  const shownMs = Date.parse(`${date}T${time}:00Z`);
+  const offsetAt = (epochMs: number): number => wallClockMs(epochMs, timeZone) - epochMs;
+  // The first guess can fall on the other side of a change to summer time.
+  return shownMs - offsetAt(shownMs - offsetAt(shownMs));
+}
+
+/** The date so many days later, or earlier if negative. */
+export function addDays(date: string, days: number): string {
+  return new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);
+}
