@@ -1,5 +1,5 @@
 import { gramsFromKg, kgFromGrams } from './weight.ts';
-import type { BagStatus, SentBag } from './wire/model.ts';
+import type { BagStatus, FeedBag, SentBag } from './wire/model.ts';
 
 /** What was recorded at the scale. None of it changes once the bag has been sent. */
 export interface Bag {
@@ -82,5 +82,22 @@ export function bagToWire(bag: Bag, deleted: boolean): SentBag & Position & { de
     ...(bag.tareGrams !== 0 && { tareKg: kgFromGrams(bag.tareGrams) }),
     ...(bag.scaleName !== null && { scaleName: bag.scaleName }),
     ...(bag.replaces !== null && { replaces: bag.replaces }),
+  };
+}
+
+/** Writes a kept bag for the feed. */
+export function feedBagToWire(
+  bag: KeptBag,
+  { supervisorId, deviceId }: Pick<FeedBag, 'supervisorId' | 'deviceId'>,
+): FeedBag {
+  return {
+    ...bagToWire(bag, bag.deleted),
+    instructionId: bag.instructionId,
+    checkoutId: bag.checkoutId,
+    supervisorId,
+    deviceId,
+    status: bag.status,
+    ...(bag.reason !== null && { reason: bag.reason }),
+    ...(bag.voidRequested && { voidRequested: true }),
   };
 }

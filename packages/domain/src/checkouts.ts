@@ -1,7 +1,7 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 
-import type { Instruction } from './wire/model.ts';
+import type { Checkout, Instruction } from './wire/model.ts';
 
 export interface BagProof {
   bagCount: number;
@@ -25,4 +25,17 @@ export function statusFromCheckouts(
 ): Instruction['status'] {
   if (checkouts.length === 0) return 'open';
   return checkouts.some(isOpenCheckout) ? 'checked_out' : 'handed_in';
+}
+
+/** What an instruction says of its check-outs. A supervisor with two phones is listed once. */
+export function describeCheckouts(
+  checkouts: readonly Pick<Checkout, 'supervisorId' | 'supervisorName' | 'handedInAt'>[],
+): Pick<Instruction, 'status' | 'supervisorIds' | 'supervisors'> {
+  const names = new Map(checkouts.map((each) => [each.supervisorId, each.supervisorName]));
+  const stillOut = new Set(checkouts.filter(isOpenCheckout).map((each) => each.supervisorId));
+  return {
+    status: statusFromCheckouts(checkouts),
+    supervisorIds: [...names.keys()],
+    supervisors: Array.from(names, ([id, name]) => ({ id, name, handedIn: !stillOut.has(id) })),
+  };
 }
