@@ -1,0 +1,11 @@
+// One path each, because the package's root would bundle all eighteen faces.
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import { useFonts } from 'expo-font';
+
+/** Whether text can be drawn: the fonts have loaded, or have failed and the system's will do. */
+export function useAppFonts(): boolean {
+  const [isLoaded, error] = useFonts({ Inter_400Regular, Inter_600SemiBold, Inter_700Bold });
+  return isLoaded || error !== null;
+}

@@ -1,0 +1,13 @@
+/** Reports whether the browser believes that there is a network, at once and on each change. */
+export function watchNetwork(onChange: (connected: boolean) => void): () => void {
+  const watching = new AbortController();
+  const report = (): void => {
+    onChange(navigator.onLine);
+  };
+  window.addEventListener('online', report, { signal: watching.signal });
+  window.addEventListener('offline', report, { signal: watching.signal });
+  report();
+  return () => {
+    watching.abort();
+  };
+}

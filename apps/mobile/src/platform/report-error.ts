@@ -1,0 +1,4 @@
+/** Puts a survived failure in the device's log. Nothing leaves the phone. */
+export function reportError(error: unknown): void {
+  console.error(error);
+}

@@ -1,0 +1,2 @@
+/** The browser build works with the server that served it. */
+export const builtInServerAddress: string | null = window.location.origin;
