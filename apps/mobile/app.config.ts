@@ -21,7 +21,10 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { CFBundleAllowMixedLocalizations: true },
+    infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
   },
   android: {
     package: APP_ID,
@@ -40,7 +43,8 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
-    'expo-router',
+    // One bundle, so that no screen waits for a download.
+    ['expo-router', { asyncRoutes: false }],
     'expo-background-task',
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 240, backgroundColor: GREEN }],
     ['expo-localization', { supportedLocales: ['en', 'af'] }],

@@ -16,6 +16,11 @@ declare module '*.wasm' {
   export default url;
 }
 
+declare module 'expo/internal/async-require-module' {
+  const loader: { unstable_createWorker: typeof Worker };
+  export default loader;
+}
+
 declare const process: {
   env: { EXPO_PUBLIC_SERVER_URL?: string; EXPO_PUBLIC_SERVICES?: string };
 };
