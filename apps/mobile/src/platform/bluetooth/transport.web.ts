@@ -1,15 +1,6 @@
-import { TransportError, type ScaleTransport } from '@harvest/scale';
+import { SCALE_SERVICE_IDS, TransportError, type ScaleTransport } from '@harvest/scale';
 
 import { openLink } from './link.web.ts';
-
-/** A browser shows a page only the services that it named beforehand. */
-const SCALE_SERVICES = [
-  '6e400001-b5a3-f393-e0a9-e50e24dcca9e',
-  '49535343-fe7d-4ae5-8fa9-9fafd205e455',
-  0xffe0,
-  0xfff0,
-  0x181d,
-];
 
 function requireBluetooth(): Bluetooth {
   if (!('bluetooth' in navigator)) throw new TransportError('unsupported');
@@ -22,7 +13,9 @@ async function choose(): Promise<BluetoothDevice | null> {
   try {
     return await bluetooth.requestDevice({
       acceptAllDevices: true,
-      optionalServices: SCALE_SERVICES,
+
+      // A browser shows a page only the services that it named beforehand.
+      optionalServices: SCALE_SERVICE_IDS,
     });
   } catch (cause) {
     // A closed list and a missing radio have the same error.
