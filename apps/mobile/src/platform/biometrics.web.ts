@@ -1,7 +1,7 @@
 import type { Biometrics } from '@harvest/field';
 
 import type { BiometricPrompt } from './biometric-prompt.ts';
-import { secrets } from './storage/text-stores';
+import { secrets } from '@/platform/storage/text-stores';
 
 const CREDENTIAL_KEY = 'webauthn-credential';
 const ES256 = -7;

@@ -2,17 +2,17 @@ import type { Ports } from '@harvest/field';
 import { getRandomValues } from 'expo-crypto';
 
 import type { BiometricPrompt } from './biometric-prompt.ts';
-import { createBiometrics } from './biometrics';
-import { createBluetooth } from './bluetooth/transport';
+import { createBiometrics } from '@/platform/biometrics';
+import { createBluetooth } from '@/platform/bluetooth/transport';
 import { clock } from './clock.ts';
-import { createCue } from './cue';
-import { files } from './files';
-import { createLocator } from './locator';
-import { watchNetwork } from './network';
+import { createCue } from '@/platform/cue';
+import { files } from '@/platform/files';
+import { createLocator } from '@/platform/locator';
+import { watchNetwork } from '@/platform/network';
 import { watchForeground } from './foreground.ts';
 import { reportError } from './report-error.ts';
-import { createDatabases } from './storage/databases';
-import { preferences, secrets } from './storage/text-stores';
+import { createDatabases } from '@/platform/storage/databases';
+import { preferences, secrets } from '@/platform/storage/text-stores';
 
 /** This device, as the engine sees it. Nothing is asked of the user until a port is used. */
 export function createPorts(options: { biometricPrompt: BiometricPrompt }): Ports {
