@@ -1,0 +1,37 @@
+import { defineConfig } from 'vitest/config';
+
+const shared = { testTimeout: 60_000, hookTimeout: 60_000, restoreMocks: true, unstubEnvs: true };
+
+export default defineConfig({
+  test: {
+    projects: [
+      {
+        test: {
+          ...shared,
+          name: 'unit',
+          include: [
+            '{packages,apps}/*/{src,scripts}/**/*.test.ts',
+            'apps/*/*.test.ts',
+            '{launcher,tests}/**/*.test.{js,ts}',
+          ],
+        },
+      },
+      {
+        test: {
+          ...shared,
+          name: 'hermes',
+          include: ['packages/*/src/**/*.test.ts'],
+          setupFiles: 'tests/support/hermes.ts',
+        },
+      },
+      {
+        test: {
+          ...shared,
+          name: 'postgres',
+          include: ['apps/server/src/**/*.api.test.ts'],
+          globalSetup: 'tests/support/postgres.ts',
+        },
+      },
+    ],
+  },
+});
