@@ -1,0 +1,113 @@
+import type { Reading } from './reading.ts';
+import type { Timers } from './timers.ts';
+
+export const STABLE_AFTER_MS = 1000;
+export const READING_EXPIRES_MS = 2000;
+export const SINGLE_VALUE_EXPIRES_MS = 10_000;
+/** Frames agree when they lie within one division of an ordinary hanging scale. */
+const AGREEMENT_GRAMS = 20;
+/** A printout's lines come closer together than this, and are one weighing. */
+const BURST_GAP_MS = 300;
+
+/** What can be said of the load at this moment. */
+export type LiveWeight =
+  /** Nothing to trust: no link, 2 s of silence, or the app is in the background. */
+  | { kind: 'none' }
+  /** A scale that sends one value for each weighing has sent none in the last 10 s. */
+  | { kind: 'waiting' }
+  | {
+      kind: 'weight';
+      grams: number;
+      stable: boolean;
+      net: boolean | null;
+      /** Differs for each value of a scale that sends one for each weighing. Null for any other. */
+      weighing: number | null;
+    }
+  | { kind: 'overload' | 'underload' | 'count' | 'damaged' | 'error' };
+
+type Weight = Extract<Reading, { kind: 'weight' }>;
+
+export interface WeightTracker {
+  take: (reading: Reading) => void;
+  /** Forgets every reading, and leaves no timer running. */
+  reset: () => void;
+}
+
+function faultOf(reading: Exclude<Reading, Weight>): LiveWeight {
+  if (reading.kind !== 'error') return { kind: reading.kind };
+  return { kind: reading.cause === 'scale' ? 'error' : reading.cause };
+}
+
+/** Judges each frame by the agreeing frames that came straight before it. */
+function createStabiliser(timers: Timers): (reading: Reading) => LiveWeight {
+  let run: (Weight & { atMs: number })[] = [];
+  return (reading) => {
+    const atMs = timers.elapsedMs();
+    // Timers stand still in the background, so the age of the last frame is checked here too.
+    const isBroken = atMs - (run.at(-1)?.atMs ?? atMs) >= READING_EXPIRES_MS;
+    if (isBroken || reading.kind !== 'weight' || reading.stable === false) run = [];
+    if (reading.kind !== 'weight') return faultOf(reading);
+    const { grams, net } = reading;
+    if (reading.stable === false)
+      return { kind: 'weight', grams, net, stable: false, weighing: null };
+    const differs = (earlier: Weight): boolean =>
+      Math.abs(earlier.grams - grams) > AGREEMENT_GRAMS || earlier.net !== net;
+    run = [...run.slice(run.findLastIndex(differs) + 1), { ...reading, atMs }];
+    const oldest = run.findLastIndex((frame) => atMs - frame.atMs >= STABLE_AFTER_MS);
+    if (oldest === -1) return { kind: 'weight', grams, net, stable: false, weighing: null };
+    run = run.slice(oldest);
+    // The median, so that one frame with a wrong last digit changes nothing.
+    const median = run.map((frame) => frame.grams).sort((a, b) => a - b)[(run.length - 1) >> 1];
+    return { kind: 'weight', grams: median ?? grams, net, stable: true, weighing: null };
+  };
+}
+
+/** Turns frames into a weight that is only as stable, and as old, as they allow. */
+export function trackWeight(
+  timers: Timers,
+  isSingle: boolean,
+  show: (weight: LiveWeight) => void,
+): WeightTracker {
+  const silence: LiveWeight = { kind: isSingle ? 'waiting' : 'none' };
+  let stabilise = createStabiliser(timers);
+  let burstFromMs: number | null = null;
+  let cancel = (): void => undefined;
+
+  function after(delayMs: number, action: () => void): void {
+    cancel();
+    cancel = timers.after(delayMs, action);
+  }
+
+  function reset(): void {
+    cancel();
+    stabilise = createStabiliser(timers);
+    burstFromMs = null;
+    show(silence);
+  }
+
+  function showSingle(reading: Reading): void {
+    burstFromMs = null;
+    after(SINGLE_VALUE_EXPIRES_MS, reset);
+    if (reading.kind !== 'weight') show(faultOf(reading));
+    else show({ ...reading, stable: reading.stable !== false, weighing: timers.elapsedMs() });
+  }
+
+  return {
+    reset,
+    take(reading) {
+      const streamed = stabilise(reading);
+      const nowMs = timers.elapsedMs();
+      burstFromMs ??= nowMs;
+      // A scale that was paired for its Print key may since have been set to stream.
+      if (isSingle && nowMs - burstFromMs < STABLE_AFTER_MS) {
+        after(BURST_GAP_MS, () => {
+          showSingle(reading);
+        });
+        show(silence);
+      } else {
+        after(READING_EXPIRES_MS, reset);
+        show(streamed);
+      }
+    },
+  };
+}
