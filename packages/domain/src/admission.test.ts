@@ -26,7 +26,7 @@ function createServer() {
     const admission = admitBags(
       {
         instructionId: 'day',
-        recovered: false,
+        heldFor: null,
         checkoutId: 'mine',
         checkoutOpen: true,
         permissions: ALL,
@@ -59,7 +59,7 @@ test.each([
   ['checkout_closed', { source: 'manual' }, { checkoutOpen: false, permissions: [] }],
   ['not_permitted', { workerId: 'nobody' }, { permissions: [] }],
   ['not_permitted', { source: 'manual' }, { permissions: ['harvest.record'] }],
-  ['instruction_recovered', { workerId: 'nobody' }, { recovered: true }],
+  ['instruction_recovered', { workerId: 'nobody' }, { heldFor: 'instruction_recovered' }],
   ['unknown_worker', { workerId: 'nobody', weightKg: 99 }, {}],
   ['worker_inactive', { workerId: 'gone', weightKg: 99 }, {}],
   ['weight_out_of_range', { weightKg: 50.01 }, {}],

@@ -7,6 +7,7 @@ export type HeldReason =
   | 'checkout_closed'
   | 'not_permitted'
   | 'instruction_recovered'
+  | 'from_file'
   | 'unknown_worker'
   | 'worker_inactive'
   | 'weight_out_of_range'
@@ -16,8 +17,8 @@ export type HeldReason =
 /** What a server knows, under the instruction's lock, when a batch arrives. */
 export interface Circumstances {
   instructionId: string;
-  /** The instruction was made again from a receipt, after a restore. */
-  recovered: boolean;
+  /** Holds every new bag: of an instruction that was made again from a receipt, or from a file. */
+  heldFor: 'instruction_recovered' | 'from_file' | null;
   checkoutId: string;
   checkoutOpen: boolean;
   /** The sender's, as they are now. A disabled account has none. */
@@ -66,7 +67,7 @@ function isAlreadyReplaced(book: Book, { id, replaces }: Bag): boolean {
 function heldReason(book: Book, bag: Bag): HeldReason | null {
   if (!book.checkoutOpen) return 'checkout_closed';
   if (!isPermitted(book, bag)) return 'not_permitted';
-  if (book.recovered) return 'instruction_recovered';
+  if (book.heldFor !== null) return book.heldFor;
   const worker = book.workers.get(bag.workerId);
   if (worker === undefined) return 'unknown_worker';
   if (!worker.active) return 'worker_inactive';

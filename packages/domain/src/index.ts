@@ -1,4 +1,5 @@
 export * from './admission.ts';
+export * from './bag-file.ts';
 export * from './bag.ts';
 export * from './bins.ts';
 export * from './checkouts.ts';

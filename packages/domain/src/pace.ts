@@ -12,6 +12,8 @@ export interface DayPlan {
   /** In order of worker number, which is what settles a tie. */
   roster: readonly Worker[];
   teams: readonly Team[];
+  /** The spare tags that have been merged into a worker, by that worker's id. */
+  aliases: ReadonlyMap<string, string[]>;
 }
 
 export interface Standing extends Load {
@@ -45,20 +47,35 @@ export function planDay(details: {
   teams: readonly Team[];
 }): DayPlan {
   const { date, workdayStart, workdayEnd, timeZone, targetKgPerWorker } = details.instruction;
+  const aliases = new Map<string, string[]>();
+  for (const { id, mergedInto } of details.roster) {
+    if (mergedInto !== undefined) aliases.set(mergedInto, [...(aliases.get(mergedInto) ?? []), id]);
+  }
   return {
+    aliases,
     targetGrams: gramsFromKg(targetKgPerWorker),
     startMs: farmMomentMs(date, workdayStart, timeZone),
     endMs: farmMomentMs(date, workdayEnd, timeZone),
-    roster: sortByWorkerNumber(details.roster),
+    roster: sortByWorkerNumber(details.roster.filter((worker) => worker.mergedInto === undefined)),
     teams: details.teams,
   };
+}
+
+/** A worker's counted bags, with those of any spare tag that turned out to be theirs. */
+export function loadOf(plan: DayPlan, byWorker: ReadonlyMap<string, Load>, workerId: string): Load {
+  let load = byWorker.get(workerId) ?? NO_LOAD;
+  for (const alias of plan.aliases.get(workerId) ?? []) {
+    const { bags, grams } = byWorker.get(alias) ?? NO_LOAD;
+    load = { bags: load.bags + bags, grams: load.grams + grams };
+  }
+  return load;
 }
 
 /** Ranks the teams' active workers, and anyone else who has a bag, heaviest first. */
 export function rankWorkers(plan: DayPlan, byWorker: ReadonlyMap<string, Load>): Standing[] {
   const standings: Standing[] = [];
   for (const worker of plan.roster) {
-    const { bags, grams } = byWorker.get(worker.id) ?? NO_LOAD;
+    const { bags, grams } = loadOf(plan, byWorker, worker.id);
     const isExpected = worker.active && worker.teamId !== null;
     if (isExpected || bags > 0) standings.push({ worker, bags, grams, rank: 0 });
   }

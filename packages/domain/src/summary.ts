@@ -3,21 +3,22 @@ import type { Load, Tally } from './tally.ts';
 import { kgFromGrams } from './weight.ts';
 import type { Summary } from './wire/model.ts';
 
-function loadsWithBags(loads: ReadonlyMap<string, Load>): Load[] {
-  return [...loads.values()].filter((load) => load.bags > 0);
+function hasBags(load: Load): boolean {
+  return load.bags > 0;
 }
 
 /** The day's totals, and who is below the target, nearest to it first. */
 export function summarise(plan: DayPlan, tally: Tally): Omit<Summary, 'provisional'> {
-  const workerLoads = loadsWithBags(tally.byWorker);
+  const binLoads = [...tally.byBin.values()].filter(hasBags);
+  const standings = rankWorkers(plan, tally.byWorker);
   return {
     totals: {
-      bags: workerLoads.reduce((sum, load) => sum + load.bags, 0),
-      kg: kgFromGrams(workerLoads.reduce((sum, load) => sum + load.grams, 0)),
-      bins: loadsWithBags(tally.byBin).length,
-      workers: workerLoads.length,
+      bags: binLoads.reduce((sum, load) => sum + load.bags, 0),
+      kg: kgFromGrams(binLoads.reduce((sum, load) => sum + load.grams, 0)),
+      bins: binLoads.length,
+      workers: standings.filter(hasBags).length,
     },
-    belowTarget: rankWorkers(plan, tally.byWorker)
+    belowTarget: standings
       .filter(({ grams }) => grams < plan.targetGrams)
       .map(({ worker, grams }) => ({
         workerId: worker.id,

@@ -1,9 +1,9 @@
 import { accept, refuse, type Result } from '../result.ts';
 import { isProblemCode, problemSchema, type ProblemCode } from './problems.ts';
-import type { Route, RouteInput, RouteReply } from './routes.ts';
+import type { Endpoint, RouteInput, RouteReply } from './routes.ts';
 
 export interface HttpRequest {
-  method: Route['method'];
+  method: Endpoint['method'];
   /** With its query. */
   path: string;
   accessToken: string | null;
@@ -36,7 +36,8 @@ export function isPassingFailure(code: string): code is PassingFailure {
   return code === 'no_connection' || code === 'server_busy' || code === 'rate_limited';
 }
 
-function pathOf(route: Route, { params = {}, query = {} }: LooseInput): string {
+/** The address of a route with its parameters and query. */
+export function pathOf(route: Endpoint, { params = {}, query = {} }: LooseInput): string {
   const path = route.path.replace(/:(\w+)/g, (_match, name: string) =>
     encodeURIComponent(params[name] ?? ''),
   );
@@ -54,29 +55,34 @@ function parseJson(text: string): unknown {
   }
 }
 
-function failureOf({ status, text }: HttpReply): ApiFailure {
+/** The code of a reply that is not the route's success. */
+export function failureOf<Described extends Endpoint>(
+  route: Described,
+  { status, text }: HttpReply,
+): ApiFailure | Described['problems'][number] {
   if (status === 429) return 'rate_limited';
   if (status === 408 || status >= 500) return 'server_busy';
   const problem = problemSchema.safeParse(parseJson(text));
   // What is not our own JSON came from a captive portal or a proxy, whatever its status.
   if (status < 400 || !problem.success) return 'no_connection';
-  if (isProblemCode(problem.data.code)) return problem.data.code;
+  const { code } = problem.data;
+  if (isProblemCode(code) || route.problems.includes(code)) return code;
   return status === 401 ? 'invalid_token' : 'refused';
 }
 
 /** Calls a route. Only a reply that fits the route's schema counts as success. */
-export function callRoute<Described extends Route>(
+export function callRoute<Described extends Endpoint>(
   send: SendRequest,
   route: Described,
   input: RouteInput<Described>,
   accessToken?: string,
-): Promise<ApiResult<RouteReply<Described>>>;
+): Promise<Result<RouteReply<Described>, ApiFailure | Described['problems'][number]>>;
 export async function callRoute(
   send: SendRequest,
-  route: Route,
+  route: Endpoint,
   input: LooseInput,
   accessToken?: string,
-): Promise<ApiResult<unknown>> {
+): Promise<Result<unknown, string>> {
   const reply = await send({
     method: route.method,
     path: pathOf(route, input),
@@ -85,7 +91,7 @@ export async function callRoute(
   });
   if (reply === null) return refuse('no_connection');
   const json = reply.status === 200 ? parseJson(reply.text) : undefined;
-  if (json === undefined && reply.status !== 204) return refuse(failureOf(reply));
+  if (json === undefined && reply.status !== 204) return refuse(failureOf(route, reply));
   const parsed = route.reply.safeParse(json);
   return parsed.success ? accept(parsed.data) : refuse('no_connection');
 }

@@ -92,6 +92,7 @@ export const workerSchema = z.object({
   name: z.string(),
   teamId: z.string().nullable().describe("Null outside this instruction's teams."),
   active: z.boolean(),
+  mergedInto: z.string().optional().describe("This spare tag's bags count as that worker's."),
 });
 
 export const teamSchema = z.object({ id: z.string(), name: z.string(), instructionId: z.string() });

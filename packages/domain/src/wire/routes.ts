@@ -24,26 +24,31 @@ export const MAX_EMAIL_LENGTH = 254;
 export const MAX_PASSWORD_LENGTH = 1000;
 const MAX_TOKEN_LENGTH = 4000;
 
-/** One route, from which the server's checks, the client and the OpenAPI document are made. */
-export interface Route {
+/** What it takes to call a route, and what comes back. */
+export interface Endpoint {
   method: 'GET' | 'POST' | 'PUT';
   path: string;
+  params?: z.ZodType<Record<string, string>>;
+  query?: z.ZodType<Record<string, string | undefined>>;
+  body?: z.ZodType;
+  /** `z.undefined()` is answered with 204. */
+  reply: z.ZodType;
+  /** Those particular to the route, beyond a bad request, session or permission. */
+  problems: readonly string[];
+}
+
+/** One route, from which the server's checks, the client and the OpenAPI document are made. */
+export interface Route extends Endpoint {
   summary: string;
   /**
    * `delivery` needs `harvest.record` or else the caller's own check-out, so that an account that
    * has lost its permissions can still hand over its bags.
    */
   access: 'public' | 'delivery' | Permission;
-  params?: z.ZodType<Record<string, string>, Record<string, string>>;
-  query?: z.ZodType<Record<string, string | undefined>, Record<string, string | undefined>>;
-  body?: z.ZodType;
-  /** `z.undefined()` is answered with 204. */
-  reply: z.ZodType;
-  /** Those particular to the route, beyond a bad request, token or permission. */
   problems: readonly ProblemCode[];
 }
 
-const byId = z.object({ id: z.string() });
+const byId = z.object({ id: textSchema(MAX_TOKEN_LENGTH) });
 const byRefreshToken = z.object({ refreshToken: z.string().max(MAX_TOKEN_LENGTH) });
 const deviceIdSchema = textSchema(MAX_ID_LENGTH);
 
@@ -172,8 +177,8 @@ export type Routes = typeof routes;
 type InputPart = 'params' | 'query' | 'body';
 
 /** The parts of a request that the route takes. */
-export type RouteInput<Described extends Route> = {
+export type RouteInput<Described extends Endpoint> = {
   [Part in InputPart & keyof Described]: z.output<Described[Part]>;
 };
 
-export type RouteReply<Described extends Route> = z.output<Described['reply']>;
+export type RouteReply<Described extends Endpoint> = z.output<Described['reply']>;

@@ -1,0 +1,103 @@
+import { planDay, type DayPlan } from '@harvest/domain';
+import { batch, computed, signal, type ReadonlySignal } from '@preact/signals-core';
+
+import type { Store } from '../store/store.ts';
+import { createLedger, putBag, removeBag, type Ledger } from './ledger.ts';
+import type {
+  DayChange,
+  DayDetails,
+  DayRecords,
+  DayState,
+  LocalBin,
+  OwnCheckout,
+} from './records.ts';
+import { indexRoster, type Roster } from './roster.ts';
+
+/** One instruction on this phone. What it shows has always been committed first. */
+export interface Day {
+  id: string;
+  state: ReadonlySignal<DayState>;
+  details: ReadonlySignal<DayDetails>;
+  plan: ReadonlySignal<DayPlan>;
+  roster: ReadonlySignal<Roster>;
+  checkouts: ReadonlySignal<OwnCheckout[]>;
+  openCheckout: ReadonlySignal<OwnCheckout | null>;
+  bins: ReadonlySignal<ReadonlyMap<string, LocalBin>>;
+  ledger: ReadonlySignal<Ledger>;
+  /**
+   * Calls `decide` when no other write is under way, commits what it returns, and then shows it.
+   * Rejects, with nothing changed, if the store fails.
+   */
+  change: (decide: () => DayChange | null) => Promise<void>;
+}
+
+function byId<Item extends { id: string }>(...lists: Iterable<Item>[]): Map<string, Item> {
+  return new Map(lists.flatMap((list) => Array.from(list, (item) => [item.id, item] as const)));
+}
+
+/** Brings an instruction's stored records to life. */
+export function createDay(store: Store, records: DayRecords): Day {
+  const id = records.state.instructionId;
+  const state = signal(records.state);
+  const details = signal(records.details);
+  const checkouts = signal(records.checkouts);
+  const bins = signal(byId(records.bins));
+  const ownIds = (): string[] => checkouts.value.map((checkout) => checkout.id);
+  const ledger = signal(createLedger(records.bags, ownIds()));
+
+  function showBags({ bags = [], removedBagIds = [] }: DayChange): void {
+    for (const bagId of removedBagIds) removeBag(ledger.value, bagId);
+    for (const bag of bags) putBag(ledger.value, bag);
+    // The maps are changed in place, so only a new wrapper tells the screens.
+    if (bags.length + removedBagIds.length > 0) ledger.value = { ...ledger.value };
+  }
+
+  function showBins({ bins: changed = [], removedBinIds = [] }: DayChange): void {
+    if (changed.length + removedBinIds.length === 0) return;
+    const kept = [...bins.value.values()].filter((bin) => !removedBinIds.includes(bin.id));
+    bins.value = byId(kept, changed);
+  }
+
+  function showCheckouts(changed: OwnCheckout[]): void {
+    checkouts.value = [...byId(checkouts.value, changed).values()];
+    if (checkouts.value.length === ledger.value.ownCheckoutIds.size) return;
+    // Pulled bags of a check-out that turns out to be this phone's are its own from now on.
+    ledger.value = createLedger(ledger.value.bags.values(), ownIds());
+  }
+
+  function show(change: DayChange): void {
+    if (change.state) state.value = change.state;
+    if (change.details) details.value = change.details;
+    if (change.checkouts) showCheckouts(change.checkouts);
+    showBins(change);
+    showBags(change);
+  }
+
+  /** Launch skips a settled day, so whatever else is written must unsettle it in the same commit. */
+  function unsettling(change: DayChange): DayChange {
+    if (!state.value.settled) return change;
+    return { ...change, state: { ...(change.state ?? state.value), settled: false } };
+  }
+
+  return {
+    id,
+    state,
+    details,
+    checkouts,
+    bins,
+    ledger,
+    plan: computed(() => planDay(details.value)),
+    roster: computed(() => indexRoster(details.value)),
+    openCheckout: computed(() => checkouts.value.find((own) => own.handedInAtMs === null) ?? null),
+    change: (decide) =>
+      store.inTurn(async () => {
+        const decided = decide();
+        if (decided === null) return;
+        const change = unsettling(decided);
+        await store.write(id, change);
+        batch(() => {
+          show(change);
+        });
+      }),
+  };
+}

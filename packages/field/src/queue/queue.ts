@@ -1,0 +1,118 @@
+import { accept, farmDate, farmTime, refuse } from '@harvest/domain';
+import type { Instruction, Result, User } from '@harvest/domain';
+import { computed, type ReadonlySignal } from '@preact/signals-core';
+
+import { newestFirst, presentBag, type BagView } from '../bags/corrections.ts';
+import { officeMatter } from '../day/bag-state.ts';
+import type { Day } from '../day/day.ts';
+import type { Days } from '../day/days.ts';
+import type { LocalBag } from '../day/records.ts';
+import type { Ports } from '../ports.ts';
+import type { UndoWindows } from '../recording/undo-windows.ts';
+import type { Sync } from '../sync/sync.ts';
+import { orStorageFailed } from '../writing.ts';
+import { makeBagFile } from './bag-file.ts';
+
+export interface QueuedBag extends BagView {
+  instruction: Instruction;
+  /** The server has it, and only the office can make it count. */
+  isHeld: boolean;
+}
+
+/** Every bag of this user's, of any day, that is pending or failed. */
+export interface Queue {
+  count: ReadonlySignal<number>;
+  hasFailed: ReadonlySignal<boolean>;
+  /** Those that would be left behind by signing out, because no file has them either. */
+  unsavedCount: ReadonlySignal<number>;
+  /** Failed ones first. */
+  bags: ReadonlySignal<QueuedBag[]>;
+  /** Tries at once, refused bags included. */
+  retryNow: () => Promise<Result<void, 'storage_failed'>>;
+  /** Takes the bags that the server holds for the office off the count. */
+  leaveWithOffice: () => Promise<Result<void, 'storage_failed'>>;
+  saveToFile: () => Promise<Result<void, 'cancelled' | 'storage_failed'>>;
+}
+
+interface QueueOptions {
+  ports: Ports;
+  user: ReadonlySignal<User>;
+  timeZone: string;
+  deviceId: string;
+  days: Days;
+  sync: Sync;
+  undoWindows: UndoWindows;
+}
+
+function waitingOf(day: Day): LocalBag[] {
+  return [...day.ledger.value.waiting.values()];
+}
+
+/** The upload queue of one workspace. */
+export function createQueue(options: QueueOptions): Queue {
+  const { ports, user, days, sync } = options;
+
+  function editWaiting(
+    applies: (bag: LocalBag) => boolean,
+    edit: Partial<LocalBag>,
+  ): Promise<Result<void, 'storage_failed'>> {
+    return orStorageFailed<void, never>(ports, async () => {
+      for (const day of days.loaded.value) {
+        await day.change(() => {
+          const bags = waitingOf(day).filter(applies);
+          return bags.length === 0 ? null : { bags: bags.map((bag) => ({ ...bag, ...edit })) };
+        });
+      }
+      return accept(undefined);
+    });
+  }
+
+  function listQueued(day: Day): QueuedBag[] {
+    return waitingOf(day).map((bag) => ({
+      ...presentBag(day, bag, user.value),
+      instruction: day.details.value.instruction,
+      isHeld: officeMatter(bag) !== null,
+    }));
+  }
+
+  async function saveToFile(): Promise<Result<void, 'cancelled' | 'storage_failed'>> {
+    // A bag that is in a file could otherwise still be undone, and then be taken in from it.
+    options.undoWindows.endAll();
+    const nowMs = ports.clock.nowMs();
+    const voidingAtSave = new Map(
+      days.loaded.value.flatMap(waitingOf).map((bag) => [bag.id, bag.voiding]),
+    );
+    const file = makeBagFile(days.loaded.value, user.value, options.deviceId, nowMs);
+    const time = farmTime(nowMs, options.timeZone).replace(':', '');
+    const fileName = `bags-${farmDate(nowMs, options.timeZone)}-${time}.json`;
+    if (!(await ports.files.save(fileName, JSON.stringify(file)))) return refuse('cancelled');
+    return editWaiting((bag) => voidingAtSave.get(bag.id) === bag.voiding, { savedToFile: true });
+  }
+
+  const isPending = (bag: QueuedBag): number => Number(bag.syncState === 'pending');
+  return {
+    count: computed(() =>
+      days.loaded.value.reduce((sum, day) => sum + day.ledger.value.waiting.size, 0),
+    ),
+    hasFailed: computed(() => days.loaded.value.some((day) => day.ledger.value.failed.size > 0)),
+    unsavedCount: computed(
+      () => days.loaded.value.flatMap(waitingOf).filter((bag) => !bag.savedToFile).length,
+    ),
+    bags: computed(() =>
+      days.loaded.value
+        .flatMap(listQueued)
+        .sort((a, b) => isPending(a) - isPending(b) || newestFirst(a, b)),
+    ),
+    async retryNow() {
+      const cleared = await editWaiting((bag) => bag.refusal !== null, { refusal: null });
+      await sync.retryNow();
+      return cleared;
+    },
+    async leaveWithOffice() {
+      const left = await editWaiting((bag) => officeMatter(bag) !== null, { leftWithOffice: true });
+      void sync.retryNow();
+      return left;
+    },
+    saveToFile: () => orStorageFailed(ports, saveToFile),
+  };
+}

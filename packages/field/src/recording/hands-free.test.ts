@@ -1,0 +1,150 @@
+import { expect, test } from 'vitest';
+
+import { createLocalFarm } from '../testing/local-farm.ts';
+
+async function handsFree() {
+  const farm = createLocalFarm();
+  const phone = await farm.phoneAtScale();
+  await phone.device.preferences.handsFree.set(true);
+  const { recording } = phone.app;
+  /** Holds tags before the camera, which sees each five times a second. */
+  async function show(tags, ms) {
+    for (let shownMs = 0; shownMs < ms; shownMs += 200) {
+      for (const tag of tags) recording.showTag(tag);
+      await farm.advance(200);
+    }
+  }
+  const saved = () =>
+    phone.app.ownBags.all.value
+      .map(({ worker, bag }) => `${worker.workerNumber} ${bag.weightGrams}`)
+      .reverse();
+  return { farm, phone, recording, show, saved };
+}
+
+test('tag and bag come in either order, and the bag saves itself', async () => {
+  const { phone, show, saved, recording } = await handsFree();
+  await show(['T0001'], 200);
+  await phone.weigh(12.4);
+  await phone.weigh(12.4);
+  await show(['T0002'], 200);
+  expect(saved()).toEqual(['0001 12400', '0002 12400']);
+  expect(recording.needsTap.value).toBe(false);
+  expect(phone.hardware.cues).toEqual(['saved', 'saved']);
+});
+
+test('the next picker waits until the last bag is off the scale', async () => {
+  const { phone, show, saved } = await handsFree();
+  await phone.weigh(12.4);
+  await show(['T0001'], 200);
+  await show(['T0002'], 3000);
+  expect(saved()).toEqual(['0001 12400']);
+  await phone.weigh(9);
+  expect(saved()).toEqual(['0001 12400', '0002 9000']);
+});
+
+test.each([
+  [3000, ['0001 12400']],
+  [3600, []],
+])(
+  'a tag holds for 5 s after it was last seen: a bag begun %i ms later gives %j',
+  async (delayMs, bags) => {
+    const { farm, phone, show, saved } = await handsFree();
+    await show(['T0001'], 8000);
+    await farm.advance(delayMs);
+    await phone.weigh(12.4);
+    expect(saved()).toEqual(bags);
+  },
+);
+
+test('a second tag before the save asks who it is, and nothing saves until the answer', async () => {
+  const { farm, phone, recording, show, saved } = await handsFree();
+  await show(['T0001', 'T0002'], 1000);
+  await phone.weigh(12.4);
+  await farm.advance(10_000);
+  expect(recording.picker.value.candidates.map(({ worker }) => worker.workerNumber)).toEqual([
+    '0001',
+    '0002',
+  ]);
+  expect([saved(), phone.hardware.cues]).toEqual([[], ['question']]);
+  recording.choose('worker-0002');
+  await farm.advance(0);
+  expect(saved()).toEqual(['0002 12400']);
+});
+
+test('two tags that appear together over a stable bag ask too', async () => {
+  const { phone, recording, show, saved } = await handsFree();
+  await phone.weigh(12.4);
+  await show(['T0001', 'T0002'], 400);
+  expect([saved(), recording.picker.value.kind]).toEqual([[], 'several']);
+});
+
+test('a tag that stays in view does not take the next bag', async () => {
+  const { farm, phone, show, saved } = await handsFree();
+  await phone.weigh(12.4);
+  await show(['T0001'], 21_000);
+  phone.scale.empty();
+  await show(['T0001'], 400);
+  phone.scale.load(9000);
+  await show(['T0001'], 3000);
+  expect(saved()).toEqual(['0001 12400']);
+  await farm.advance(2000);
+  await show(['T0001'], 200);
+  expect(saved()).toEqual(['0001 12400', '0001 9000']);
+});
+
+test('after Undo nothing saves itself until a tag is shown again', async () => {
+  const { farm, phone, recording, show, saved } = await handsFree();
+  await phone.weigh(12.4);
+  await show(['T0001'], 200);
+  await show(['T0001', 'T0002'], 400);
+  await recording.undo(recording.recent.value[0].bagId);
+  await show(['T0001', 'T0002'], 3000);
+  expect(saved()).toEqual([]);
+  await farm.advance(2000);
+  await show(['T0003'], 200);
+  expect(saved()).toEqual(['0003 12400']);
+});
+
+test("an unknown tag is refused once, and the waiting picker is not given its owner's bag", async () => {
+  const { phone, show, saved } = await handsFree();
+  await show(['T0001'], 200);
+  await show(['stranger'], 1000);
+  await phone.weigh(12.4);
+  expect([saved(), phone.hardware.cues]).toEqual([[], ['refused']]);
+});
+
+test('a typed number waits for a tap', async () => {
+  const { phone, recording, saved } = await handsFree();
+  recording.enterNumber('1');
+  await phone.weigh(12.4);
+  expect([saved(), recording.needsTap.value]).toEqual([[], true]);
+});
+
+test('a bag that could not be written waits for a tap, however long', async () => {
+  const { farm, phone, recording, show, saved } = await handsFree();
+  await phone.weigh(12.4);
+  phone.hardware.beforeWrite = () => {
+    throw new Error('disk is full');
+  };
+  await show(['T0001'], 200);
+  phone.hardware.beforeWrite = () => undefined;
+  await farm.advance(30_000);
+  expect([saved(), recording.needsTap.value]).toEqual([[], true]);
+  await recording.save();
+  expect(saved()).toEqual(['0001 12400']);
+});
+
+test('each value from a scale that sends one for each weighing is one bag, equal or not', async () => {
+  const { farm, phone, recording, show, saved } = await handsFree();
+  phone.scale.setProtocol('sig-wss');
+  await phone.device.preferences.demoScale.set({ ...phone.scale.paired(), deviceId: 'shed' });
+  await farm.advance(6000);
+  await phone.weigh(12.4);
+  await farm.advance(1000);
+  await show(['T0001'], 200);
+  await show(['T0002'], 200);
+  expect(recording.blocker.value).toBe('weigh_again');
+  await phone.weigh(12.4);
+  await farm.advance(1000);
+  expect(saved()).toEqual(['0001 12400', '0002 12400']);
+});

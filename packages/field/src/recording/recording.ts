@@ -1,0 +1,224 @@
+import { accept, gramsFromKg, loadOf, may, refuse } from '@harvest/domain';
+import type { Load, Result, Team, User } from '@harvest/domain';
+import type { Scale } from '@harvest/scale';
+import { batch, computed, effect, signal, untracked } from '@preact/signals-core';
+import type { ReadonlySignal } from '@preact/signals-core';
+
+import type { Calendar } from '../calendar.ts';
+import type { Day } from '../day/day.ts';
+import type { Ports } from '../ports.ts';
+import { checkForm, draftBag, type SaveBlocker } from './draft.ts';
+import { trackLoads } from './loads.ts';
+import { judgeTypedWeight, type ManualWeightFault } from './manual-weight.ts';
+import { createPickers, type Picker } from './pickers.ts';
+import { createPositions, type LocationAccess } from './positions.ts';
+import { createSavedBags, type SavedBag, type UndoRefusal } from './saved-bags.ts';
+import { createSaving, type SaveOutcome, type SaveStage } from './saving.ts';
+import type { UndoWindows } from './undo-windows.ts';
+import { judgeReading, type Weighed, type Weighing } from './weighing.ts';
+
+/** The form at the scale, for the active day. */
+export interface Recording {
+  picker: ReadonlySignal<Picker | null>;
+  /** The team and the day so far of the worker who is at the scale. */
+  standing: ReadonlySignal<{ team: Team | null; total: Load } | null>;
+  /** Changes with every frame that differs, so nothing but the weight should be drawn from it. */
+  weighing: ReadonlySignal<Weighing>;
+  blocker: ReadonlySignal<SaveBlocker | null>;
+  isWeightTyped: ReadonlySignal<boolean>;
+  /** False while bags save themselves. */
+  needsTap: ReadonlySignal<boolean>;
+  /** The scale has not been emptied since the last bag. */
+  isLoadUsed: ReadonlySignal<boolean>;
+  stage: ReadonlySignal<SaveStage>;
+  recent: ReadonlySignal<SavedBag[]>;
+  locationAccess: ReadonlySignal<LocationAccess>;
+  /** Runs the GPS and hands-free saving while Recording is on screen, until the result is called. */
+  attend: () => () => void;
+  showTag: (code: string) => void;
+  enterNumber: (workerNumber: string) => void;
+  choose: (workerId: string) => void;
+  enterWeight: (text: string) => Result<void, ManualWeightFault | 'not_permitted'>;
+  useScale: () => void;
+  save: () => Promise<SaveOutcome | SaveBlocker>;
+  confirm: () => Promise<SaveOutcome | null>;
+  /** Empties the form, which is also the answer no. */
+  clear: () => void;
+  undo: (bagId: string) => Promise<Result<void, UndoRefusal>>;
+  /** Resolves when no save is under way. */
+  written: () => Promise<unknown>;
+  stop: () => void;
+}
+
+export interface RecordingOptions {
+  ports: Ports;
+  user: ReadonlySignal<User>;
+  activeDay: ReadonlySignal<Day | null>;
+  scale: Scale;
+  calendar: Calendar;
+  undoWindows: UndoWindows;
+  handsFree: ReadonlySignal<boolean>;
+  foreground: ReadonlySignal<boolean>;
+  isHandingIn: ReadonlySignal<boolean>;
+}
+
+/** Puts tag, scale, bin and position together into bags. */
+export function createRecording(options: RecordingOptions): Recording {
+  const { ports, user, activeDay, scale, handsFree } = options;
+  const attendants = signal(0);
+  const isAttended = computed(() => attendants.value > 0 && options.foreground.value);
+  const containerGrams = computed(() =>
+    gramsFromKg(activeDay.value?.details.value.instruction.tareKg ?? 0),
+  );
+  const reading = computed(() =>
+    judgeReading(scale.status.value, scale.weight.value, containerGrams.value),
+  );
+  const typed = signal<Weighed | null>(null);
+  let formBagId: string | null = null;
+  const weighing = computed(() => typed.value ?? reading.value);
+  const loads = trackLoads(reading);
+  const pickers = createPickers(ports);
+  const positions = createPositions(ports);
+  const savedBags = createSavedBags({ ...options, positions });
+  const saving = createSaving({ ...options, savedBags, loads, clearForm });
+  const form = computed(() =>
+    checkForm({
+      day: activeDay.value,
+      mayRecord: may(user.value, 'harvest.record'),
+      isHandingIn: options.isHandingIn.value,
+      picker: pickers.current.value,
+      weighing: weighing.value,
+      isLoadUsed: loads.isUsed.value,
+    }),
+  );
+
+  function clearForm(): void {
+    pickers.clear();
+    typed.value = null;
+  }
+
+  /** A weight typed before anybody is identified is for whoever comes, and then for nobody else. */
+  function dropAnothersWeight(picker: Picker | null): void {
+    const bagId = picker?.kind === 'worker' ? picker.bagId : null;
+    if (formBagId !== null && bagId !== formBagId) typed.value = null;
+    formBagId = bagId;
+  }
+
+  function clear(): void {
+    batch(() => {
+      clearForm();
+      saving.reset();
+    });
+  }
+
+  function save(): Promise<SaveOutcome | SaveBlocker> {
+    if (!form.value.ok) return Promise.resolve(form.value.code);
+    pickers.pin();
+    const moment = { recordedAtMs: ports.clock.nowMs(), position: positions.now() };
+    return saving.begin(draftBag(form.value.value, { ...moment, load: loads.current() }));
+  }
+
+  /** A typed number or weight is one slip from paying the wrong person, so it waits for a tap. */
+  const needsTap = computed(() => {
+    const picker = pickers.current.value;
+    const isNumberTyped = picker?.kind === 'worker' && picker.identifiedBy === 'number';
+    const hasFailed = saving.stage.value.stage === 'failed';
+    return !handsFree.value || isNumberTyped || typed.value !== null || hasFailed;
+  });
+  const savesItself = computed(() => {
+    const isFree = !needsTap.value && isAttended.value && saving.stage.value.stage === 'idle';
+    return isFree && form.value.ok && !loads.isUsed.value;
+  });
+
+  function identify(identifiedBy: 'tag' | 'number', code: string): void {
+    const roster = activeDay.value?.roster.value;
+    const { stage } = saving.stage.value;
+    if (roster === undefined || stage === 'asking' || code.trim() === '') return;
+    if (stage === 'writing') {
+      // The next picker is already here, and the save is about to clear the form.
+      void saving.written().then(() => {
+        identify(identifiedBy, code);
+      });
+    } else if (identifiedBy === 'tag' && handsFree.value) {
+      pickers.sight(roster, code);
+    } else {
+      pickers.identify(roster, identifiedBy, code);
+    }
+  }
+
+  const stops = [
+    () => {
+      loads.stop();
+    },
+    activeDay.subscribe(clear),
+    handsFree.subscribe(clear),
+    pickers.current.subscribe(dropAnothersWeight),
+    effect(() => (isAttended.value ? untracked(() => positions.watch()) : undefined)),
+    savesItself.subscribe((isDue) => {
+      // One camera frame can hold two tags, which are reported one straight after the other.
+      if (isDue) void Promise.resolve().then(() => (savesItself.value ? save() : null));
+    }),
+  ];
+
+  return {
+    picker: pickers.current,
+    standing: computed(() => {
+      const [day, picker] = [activeDay.value, pickers.current.value];
+      if (day === null || picker?.kind !== 'worker') return null;
+      const total = loadOf(day.plan.value, day.ledger.value.tally.byWorker, picker.worker.id);
+      return { team: day.roster.value.teamOf(picker.worker), total };
+    }),
+    weighing,
+    blocker: computed(() => (form.value.ok ? null : form.value.code)),
+    isWeightTyped: computed(() => typed.value !== null),
+    needsTap,
+    isLoadUsed: loads.isUsed,
+    stage: saving.stage,
+    recent: savedBags.recent,
+    locationAccess: positions.access,
+    save,
+    clear,
+    confirm: () => saving.confirm(),
+    written: () => saving.written(),
+    attend() {
+      attendants.value += 1;
+      return () => {
+        attendants.value -= 1;
+      };
+    },
+    showTag(code) {
+      identify('tag', code);
+    },
+    enterNumber(workerNumber) {
+      identify('number', workerNumber);
+    },
+    choose(workerId) {
+      pickers.choose(workerId);
+    },
+    enterWeight(text) {
+      if (!may(user.value, 'harvest.manual_weight')) return refuse('not_permitted');
+      const judged = judgeTypedWeight(text, containerGrams.value);
+      if (!judged.ok) return judged;
+      typed.value = judged.value;
+      pickers.pin();
+      return accept(undefined);
+    },
+    useScale() {
+      typed.value = null;
+    },
+    async undo(bagId) {
+      const undone = await savedBags.undo(bagId);
+      if (typeof undone === 'string') return refuse(undone);
+      batch(() => {
+        // Whoever has shown a tag since must not be given the undone bag that still hangs there.
+        if (handsFree.value) clear();
+        loads.release(undone.load);
+      });
+      return accept(undefined);
+    },
+    stop() {
+      for (const stop of stops) stop();
+      clear();
+    },
+  };
+}
