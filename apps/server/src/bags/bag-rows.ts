@@ -1,0 +1,78 @@
+import {
+  createTally,
+  isCounted,
+  MAX_BATCH_BAGS,
+  tallyBag,
+  type KeptBag,
+  type Load,
+} from '@harvest/domain';
+
+import type { BagRow, Tables } from '../database/tables.ts';
+import { chunks, insertRows } from '../database/writing.ts';
+import { raiseRevision, type Locked } from '../instructions/writing.ts';
+
+/** A bag to store. `before` is how it is stored now, if it is. */
+export interface BagWrite {
+  before?: BagRow;
+  after: Omit<BagRow, 'revision'>;
+}
+
+const ADD_TO_TOTALS = `on conflict ("orgId", "instructionId", kind, "subjectId")
+  do update set bags = totals.bags + excluded.bags, grams = totals.grams + excluded.grams`;
+
+/** A stored bag as the rules take it. */
+export function keptBagOf(row: BagWrite['after']): KeptBag {
+  return { ...row, deleted: row.deleted === 1, voidRequested: row.voidWish !== null };
+}
+
+/** A new bag as it is stored. */
+export function newBagRow(locked: Locked, supervisorId: string, kept: KeptBag): BagWrite['after'] {
+  const { voidRequested, ...bag } = kept;
+  return {
+    ...bag,
+    orgId: locked.instruction.orgId,
+    supervisorId,
+    receivedAtMs: locked.nowMs(),
+    deleted: Number(bag.deleted),
+    voidWish: voidRequested ? 'open' : null,
+  };
+}
+
+async function keepTotals(locked: Locked, writes: BagWrite[]): Promise<void> {
+  const difference = createTally();
+  const counts = (row: BagWrite['after']): boolean =>
+    isCounted({ status: row.status, deleted: row.deleted === 1 });
+  for (const { before, after } of writes) {
+    if (before !== undefined && counts(before)) tallyBag(difference, before, -1);
+    if (counts(after)) tallyBag(difference, after);
+  }
+  const { orgId, id: instructionId } = locked.instruction;
+  const rowsOf = (kind: 'worker' | 'bin', loads: Map<string, Load>): Tables['totals'][] =>
+    Array.from(loads, ([subjectId, load]) => ({ orgId, instructionId, kind, subjectId, ...load }));
+  const rows = [...rowsOf('worker', difference.byWorker), ...rowsOf('bin', difference.byBin)];
+  await insertRows(locked, 'totals', rows, ADD_TO_TOTALS);
+}
+
+/** The one way in which bags are written, which keeps the feed and the totals true. */
+export async function writeBags(locked: Locked, writes: BagWrite[]): Promise<void> {
+  // A page of the feed ends with a revision, so none may hold more than a phone can fetch.
+  for (const some of chunks(writes, 2 * MAX_BATCH_BAGS)) {
+    const revision = await raiseRevision(locked);
+    const created = some.filter(({ before }) => before === undefined);
+    await insertRows(
+      locked,
+      'bags',
+      created.map(({ after }) => ({ ...after, revision })),
+    );
+    for (const { before, after } of some) {
+      if (before === undefined) continue;
+      await locked.db
+        .updateTable('bags')
+        .set({ ...after, revision })
+        .where('orgId', '=', before.orgId)
+        .where('id', '=', before.id)
+        .execute();
+    }
+  }
+  await keepTotals(locked, writes);
+}

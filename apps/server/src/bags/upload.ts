@@ -1,0 +1,124 @@
+import { hash } from 'node:crypto';
+
+import { admitBags, may, relatedBagIds, routes } from '@harvest/domain';
+import type { Admission, Bag, BagResult, Circumstances, SentBag } from '@harvest/domain';
+
+import { findCheckout, lockCheckout } from '../checkouts/checkouts.ts';
+import type { Context } from '../context.ts';
+import type { BagRow, CheckoutRow, ConflictRow } from '../database/tables.ts';
+import { insertRows } from '../database/writing.ts';
+import { notPermitted, type PhoneApi } from '../http/phone-api.ts';
+import type { Locked } from '../instructions/writing.ts';
+import { orNotFound, Problem } from '../problem.ts';
+import { keptBagOf, newBagRow, writeBags, type BagWrite } from './bag-rows.ts';
+import { writeBins } from './bins.ts';
+
+/** Who sends a batch, as far as the rules care. */
+export type Sender = Pick<Circumstances, 'permissions' | 'heldFor'>;
+
+function readRelated({ db, instruction }: Locked, sent: SentBag[]): Promise<BagRow[]> {
+  const ids = relatedBagIds(sent);
+  const bags = db.selectFrom('bags').where('orgId', '=', instruction.orgId).selectAll();
+  const replacing = bags.where('replaces', 'is not', null).where('replaces', 'in', ids);
+  return bags.where('id', 'in', ids).unionAll(replacing).execute();
+}
+
+async function readWorkers(
+  { db, instruction }: Locked,
+  sent: SentBag[],
+): Promise<Circumstances['workers']> {
+  const rows = await db
+    .selectFrom('workers')
+    .where('orgId', '=', instruction.orgId)
+    .where(
+      'id',
+      'in',
+      sent.map((bag) => bag.workerId),
+    )
+    .select(['id', 'active'])
+    .execute();
+  return new Map(rows.map(({ id, active }) => [id, { active: active === 1 }]));
+}
+
+function conflictRow(
+  locked: Locked,
+  { orgId, id: checkoutId, instructionId }: CheckoutRow,
+  bag: Bag,
+): ConflictRow {
+  const content = [
+    checkoutId,
+    bag.id,
+    bag.workerId,
+    bag.binId,
+    bag.weightGrams,
+    bag.source,
+    bag.recordedAtMs,
+  ];
+  const id = hash('sha256', JSON.stringify(content));
+  return {
+    orgId,
+    id,
+    instructionId,
+    checkoutId,
+    bagId: bag.id,
+    json: JSON.stringify(bag),
+    receivedAtMs: locked.nowMs(),
+    decided: 0,
+  };
+}
+
+function changeOf(related: BagRow[], { after }: Admission['changed'][number]): BagWrite {
+  const before = orNotFound(related.find((row) => row.id === after.id));
+  const voidWish = before.voidWish ?? (after.voidRequested ? 'open' : null);
+  return { before, after: { ...before, deleted: Number(after.deleted), voidWish } };
+}
+
+/** Decides up to a batch of bags by the domain's rules, and stores all that comes of it. */
+export async function takeBags(
+  locked: Locked,
+  checkout: CheckoutRow,
+  sender: Sender,
+  sent: SentBag[],
+): Promise<Admission> {
+  const isEmpty = sent.length === 0;
+  const related = isEmpty ? [] : await readRelated(locked, sent);
+  const circumstances: Circumstances = {
+    ...sender,
+    instructionId: checkout.instructionId,
+    checkoutId: checkout.id,
+    checkoutOpen: checkout.handedInAtMs === null,
+    workers: isEmpty ? new Map() : await readWorkers(locked, sent),
+    related: related.map(keptBagOf),
+  };
+  const admission = admitBags(circumstances, sent);
+  await writeBags(locked, [
+    ...admission.created.map((bag) => ({ after: newBagRow(locked, checkout.supervisorId, bag) })),
+    ...admission.changed.map((change) => changeOf(related, change)),
+  ]);
+  const conflicts = admission.conflicts.map((bag) => conflictRow(locked, checkout, bag));
+  await insertRows(locked, 'conflicts', conflicts, 'on conflict do nothing');
+  return admission;
+}
+
+/** The upload. Its reply is sent only once all that it reports has been committed. */
+export function serveUpload(api: PhoneApi, context: Context): void {
+  api.serve(routes.uploadBags, async ({ body }, caller) => {
+    const found = await findCheckout(context, caller.orgId, body.checkoutId);
+    const isOwn = found?.supervisorId === caller.id;
+    const mayDeliver = isOwn && !(caller.disabled && found.handedInAtMs !== null);
+    if (!may(caller, 'harvest.record') && !mayDeliver) throw notPermitted(caller);
+    if (found === undefined || !isOwn) throw new Problem(found ? 'forbidden' : 'not_found');
+    const results = await lockCheckout(
+      context,
+      found,
+      async (locked, checkout): Promise<BagResult[]> => {
+        const heldFor = locked.instruction.recovered === 1 ? 'instruction_recovered' : null;
+        await writeBins(locked, caller.id, body.bins ?? []);
+        return (
+          await takeBags(locked, checkout, { permissions: caller.permissions, heldFor }, body.bags)
+        ).results;
+      },
+    );
+    return { results };
+  });
+}

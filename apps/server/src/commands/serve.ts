@@ -1,0 +1,89 @@
+import type { FastifyInstance } from 'fastify';
+
+import { hashPassword } from '../accounts/passwords.ts';
+import { buildApp } from '../app.ts';
+import { newToken, type Context } from '../context.ts';
+import { DEMO_ACCOUNTS, DEMO_PASSWORD } from '../demo/accounts.ts';
+import { keepDemoFarm } from '../demo/demo-farm.ts';
+import { messageOf, withStorage, type StorageFlags } from './storage.ts';
+
+/** Often enough that a demo which is left running has instructions for each new day. */
+const DEMO_UPKEEP_MS = 3_600_000;
+/** How long requests that are under way may take to finish once the server is told to stop. */
+const DRAIN_MS = 10_000;
+
+export interface ServeFlags extends StorageFlags {
+  port: number;
+  host: string;
+  trustProxy?: string;
+  mapTiles?: string;
+  logLevel: string;
+}
+
+/** Readies the demo farm, and gives the lines that say how to get in. */
+async function prepareDemo(context: Context): Promise<string[]> {
+  await keepDemoFarm(context);
+  const password = newToken(context) + newToken(context);
+  await context.db
+    .updateTable('users')
+    .set({ passwordHash: await hashPassword(context, password) })
+    .where(
+      'email',
+      'in',
+      DEMO_ACCOUNTS.map(({ email }) => email),
+    )
+    .execute();
+  return [
+    '',
+    'Demo accounts:',
+    ...DEMO_ACCOUNTS.map(
+      ({ email, role, disabled }) => `  ${email.padEnd(30)}${disabled ? 'disabled' : role}`,
+    ),
+    `Password on this machine: ${DEMO_PASSWORD}`,
+    `Password from anywhere:   ${password}`,
+  ];
+}
+
+async function listen(app: FastifyInstance, { host, port }: ServeFlags): Promise<string> {
+  try {
+    return await app.listen({ host, port });
+  } catch (cause) {
+    throw new Error(
+      `Cannot listen on ${host} port ${String(port)}. Try another --port. (${messageOf(cause)})`,
+      { cause },
+    );
+  }
+}
+
+/** It keeps listening for the signals, since a terminal and a launcher may both send the same one. */
+function untilStopped(): Promise<void> {
+  return new Promise((resolve) => {
+    for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, resolve);
+  });
+}
+
+/** Serves until a signal comes, and then finishes what is under way. */
+export function serve(flags: ServeFlags): Promise<void> {
+  return withStorage(flags, async (context) => {
+    const demoLines = flags.demo ? await prepareDemo(context) : [];
+    const logger = { level: flags.logLevel, stream: process.stderr, base: null };
+    const app = await buildApp(context, { ...flags, logger });
+    const stopped = untilStopped();
+    const origin = await listen(app, flags);
+    const lines = [
+      `Field Harvest is serving ${origin}/`,
+      `  Phone app:      ${origin}/app/`,
+      `  Office console: ${origin}/office/`,
+    ];
+    console.log([...lines, ...demoLines].join('\n'));
+    if (flags.demo) {
+      const keepUp = (): void =>
+        void keepDemoFarm(context).catch((error: unknown) => app.log.error(messageOf(error)));
+      setInterval(keepUp, DEMO_UPKEEP_MS).unref();
+    }
+    await stopped;
+    setTimeout(() => app.server.closeAllConnections(), DRAIN_MS).unref();
+    await app.close();
+    app.log.info('stopped');
+  });
+}

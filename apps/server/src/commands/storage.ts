@@ -1,0 +1,36 @@
+import { resolve } from 'node:path';
+
+import type { Context } from '../context.ts';
+import { openContext } from '../database/open.ts';
+
+export interface StorageFlags {
+  data?: string;
+  demo?: boolean;
+}
+
+/** What went wrong, in one line. A failure to connect has only a code. */
+export function messageOf(error: unknown): string {
+  if (!(error instanceof Error)) return String(error);
+  return error.message === '' && 'code' in error ? String(error.code) : error.message;
+}
+
+/** Opens PostgreSQL if `DATABASE_URL` is set, and otherwise the embedded database. */
+async function openStorage({ data, demo }: StorageFlags): Promise<Context> {
+  const url = process.env.DATABASE_URL;
+  const folder = resolve(data ?? (demo ? '.data/demo' : '.data/farm'));
+  try {
+    return await openContext(url ? { url } : { folder });
+  } catch (cause) {
+    const where = url ? 'at DATABASE_URL' : `in ${folder}`;
+    throw new Error(`Cannot open the database ${where}: ${messageOf(cause)}`, { cause });
+  }
+}
+
+/** Runs a command on the database, and closes it whatever happens. */
+export async function withStorage(
+  flags: StorageFlags,
+  run: (context: Context) => Promise<void>,
+): Promise<void> {
+  const context = await openStorage(flags);
+  await run(context).finally(() => context.db.destroy());
+}

@@ -1,0 +1,59 @@
+import { DEFAULT_TIME_ZONE } from '@harvest/domain';
+import { Command, InvalidArgumentError, Option } from 'commander';
+
+import manifest from '../package.json' with { type: 'json' };
+import type { InitFlags } from './commands/init.ts';
+import type { ServeFlags } from './commands/serve.ts';
+import { messageOf } from './commands/storage.ts';
+
+const HIGHEST_PORT = 65_535;
+
+function parsePort(text: string): number {
+  if (/^\d+$/.test(text) && Number(text) <= HIGHEST_PORT) return Number(text);
+  throw new InvalidArgumentError('A port is a number from 0 to 65535.');
+}
+
+const program = new Command('field-harvest')
+  .description('The Field Harvest server.')
+  .version(manifest.version);
+
+/** Each command is loaded only when it is run, so that a small one starts quickly. */
+function command(name: string, description: string): Command {
+  return program
+    .command(name)
+    .description(description)
+    .option(
+      '--data <folder>',
+      "the embedded database's folder, unless DATABASE_URL is set (default: .data/farm)",
+    );
+}
+
+command('serve', 'Serve the API, the phone app and the office console.')
+  .option('--port <number>', 'the port, or 0 for any free one', parsePort, 3000)
+  .option('--host <address>', 'the address to listen on', '127.0.0.1')
+  .option('--demo', 'serve the demo farm, by default from .data/demo')
+  .option(
+    '--trust-proxy <addresses>',
+    'believe the forwarding headers of these proxies, such as loopback',
+  )
+  .option('--map-tiles <url>', "tiles for the console's map, with {z}, {x} and {y}")
+  .addOption(
+    new Option('--log-level <level>', 'debug adds successful reads')
+      .choices(['debug', 'info', 'error'])
+      .default('info'),
+  )
+  .action(async (flags: ServeFlags) => (await import('./commands/serve.ts')).serve(flags));
+
+command(
+  'init',
+  'Create an organisation and its administrator, whose password is asked for or taken from HARVEST_ADMIN_PASSWORD.',
+)
+  .requiredOption('--org <name>', "the farm's name")
+  .requiredOption('--admin <email>', "the administrator's e-mail address")
+  .option('--time-zone <zone>', "the farm's time zone", DEFAULT_TIME_ZONE)
+  .action(async (flags: InitFlags) => (await import('./commands/init.ts')).init(flags));
+
+await program.parseAsync().catch((error: unknown) => {
+  console.error(messageOf(error));
+  process.exitCode = 1;
+});
