@@ -1,0 +1,1 @@
+export { DayLayout as default } from '@/features/day/day-layout.tsx';

@@ -1,0 +1,1 @@
+export { BagsScreen as default } from '@/features/bags/bags-screen.tsx';

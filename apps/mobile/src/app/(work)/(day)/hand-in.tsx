@@ -1,0 +1,1 @@
+export { HandInScreen as default } from '@/features/hand-in/hand-in-screen.tsx';

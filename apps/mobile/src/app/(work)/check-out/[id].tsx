@@ -1,0 +1,1 @@
+export { CheckOutScreen as default } from '@/features/instructions/check-out-screen.tsx';

@@ -1,0 +1,1 @@
+export { InstructionsScreen as default } from '@/features/instructions/instructions-screen.tsx';

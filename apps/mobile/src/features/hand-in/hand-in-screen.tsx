@@ -1,0 +1,85 @@
+import type { HandInRefusal, HandInStage, HandInView } from '@harvest/field';
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+
+import { useDay, useSnapshot, useWhileShown, useWorkspace } from '@/engine/hooks.ts';
+import { useAction } from '@/engine/use-action.ts';
+import { Button } from '@/ui/button.tsx';
+import { Notice } from '@/ui/notice.tsx';
+import { Actions, Body } from '@/ui/page.tsx';
+import { Text } from '@/ui/text.tsx';
+
+import { LastSynced } from '../day/last-synced.tsx';
+import { FAILURES, useWords } from '../wording/failures.ts';
+import { BelowTarget, Totals } from './day-totals.tsx';
+import { ProgressNotice } from './progress-notice.tsx';
+
+const UPLOAD_FIRST = msg`Every bag must be uploaded first`;
+const REFUSALS = { ...FAILURES, bags_waiting: UPLOAD_FIRST };
+
+function reasonToWait(progress: HandInStage): MessageDescriptor | null {
+  if (progress.stage === 'failed_bags') return msg`See to the upload queue first`;
+  if (progress.stage !== 'checking' && progress.stage !== 'blocked') return null;
+  return progress.pending > 0 ? UPLOAD_FIRST : msg`Waiting for the server`;
+}
+
+function Provisional({ view }: { view: HandInView }): ReactNode {
+  const { t } = useLingui();
+  if (!view.provisional) return null;
+  const names = view.stillOut.join(', ');
+  const text =
+    names === ''
+      ? t`Provisional: these are the totals as this phone knows them.`
+      : t`Provisional: still checked out by ${names}.`;
+  return <Notice slim tone="plain" text={text} />;
+}
+
+function Confirm({ view }: { view: HandInView }): ReactNode {
+  const { t } = useLingui();
+  const { handIn } = useWorkspace();
+  const { run, isBusy, refusal } = useAction<HandInRefusal>();
+  const reason = reasonToWait(view.progress);
+  const closesDay = reason === null && view.stillOut.length === 0;
+  return (
+    <Actions>
+      <Notice slim tone="bad" text={useWords(REFUSALS, refusal)} />
+      {closesDay && (
+        <Text
+          variant="label"
+          muted
+          centred
+        >{t`You are the last to hand in, so confirming closes the day.`}</Text>
+      )}
+      <Button
+        main
+        label={t`Confirm hand-in`}
+        disabledBecause={reason && t(reason)}
+        busy={isBusy}
+        onPress={() => run(handIn.confirm)}
+      />
+    </Actions>
+  );
+}
+
+/** The day's totals for anybody, and for its supervisor the way to close it. */
+export function HandInScreen(): ReactNode {
+  const { handIn } = useWorkspace();
+  const { isRecording } = useDay();
+  const view = useSnapshot(handIn.view);
+  useWhileShown(handIn.begin);
+  if (view === null) return null;
+  return (
+    <>
+      <Body>
+        <ProgressNotice view={view} />
+        <Provisional view={view} />
+        <Totals totals={view.totals} />
+        <BelowTarget belowTarget={view.belowTarget} targetGrams={view.targetGrams} />
+        <LastSynced />
+      </Body>
+      {isRecording && <Confirm view={view} />}
+    </>
+  );
+}

@@ -1,0 +1,122 @@
+import type { QueuedBag } from '@harvest/field';
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+
+import { useSnapshot, useWorkspace } from '@/engine/hooks.ts';
+import { useAction } from '@/engine/use-action.ts';
+import { Button } from '@/ui/button.tsx';
+import { Empty } from '@/ui/empty.tsx';
+import { CheckIcon, CloudOffIcon, DownloadIcon, InboxIcon, RefreshCwIcon } from '@/ui/icons.ts';
+import { Notice } from '@/ui/notice.tsx';
+import { Actions, Frame, ListBody } from '@/ui/page.tsx';
+import { CardPart } from '@/ui/stack.tsx';
+
+import { BagLine } from '../bags/bag-line.tsx';
+import { Header } from '../shell/header.tsx';
+import { SessionNotice } from '../shell/session-notice.tsx';
+import { FAILURES } from '../wording/failures.ts';
+import { useFormat } from '../wording/use-format.ts';
+
+function QueueNotices({ bags }: { bags: QueuedBag[] }): ReactNode {
+  const { t } = useLingui();
+  const { syncStatus, queue } = useWorkspace();
+  const { failure } = useSnapshot(syncStatus);
+  const isInFile = useSnapshot(queue.unsavedCount) === 0 && bags.length > 0;
+  const held = bags.filter((queued) => queued.isHeld).length;
+  const offline = t`No connection. Your bags are safe, and upload by themselves when there is signal.`;
+  return (
+    <>
+      <SessionNotice />
+      {failure !== null && failure !== 'session_expired' && (
+        <Notice
+          tone="waiting"
+          icon={CloudOffIcon}
+          text={failure === 'no_connection' ? offline : t(FAILURES[failure])}
+        />
+      )}
+      {held > 0 && (
+        <Notice
+          tone="plain"
+          icon={InboxIcon}
+          text={t`${plural(held, { one: 'The office has # bag that it must decide on. It is not lost.', other: 'The office has # bags that it must decide on. They are not lost.' })}`}
+        />
+      )}
+      {isInFile && (
+        <Notice tone="good" text={t`These bags are in a file. Give it to the office.`} />
+      )}
+    </>
+  );
+}
+
+function QueueActions({ bags }: { bags: QueuedBag[] }): ReactNode {
+  const { t } = useLingui();
+  const { queue } = useWorkspace();
+  const retrying = useAction<'storage_failed'>();
+  const other = useAction<'storage_failed' | 'cancelled'>();
+  const hasFailed = retrying.refusal !== null || other.refusal === 'storage_failed';
+  const hasHeld = bags.some((queued) => queued.isHeld);
+  const isAllHeld = hasHeld && bags.every((queued) => queued.isHeld);
+  return (
+    <Actions>
+      <Notice slim tone="bad" text={hasFailed ? t(FAILURES.storage_failed) : null} />
+      <Button
+        look="quiet"
+        icon={DownloadIcon}
+        label={t`Save bags to a file`}
+        onPress={() => other.run(queue.saveToFile)}
+      />
+      {hasHeld && (
+        <Button
+          main={isAllHeld}
+          icon={InboxIcon}
+          label={t`Leave with office`}
+          onPress={() => other.run(queue.leaveWithOffice)}
+        />
+      )}
+      {!isAllHeld && (
+        <Button
+          main
+          icon={RefreshCwIcon}
+          label={t`Retry now`}
+          busy={retrying.isBusy}
+          onPress={() => retrying.run(queue.retryNow)}
+        />
+      )}
+    </Actions>
+  );
+}
+
+/** The bags that are pending or failed, why, and every way on from there. */
+export function QueueScreen(): ReactNode {
+  const { t } = useLingui();
+  const format = useFormat();
+  const bags = useSnapshot(useWorkspace().queue.bags);
+  return (
+    <Frame>
+      <Header title={t`Upload queue`} />
+      <ListBody
+        head={<QueueNotices bags={bags} />}
+        data={bags}
+        keyExtractor={({ bag }) => bag.id}
+        renderItem={({ item, index }) => (
+          <CardPart isFirst={index === 0} isLast={index === bags.length - 1}>
+            <BagLine
+              view={item}
+              place={`${format.date(item.instruction.date)} · ${item.instruction.blockName}`}
+            />
+          </CardPart>
+        )}
+        empty={
+          <Empty
+            icon={CheckIcon}
+            tone="good"
+            title={t`Nothing is waiting`}
+            advice={t`Every bag on this phone is with the office.`}
+          />
+        }
+      />
+      <QueueActions bags={bags} />
+    </Frame>
+  );
+}

@@ -1,0 +1,157 @@
+import type { SavedBag } from '@harvest/field';
+import { plural } from '@lingui/core/macro';
+import { useLingui } from '@lingui/react/macro';
+import { useEffect, useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { useEngine } from '@/engine/hooks.ts';
+import { Button } from '@/ui/button.tsx';
+import { CheckIcon, Undo2Icon } from '@/ui/icons.ts';
+import { Column, Row } from '@/ui/stack.tsx';
+import { Text } from '@/ui/text.tsx';
+import { colours, radius, space, tones } from '@/ui/theme.ts';
+
+import { useFormat } from '../wording/use-format.ts';
+import { BigWeight } from './big-weight.tsx';
+import { LargeName } from './picker-card.tsx';
+
+const styles = StyleSheet.create({
+  card: {
+    backgroundColor: tones.good.colour,
+    borderRadius: radius.card,
+    paddingHorizontal: space.m + 2,
+    paddingVertical: space.s,
+    justifyContent: 'space-evenly',
+  },
+  fills: { flexGrow: 1 },
+  spread: { justifyContent: 'space-between' },
+  row: { flexGrow: 0, flexShrink: 0 },
+  chips: { gap: space.s },
+});
+
+type OnUndo = (bagId: string) => unknown;
+
+function useSecondsLeft(endsAtMs: number): number {
+  const { clock } = useEngine().ports;
+  const [nowMs, setNowMs] = useState(() => clock.elapsedMs());
+  useEffect(
+    () =>
+      clock.after(Math.max((endsAtMs - nowMs) % 1000, 50), () => {
+        setNowMs(clock.elapsedMs());
+      }),
+    [clock, endsAtMs, nowMs],
+  );
+  return Math.max(Math.ceil((endsAtMs - nowMs) / 1000), 0);
+}
+
+interface UndoProps {
+  saved: SavedBag;
+  endsAtMs: number;
+  onUndo: OnUndo;
+  /** On the saved bag's own card the name is already there. */
+  isOnCard?: boolean;
+}
+
+function UndoButton({ saved, endsAtMs, onUndo, isOnCard }: UndoProps): ReactNode {
+  const { t } = useLingui();
+  const seconds = useSecondsLeft(endsAtMs);
+  const { name } = saved.worker;
+  return (
+    <Button
+      look={isOnCard ? 'white' : 'outline'}
+      icon={Undo2Icon}
+      label={isOnCard ? t`Undo ${seconds}` : `${name} ${String(seconds)}`}
+      name={t`Undo the bag of ${name}`}
+      onPress={() => onUndo(saved.bagId)}
+    />
+  );
+}
+
+interface CardProps {
+  saved: SavedBag;
+  onUndo: OnUndo;
+  /** Shares the screen with the camera or with other bags, and so needs as little height as it can. */
+  isLow: boolean;
+  fills: boolean;
+}
+
+/** What the picker sees after a save: her name, the weight, and her day so far. */
+export function SavedCard({ saved, onUndo, isLow, fills }: CardProps): ReactNode {
+  const { t } = useLingui();
+  const format = useFormat();
+  const { bagId, worker, undoEndsAtMs } = saved;
+  const [total, bags] = [format.kg(saved.total.grams), saved.total.bags];
+  const weight = (
+    <BigWeight kg={format.kg(saved.weightGrams)} size={isLow ? 44 : 60} colour={colours.card} />
+  );
+  const undo = undoEndsAtMs !== null && (
+    <UndoButton key={bagId} isOnCard saved={saved} endsAtMs={undoEndsAtMs} onUndo={onUndo} />
+  );
+  const today = <Text variant="heading" colour={colours.card}>{t`Today ${total} kg`}</Text>;
+  const count = (
+    <Text colour={colours.card}>{t`${plural(bags, { one: '# bag', other: '# bags' })}`}</Text>
+  );
+  return (
+    <Column
+      role="status"
+      aria-label={t`Saved`}
+      gap="none"
+      style={[styles.card, fills && styles.fills]}
+    >
+      <Row>
+        <CheckIcon size={26} color={colours.card} />
+        <Column fill>
+          <LargeName name={worker.name} colour={colours.card} />
+        </Column>
+      </Row>
+      {isLow ? (
+        <>
+          <Row gap="none" style={styles.spread}>
+            {weight}
+            {undo}
+          </Row>
+          <Row style={styles.spread}>
+            {today}
+            {count}
+          </Row>
+        </>
+      ) : (
+        <>
+          {weight}
+          <Row>
+            <Column fill gap="none">
+              {today}
+              {count}
+            </Column>
+            {undo}
+          </Row>
+        </>
+      )}
+    </Column>
+  );
+}
+
+/** The earlier bags that can still be undone, each under its picker's name. */
+export function UndoRow({ bags, onUndo }: { bags: SavedBag[]; onUndo: OnUndo }): ReactNode {
+  if (bags.length === 0) return null;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.row}
+      contentContainerStyle={styles.chips}
+    >
+      {bags.map(
+        (saved) =>
+          saved.undoEndsAtMs !== null && (
+            <UndoButton
+              key={saved.bagId}
+              saved={saved}
+              endsAtMs={saved.undoEndsAtMs}
+              onUndo={onUndo}
+            />
+          ),
+      )}
+    </ScrollView>
+  );
+}

@@ -1,0 +1,145 @@
+import { may } from '@harvest/domain';
+import type { Weighing } from '@harvest/field';
+import { useLingui } from '@lingui/react/macro';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useSnapshot, useWorkspace } from '@/engine/hooks.ts';
+import { Button } from '@/ui/button.tsx';
+import { ArrowUpFromLineIcon, BluetoothIcon, PencilIcon } from '@/ui/icons.ts';
+import { Pill } from '@/ui/pill.tsx';
+import { Card, Column, Row } from '@/ui/stack.tsx';
+import { IconTap } from '@/ui/tap.tsx';
+import { Text } from '@/ui/text.tsx';
+import { colours, space, tones } from '@/ui/theme.ts';
+
+import { ConnectScaleButton } from '../scale/connect-scale-button.tsx';
+import { useFormat } from '../wording/use-format.ts';
+import { BigWeight } from './big-weight.tsx';
+import { HandsFreeToggle } from './hands-free-toggle.tsx';
+import { WEIGHT_STATES } from './weight-words.ts';
+
+const LARGEST_SIZE = 96;
+const SLIM_SIZE = 30;
+/** What the card needs besides the number: its state, and the row of controls. */
+const ROOM_AROUND_NUMBER = 96;
+
+const styles = StyleSheet.create({
+  card: { minHeight: 54, paddingVertical: 2, paddingHorizontal: space.m, justifyContent: 'center' },
+  // The padding gives way to the border, so that nothing moves when Save lights up.
+  ready: {
+    borderWidth: 3,
+    borderColor: tones.good.colour,
+    paddingVertical: 0,
+    paddingHorizontal: space.m - 2,
+  },
+  reading: { alignItems: 'center', justifyContent: 'center' },
+  spread: { justifyContent: 'space-between' },
+  state: { flexShrink: 1, justifyContent: 'flex-end' },
+});
+
+function StatePill({ weighing, large }: { weighing: Weighing; large?: boolean }): ReactNode {
+  const { t } = useLingui();
+  const isLoadUsed = useSnapshot(useWorkspace().recording.isLoadUsed);
+  if (weighing.state === 'ready' && weighing.source === 'manual') {
+    return <Pill large={large} tone="waiting" icon={PencilIcon} label={t`Typed by hand`} />;
+  }
+  if (weighing.state === 'ready' && isLoadUsed) {
+    return <Pill large={large} tone="waiting" icon={ArrowUpFromLineIcon} label={t`Take it off`} />;
+  }
+  const { label, tone, icon } = WEIGHT_STATES[weighing.state];
+  return <Pill large={large} tone={tone} icon={icon} label={t(label)} />;
+}
+
+/** The only part of the screen that is drawn again for each frame from the scale. */
+function Reading({ size }: { size: number }): ReactNode {
+  const { t } = useLingui();
+  const format = useFormat();
+  const weighing = useSnapshot(useWorkspace().recording.weighing);
+  const isSlim = size === SLIM_SIZE;
+  if (weighing.state === 'no_scale') return <ConnectScaleButton />;
+  const weighed = 'netGrams' in weighing ? weighing : null;
+  const kg = weighed && format.kg(weighed.state === 'empty' ? 0 : weighed.netGrams);
+  const hasTare = weighed !== null && weighed.tareGrams > 0 && weighed.state !== 'empty';
+  const gross = format.kg(hasTare ? weighed.netGrams + weighed.tareGrams : 0);
+  const tare = format.kg(weighed?.tareGrams ?? 0);
+  const subtraction = hasTare && <Text variant="small" muted>{t`${gross} − ${tare} tare`}</Text>;
+  const number = (
+    <BigWeight
+      kg={kg ?? '–'}
+      size={size}
+      colour={weighing.state === 'ready' ? colours.ink : colours.muted}
+    />
+  );
+  if (isSlim) {
+    return (
+      <Row fill style={styles.spread}>
+        <Column gap="none">
+          {number}
+          {subtraction}
+        </Column>
+        <Row style={styles.state}>
+          <StatePill weighing={weighing} />
+        </Row>
+      </Row>
+    );
+  }
+  return (
+    <>
+      {number}
+      <Row>
+        {subtraction}
+        <StatePill large weighing={weighing} />
+      </Row>
+    </>
+  );
+}
+
+interface Props {
+  /** One line, because the camera or the saved bag has the room. */
+  isSlim: boolean;
+  onManual: () => void;
+}
+
+/** The live weight, as large as the room allows, with the ways around the scale. */
+export function WeightCard({ isSlim, onManual }: Props): ReactNode {
+  const { t } = useLingui();
+  const { recording, user } = useWorkspace();
+  const canSave = useSnapshot(recording.blocker) === null;
+  const isTyped = useSnapshot(recording.isWeightTyped);
+  const mayType = may(useSnapshot(user), 'harvest.manual_weight');
+  const [height, setHeight] = useState(0);
+  const size = Math.min((height - ROOM_AROUND_NUMBER) / 1.1, LARGEST_SIZE);
+  const isOneLine = isSlim || size <= SLIM_SIZE;
+  const manual = isTyped
+    ? { label: t`Use the scale`, icon: BluetoothIcon, onPress: recording.useScale }
+    : { label: t`Manual weight`, icon: PencilIcon, onPress: onManual };
+  return (
+    <Card
+      fill={!isSlim}
+      gap="none"
+      onLayout={({ nativeEvent }) => {
+        // The large card's last height is kept, so that it comes back at its size at once.
+        if (!isSlim) setHeight(nativeEvent.layout.height);
+      }}
+      style={[styles.card, canSave && styles.ready]}
+    >
+      {isOneLine ? (
+        <Row gap="xs" style={styles.spread}>
+          <Reading size={SLIM_SIZE} />
+          {mayType && <IconTap {...manual} colour={tones.good.colour} />}
+        </Row>
+      ) : (
+        <>
+          <Column fill gap="none" style={styles.reading}>
+            <Reading size={size} />
+          </Column>
+          <Row gap="none" style={styles.spread}>
+            <HandsFreeToggle />
+            {mayType && <Button look="quiet" small {...manual} />}
+          </Row>
+        </>
+      )}
+    </Card>
+  );
+}
