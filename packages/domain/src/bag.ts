@@ -1,6 +1,9 @@
 import { gramsFromKg, kgFromGrams } from './weight.ts';
 import type { BagStatus, FeedBag, SentBag } from './wire/model.ts';
 
+/** A worker's second bag within this time may be the first one again. */
+export const DUPLICATE_WINDOW_MS = 20_000;
+
 /** What was recorded at the scale. None of it changes once the bag has been sent. */
 export interface Bag {
   /** In lower case, as are `binId` and `replaces`. */

@@ -1,6 +1,12 @@
 export const MAX_BIN_NUMBER_LENGTH = 40;
 
 const LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
+const AUTOMATIC_NUMBER = /^([A-Z]{1,2})(\d{1,3})$/;
+
+/** Whether a number looks like one that a phone has made up, and not like a scanned one. */
+export function isAutomaticBinNumber(binNumber: string): boolean {
+  return AUTOMATIC_NUMBER.test(binNumber);
+}
 
 /** The letter of an instruction's nth check-out, counted from zero: A to Z, then AA. */
 export function binLetter(index: number): string {
@@ -12,7 +18,7 @@ export function binLetter(index: number): string {
 export function nextBinNumber(letter: string, takenNumbers: Iterable<string>): string {
   let highest = 0;
   for (const taken of takenNumbers) {
-    const [, takenLetter, count] = /^([A-Z]+)(\d{1,4})$/.exec(taken) ?? [];
+    const [, takenLetter, count] = AUTOMATIC_NUMBER.exec(taken) ?? [];
     if (takenLetter === letter) highest = Math.max(highest, Number(count));
   }
   return letter + String(highest + 1);

@@ -1,6 +1,9 @@
 export const LOCALES = ['en', 'af'] as const;
 export type Locale = (typeof LOCALES)[number];
 
+/** Each language in its own words, so that it can be found from the other. */
+export const LANGUAGE_NAMES: Record<Locale, string> = { en: 'English', af: 'Afrikaans' };
+
 /** Intl's en-ZA has a decimal comma, which farms that write English do not use. */
 export const DECIMAL_MARKS: Record<Locale, string> = { en: '.', af: ',' };
 const GROUP_MARK = '\u00a0';

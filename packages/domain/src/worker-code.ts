@@ -21,3 +21,24 @@ export function sortByWorkerNumber<Numbered extends { workerNumber: string }>(
     .sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key))
     .map(({ worker }) => worker);
 }
+
+/** Without case or accents, so that `zoe` finds Zoë. */
+function plain(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+}
+
+/** The worker with that number, or else those whose name or number has the text in it. */
+export function searchWorkers<Named extends { name: string; workerNumber: string }>(
+  workers: readonly Named[],
+  text: string,
+): Named[] {
+  const [sought, code] = [plain(text).trim(), normaliseCode(text)];
+  if (sought === '') return [];
+  const exact = workers.filter(({ workerNumber }) => normaliseCode(workerNumber) === code);
+  return exact.length > 0
+    ? exact
+    : workers.filter(({ name, workerNumber }) => plain(`${name} ${workerNumber}`).includes(sought));
+}

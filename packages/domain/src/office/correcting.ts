@@ -21,6 +21,7 @@ export const AUDIT_ACTIONS = [
   'accept',
   'dismiss',
   'void',
+  'keep',
   'reassign',
   'paper',
   'bag_file',

@@ -85,8 +85,7 @@ const reportRowSchema = loadSchema.extend({
   id: z.string(),
   label: z.string().describe('Empty for those who were in no team.'),
   workerNumber: z.string().nullable(),
-  /** One worker picking on one date is one. */
-  workerDays: z.int(),
+  days: z.int(),
   hectares: z.number().nullable(),
   tonsPerHectare: z.number().nullable(),
 });

@@ -18,6 +18,7 @@ import {
 } from './model.ts';
 import type { ProblemCode } from './problems.ts';
 
+export const ACCESS_TOKEN_LIFETIME_MS = 15 * 60_000;
 export const MAX_BATCH_BAGS = 50;
 export const MAX_BATCH_BINS = 100;
 export const MAX_EMAIL_LENGTH = 254;
