@@ -38,6 +38,9 @@ export function startScales(options: ScalesOptions): Scales {
   const transport = simulated ? withSimulatedScale(ports.bluetooth, simulated) : ports.bluetooth;
   const scale = createScale({ transport, timers: ports.clock });
   const remembered = isDemo ? preferences.demoScale : preferences.scale;
+  const last = remembered.value.value;
+  if (last !== null && last.deviceId === simulated?.device.deviceId)
+    simulated.setProtocol(last.protocol);
   const wanted = computed(() => (options.isNeeded.value ? remembered.value.value : null));
 
   const stops = [

@@ -52,4 +52,5 @@ export { default as Undo2Icon } from 'lucide-react-native/icons/undo-2';
 export { default as UserRoundIcon } from 'lucide-react-native/icons/user-round';
 export { default as WeightIcon } from 'lucide-react-native/icons/weight';
 export { default as XIcon } from 'lucide-react-native/icons/x';
-export { default as ZapIcon } from 'lucide-react-native/icons/zap';
+export { default as ToggleLeftIcon } from 'lucide-react-native/icons/toggle-left';
+export { default as ToggleRightIcon } from 'lucide-react-native/icons/toggle-right';

@@ -31,15 +31,14 @@ interface Props {
   label: string;
   isOn: boolean;
   onChange: (isOn: boolean) => unknown;
-  small?: boolean;
 }
 
 /** A switch whose label is part of the target, which the system's own is too small to be. */
-export function Toggle({ label, isOn, onChange, small }: Props): ReactNode {
+export function Toggle({ label, isOn, onChange }: Props): ReactNode {
   return (
     <Tap role="switch" aria-checked={isOn} onPress={() => onChange(!isOn)}>
       <Row>
-        <Text variant={small ? 'label' : 'strong'} style={styles.label}>
+        <Text variant="strong" style={styles.label}>
           {label}
         </Text>
         <View style={[styles.track, isOn && styles.on]}>

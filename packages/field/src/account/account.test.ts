@@ -122,7 +122,9 @@ describe('leaving the phone', () => {
     const { farm, phone, signIn } = await lockedOffline();
     await signIn('local');
     expect((await phone.account.signOut()).code).toBe('bags_waiting');
-    await phone.app.queue.saveToFile();
+    const { value: confirmFile } = await phone.app.queue.saveToFile();
+    expect((await phone.account.signOut()).code).toBe('bags_waiting');
+    await confirmFile();
     const [file] = phone.hardware.savedFiles.values();
     expect(JSON.parse(file).checkouts).toMatchObject([
       { bags: [{ workerId: 'worker-0001', weightKg: 12.4 }], bins: [{ binNumber: 'A1' }] },

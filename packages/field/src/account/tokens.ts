@@ -1,9 +1,18 @@
-import { accept, isPassingFailure, refuse, type ApiResult } from '@harvest/domain';
+import {
+  accept,
+  ACCESS_TOKEN_LIFETIME_MS,
+  isPassingFailure,
+  refuse,
+  type ApiResult,
+} from '@harvest/domain';
 
 import type { Ports } from '../ports.ts';
 import type { Services } from '../services/services.ts';
 import type { Call } from '../sync/context.ts';
 import { sessionFields, type Vault } from './vault.ts';
+
+/** Renewing early spares a morning's bags being sent, refused and sent again on prepaid data. */
+const RENEW_AFTER_MS = ACCESS_TOKEN_LIFETIME_MS - 60_000;
 
 /** One user's way to the server. */
 export interface Tokens {
@@ -13,7 +22,7 @@ export interface Tokens {
 }
 
 interface TokensOptions {
-  ports: Pick<Ports, 'reportError'>;
+  ports: Pick<Ports, 'clock' | 'reportError'>;
   services: Services;
   vault: Vault;
   userId: string;
@@ -24,10 +33,16 @@ function callsForRefresh(reply: ApiResult<unknown>): boolean {
   return !reply.ok && ['invalid_token', 'forbidden', 'account_disabled'].includes(reply.code);
 }
 
-/** Renews the access token when the server refuses it, one refresh at a time. */
+/** Renews the access token when it is old or refused, one refresh at a time. */
 export function createTokens({ ports, services, vault, userId }: TokensOptions): Tokens {
   let accessToken: string | null = null;
+  let renewAtMs = 0;
   let refreshing: Promise<ApiResult<string>> | null = null;
+
+  function adopt(token: string): void {
+    accessToken = token;
+    renewAtMs = ports.clock.elapsedMs() + RENEW_AFTER_MS;
+  }
 
   async function refresh(): Promise<ApiResult<string>> {
     const account = vault.account.value;
@@ -43,12 +58,13 @@ export function createTokens({ ports, services, vault, userId }: TokensOptions):
       .replace((now) => (now?.refreshToken === used ? { ...now, ...fields } : now))
       .catch(ports.reportError);
     if (!reply.ok) return reply;
-    accessToken = reply.value.accessToken;
-    return accept(accessToken);
+    adopt(reply.value.accessToken);
+    return accept(reply.value.accessToken);
   }
 
   function currentToken(): Promise<ApiResult<string>> {
-    if (accessToken !== null) return Promise.resolve(accept(accessToken));
+    if (accessToken !== null && ports.clock.elapsedMs() < renewAtMs)
+      return Promise.resolve(accept(accessToken));
     refreshing ??= refresh().finally(() => (refreshing = null));
     return refreshing;
   }
@@ -66,8 +82,6 @@ export function createTokens({ ports, services, vault, userId }: TokensOptions):
       const reply = await callOnce(name, input);
       return callsForRefresh(reply) ? callOnce(name, input) : reply;
     },
-    adopt(token) {
-      accessToken = token;
-    },
+    adopt,
   };
 }

@@ -39,9 +39,11 @@ test.each([
 );
 
 test('a bag is corrected once, and only to another active worker', async () => {
-  const phone = await createLocalFarm().phoneAtScale();
+  const farm = createLocalFarm();
+  const phone = await farm.phoneAtScale();
   const { ownBags, recording } = phone.app;
   const bagId = await phone.record('1', 12.4);
+  await farm.advance(500);
   expect((await ownBags.move(bagId, 'worker-0001')).code).toBe('same_worker');
   expect((await ownBags.move(bagId, 'worker-0006')).code).toBe('inactive');
   const results = await Promise.all([

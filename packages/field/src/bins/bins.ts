@@ -23,7 +23,8 @@ export interface BinView extends Pick<LocalBin, 'id' | 'binNumber' | 'capacityGr
   isCurrent: boolean;
 }
 
-export type BinRefusal = 'no_checkout' | 'bad_number' | 'same_bin' | 'bin_full' | 'storage_failed';
+export type BinRefusal =
+  'no_checkout' | 'bad_number' | 'same_bin' | 'bin_empty' | 'bin_full' | 'storage_failed';
 
 /** The active day's bins. */
 export interface Bins {
@@ -32,7 +33,7 @@ export interface Bins {
   /** The current one first, then those that are filling, newest first. */
   all: ReadonlySignal<BinView[]>;
   nextNumber: ReadonlySignal<string | null>;
-  /** Closes the current bin as full, if there is one, and opens the next or the scanned number. */
+  /** Closes the current bin as full, if it has bags, and opens the next or the scanned number. */
   change: (scannedNumber?: string) => Promise<Result<void, BinRefusal>>;
   /** Puts this phone's bags into another bin that is filling, and leaves the current one open. */
   fill: (binId: string) => Promise<Result<void, BinRefusal>>;
@@ -72,6 +73,10 @@ function nextNumberOf(day: Day, { binLetter }: OwnCheckout): string {
   return nextBinNumber(binLetter, taken);
 }
 
+function isEmpty(day: Day, bin: LocalBin): boolean {
+  return present(day, bin).bags === 0;
+}
+
 function openNext(ports: Ports, day: Day, checkout: OwnCheckout, binNumber: string): DayChange {
   const nowMs = Math.round(ports.clock.nowMs());
   const closing = currentBin(day);
@@ -88,7 +93,10 @@ function openNext(ports: Ports, day: Day, checkout: OwnCheckout, binNumber: stri
     inFeed: null,
   };
   return {
-    bins: closing ? [{ ...closing, status: 'full', closedAtMs: nowMs }, opened] : [opened],
+    bins:
+      closing && !isEmpty(day, closing)
+        ? [{ ...closing, status: 'full', closedAtMs: nowMs }, opened]
+        : [opened],
     state: { ...day.state.value, currentBinId: opened.id },
   };
 }
@@ -121,18 +129,17 @@ export function createBins(
       const day = activeDay.value;
       return day?.openCheckout.value ? nextNumberOf(day, day.openCheckout.value) : null;
     }),
-    change(scannedNumber) {
-      const binIdAtTap = activeDay.value?.state.value.currentBinId;
-      return act((day, checkout) => {
-        // A second tap, made before the first was written, means the same change.
-        if (day.state.value.currentBinId !== binIdAtTap) return {};
+    change: (scannedNumber) =>
+      act((day, checkout) => {
+        const filling = currentBin(day);
         const binNumber = scannedNumber?.trim() ?? nextNumberOf(day, checkout);
+        // A second tap would otherwise close the bin that the first has just opened.
+        if (filling !== null && scannedNumber === undefined && isEmpty(day, filling))
+          return 'bin_empty';
         if (!sentBinSchema.shape.binNumber.safeParse(binNumber).success) return 'bad_number';
-        const filling = currentBin(day)?.binNumber ?? '';
-        if (normaliseCode(filling) === normaliseCode(binNumber)) return 'same_bin';
+        if (normaliseCode(filling?.binNumber ?? '') === normaliseCode(binNumber)) return 'same_bin';
         return openNext(ports, day, checkout, binNumber);
-      });
-    },
+      }),
     fill: (binId) =>
       act((day, checkout) => {
         const bin = day.bins.value.get(binId);

@@ -2,7 +2,7 @@ import { accept, isOpenCheckout, refuse, summarise } from '@harvest/domain';
 import type { ApiFailure, Result, Summary } from '@harvest/domain';
 import { computed, signal, type ReadonlySignal, type Signal } from '@preact/signals-core';
 
-import { isUnsent, syncStateOf } from '../day/bag-state.ts';
+import { isUnsent, isVoided, syncStateOf } from '../day/bag-state.ts';
 import type { Day } from '../day/day.ts';
 import { ownBags } from '../day/ledger.ts';
 import type { LocalBag } from '../day/records.ts';
@@ -29,7 +29,7 @@ export type HandInStage =
 export interface HandInView extends Summary {
   progress: HandInStage;
   targetGrams: number;
-  /** How many bags this phone has recorded, whatever became of them. */
+  /** How many bags this phone has recorded and not voided. */
   ownBagCount: number;
   /** Who else still has the instruction checked out. With nobody, confirming closes the day. */
   stillOut: string[];
@@ -94,7 +94,8 @@ export function createHandIn(options: HandInOptions): HandIn {
       provisional: isUnsure || stillOut.length > 0,
       progress,
       targetGrams: day.plan.value.targetGrams,
-      ownBagCount: ownBags(ledger).length,
+      ownBagCount: ownBags(ledger).filter((bag) => !isVoided(bag) && !ledger.replacedBy.has(bag.id))
+        .length,
       stillOut: [...new Set(stillOut)],
     };
   }

@@ -19,6 +19,8 @@ export interface QueuedBag extends BagView {
   isHeld: boolean;
 }
 
+export type ConfirmFile = () => Promise<Result<void, 'storage_failed'>>;
+
 /** Every bag of this user's, of any day, that is pending or failed. */
 export interface Queue {
   count: ReadonlySignal<number>;
@@ -31,7 +33,8 @@ export interface Queue {
   retryNow: () => Promise<Result<void, 'storage_failed'>>;
   /** Takes the bags that the server holds for the office off the count. */
   leaveWithOffice: () => Promise<Result<void, 'storage_failed'>>;
-  saveToFile: () => Promise<Result<void, 'cancelled' | 'storage_failed'>>;
+  /** Gives the action that says that the file is safe, since no phone tells whether it was kept. */
+  saveToFile: () => Promise<Result<ConfirmFile, 'cancelled' | 'storage_failed'>>;
 }
 
 interface QueueOptions {
@@ -75,7 +78,7 @@ export function createQueue(options: QueueOptions): Queue {
     }));
   }
 
-  async function saveToFile(): Promise<Result<void, 'cancelled' | 'storage_failed'>> {
+  async function saveToFile(): Promise<Result<ConfirmFile, 'cancelled' | 'storage_failed'>> {
     // A bag that is in a file could otherwise still be undone, and then be taken in from it.
     options.undoWindows.endAll();
     const nowMs = ports.clock.nowMs();
@@ -86,7 +89,9 @@ export function createQueue(options: QueueOptions): Queue {
     const time = farmTime(nowMs, options.timeZone).replace(':', '');
     const fileName = `bags-${farmDate(nowMs, options.timeZone)}-${time}.json`;
     if (!(await ports.files.save(fileName, JSON.stringify(file)))) return refuse('cancelled');
-    return editWaiting((bag) => voidingAtSave.get(bag.id) === bag.voiding, { savedToFile: true });
+    return accept(() =>
+      editWaiting((bag) => voidingAtSave.get(bag.id) === bag.voiding, { savedToFile: true }),
+    );
   }
 
   const isPending = (bag: QueuedBag): number => Number(bag.syncState === 'pending');

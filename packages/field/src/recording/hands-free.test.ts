@@ -97,7 +97,7 @@ test('after Undo nothing saves itself until a tag is shown again', async () => {
   await phone.weigh(12.4);
   await show(['T0001'], 200);
   await show(['T0001', 'T0002'], 400);
-  await recording.undo(recording.recent.value[0].bagId);
+  await recording.undo(recording.undoable.value[0].bagId);
   await show(['T0001', 'T0002'], 3000);
   expect(saved()).toEqual([]);
   await farm.advance(2000);
@@ -147,4 +147,84 @@ test('each value from a scale that sends one for each weighing is one bag, equal
   await phone.weigh(12.4);
   await farm.advance(1000);
   expect(saved()).toEqual(['0001 12400', '0002 12400']);
+});
+
+test.each([
+  ['an inactive worker', ({ show }) => show(['T0006'], 200)],
+  ['a tag that nobody knows', ({ show }) => show(['stranger'], 6000)],
+  [
+    'two pickers who were both turned down',
+    async ({ show, recording }) => {
+      await show(['T0001', 'T0002'], 200);
+      recording.clear();
+    },
+  ],
+])('a bag that was left by %s is not paid to the next tag without a tap', async (_name, leave) => {
+  const line = await handsFree();
+  await line.phone.weigh(14);
+  await leave(line);
+  await line.show(['T0003'], 1000);
+  expect([line.saved(), line.recording.needsTap.value, line.phone.hardware.cues.at(-1)]).toEqual([
+    [],
+    true,
+    'question',
+  ]);
+  await line.phone.weigh(9);
+  expect(line.saved()).toEqual(['0003 9000']);
+});
+
+test('no is no, however long the question stood with the tag in view', async () => {
+  const { phone, recording, show, saved } = await handsFree();
+  await phone.weigh(11);
+  await show(['T0001'], 200);
+  await phone.weigh(9);
+  await show(['T0001'], 25_000);
+  recording.clear();
+  await show(['T0001'], 1000);
+  await show(['T0002'], 1000);
+  expect([saved(), recording.stage.value.stage]).toEqual([['0001 11000'], 'idle']);
+});
+
+test('a tag that runs out with its bag unsaved is refused aloud, and only it can take that bag up again', async () => {
+  const { farm, phone, recording, show, saved } = await handsFree();
+  await show(['T0001'], 200);
+  await phone.weigh(55);
+  await farm.advance(4000);
+  expect([recording.picker.value, phone.hardware.cues]).toMatchObject([
+    { kind: 'lapsed' },
+    ['refused'],
+  ]);
+  phone.scale.load(30_000);
+  await show(['T0001'], 2000);
+  expect(saved()).toEqual(['0001 30000']);
+});
+
+test('the answer to who it is holds no longer than a tag', async () => {
+  const { farm, phone, recording, show, saved } = await handsFree();
+  await show(['T0001', 'T0002'], 200);
+  recording.choose('worker-0001');
+  await farm.advance(15_000);
+  await phone.weigh(15);
+  expect(saved()).toEqual([]);
+});
+
+test('nothing saves itself behind a keypad, or once it has closed', async () => {
+  const { farm, phone, recording, show, saved } = await handsFree();
+  await show(['T0001'], 200);
+  const resume = recording.pause();
+  await phone.weigh(15);
+  await show(['T0002'], 200);
+  resume();
+  await farm.advance(1000);
+  expect([saved(), recording.needsTap.value]).toEqual([[], true]);
+});
+
+test('the bag after a typed weight saves itself, although the scale lay empty all the while', async () => {
+  const { phone, recording, show, saved } = await handsFree();
+  recording.enterNumber('1');
+  recording.enterWeight('10');
+  await recording.save();
+  phone.scale.load(12_400);
+  await show(['T0002'], 2000);
+  expect(saved()).toEqual(['0001 10000', '0002 12400']);
 });

@@ -1,14 +1,14 @@
 import { normaliseCode, type Bag, type Worker } from '@harvest/domain';
-import { signal, type ReadonlySignal } from '@preact/signals-core';
+import { batch, computed, signal, type ReadonlySignal } from '@preact/signals-core';
 
 import type { Roster } from '../day/roster.ts';
 import { randomId } from '../ids.ts';
 import type { Ports } from '../ports.ts';
 
 /** Hands-free, a tag names the next bag for so long after it was last seen. */
-export const TAG_HOLD_MS = 5000;
+const TAG_HOLD_MS = 5000;
 /** A camera misses frames, so a tag has left the view only after so long without it. */
-export const TAG_GONE_MS = 1500;
+const TAG_GONE_MS = 1500;
 
 export interface Identified {
   kind: 'worker';
@@ -18,22 +18,24 @@ export interface Identified {
   bagId: string;
 }
 
-/** Who is at the scale. */
+/** Who is at the scale. `lapsed` is a worker whose tag ran out before any bag was saved. */
 export type Picker =
   | Identified
   | { kind: 'not_found'; code: string }
-  | { kind: 'inactive'; worker: Worker }
+  | { kind: 'inactive' | 'lapsed'; worker: Worker }
   | { kind: 'several'; candidates: Identified[] };
 
 export interface Pickers {
   current: ReadonlySignal<Picker | null>;
+  /** The picker is there by a tag of the last 5 s, and not by anything that somebody tapped. */
+  isHeld: ReadonlySignal<boolean>;
   /** Takes a typed number, or a tag when each save has its own tap. */
   identify: (roster: Roster, identifiedBy: Bag['identifiedBy'], code: string) => void;
-  /** Takes every sighting of a tag by a camera that stays open. */
-  sight: (roster: Roster, code: string) => void;
+  /** Takes every sighting by a camera that stays open. With no roster it only notes what is in view. */
+  sight: (roster: Roster | null, code: string) => void;
   /** Answers who it is, when there are several. */
   choose: (workerId: string) => void;
-  /** Keeps the picker until the save, however long ago the tag was seen. */
+  /** Keeps the picker until a tap, however long ago the tag was seen. */
   pin: () => void;
   clear: () => void;
 }
@@ -43,34 +45,40 @@ function workersOf(picker: Picker | null): Identified[] {
   return picker?.kind === 'worker' ? [picker] : [];
 }
 
-/** Follows tags and numbers, and never guesses between two people. */
-export function createPickers(ports: Pick<Ports, 'clock' | 'randomBytes' | 'cue'>): Pickers {
+/** Follows tags and numbers, and never guesses between two people. `onLeft` hears who went unsaved. */
+export function createPickers(
+  ports: Pick<Ports, 'clock' | 'randomBytes' | 'cue'>,
+  onLeft: (workerId: string | null) => void,
+): Pickers {
   const { clock } = ports;
   const current = signal<Picker | null>(null);
+  const hold = signal<{ tag: string; cancel: () => void } | null>(null);
   const lastSeenMs = new Map<string, number>();
-  let hold: { tag: string; cancel(): void } | null = null;
 
-  function pin(): void {
-    hold?.cancel();
-    hold = null;
+  function holdFor(tag: string | null): void {
+    hold.value?.cancel();
+    hold.value = tag === null ? null : { tag, cancel: clock.after(TAG_HOLD_MS, lapse) };
   }
 
-  function show(picker: Picker | null, heldTag?: string): void {
-    if (heldTag === undefined) pin();
-    else holdFor(heldTag);
-    current.value = picker;
+  function show(picker: Picker | null, heldTag: string | null = null): void {
+    batch(() => {
+      holdFor(heldTag);
+      current.value = picker;
+    });
     if (picker?.kind === 'several') ports.cue('question');
     else if (picker !== null && picker.kind !== 'worker') ports.cue('refused');
   }
 
-  function holdFor(tag: string): void {
-    pin();
-    hold = {
-      tag,
-      cancel: clock.after(TAG_HOLD_MS, () => {
-        show(null);
-      }),
-    };
+  function leave(): void {
+    const picker = current.value;
+    if (picker !== null) onLeft('worker' in picker ? picker.worker.id : null);
+  }
+
+  function lapse(): void {
+    const picker = current.value;
+    leave();
+    if (picker?.kind === 'worker') show({ kind: 'lapsed', worker: picker.worker }, '');
+    else show(null);
   }
 
   function lookUp(roster: Roster, identifiedBy: Bag['identifiedBy'], code: string): Picker {
@@ -92,8 +100,8 @@ export function createPickers(ports: Pick<Ports, 'clock' | 'randomBytes' | 'cue'
 
   function takeNewTag(found: Picker, tag: string): void {
     const waiting = workersOf(current.value);
-    // A tag that cannot be paid displaces whoever was waiting, since the bag may well be its owner's.
     if (found.kind !== 'worker' || waiting.every(({ bagId }) => bagId === found.bagId)) {
+      leave();
       show(found, tag);
     } else if (!waiting.some(({ bagId }) => bagId === found.bagId)) {
       show({ kind: 'several', candidates: [...waiting, found] });
@@ -102,21 +110,18 @@ export function createPickers(ports: Pick<Ports, 'clock' | 'randomBytes' | 'cue'
 
   return {
     current,
-    pin,
-    identify(roster, identifiedBy, code) {
-      show(lookUp(roster, identifiedBy, code));
-    },
+    isHeld: computed(() => hold.value !== null),
+    pin: () => holdFor(null),
+    clear: () => show(null),
+    identify: (roster, identifiedBy, code) => show(lookUp(roster, identifiedBy, code)),
     sight(roster, code) {
       const tag = normaliseCode(code);
-      if (isNewInView(tag)) takeNewTag(lookUp(roster, 'tag', code), tag);
-      else if (hold?.tag === tag) holdFor(tag);
+      if (isNewInView(tag) && roster !== null) takeNewTag(lookUp(roster, 'tag', code), tag);
+      else if (hold.value?.tag === tag) holdFor(tag);
     },
     choose(workerId) {
       const chosen = workersOf(current.value).find(({ worker }) => worker.id === workerId);
-      if (chosen !== undefined) show(chosen);
-    },
-    clear() {
-      show(null);
+      if (chosen !== undefined) show(chosen, normaliseCode(chosen.worker.tagCode));
     },
   };
 }

@@ -57,7 +57,7 @@ describe('saving', () => {
     hardware.beforeWrite = fullDisk;
     expect(await recording.save()).toBe('storage_failed');
     expect(recording.stage.value.stage).toBe('failed');
-    expect([bags(), recording.recent.value, hardware.cues]).toEqual([[], [], ['refused']]);
+    expect([bags(), recording.undoable.value, hardware.cues]).toEqual([[], [], ['refused']]);
     hardware.beforeWrite = () => undefined;
     expect(await recording.save()).toBe('saved');
     expect(bags().map((bag) => bag.id)).toEqual([bagId]);
@@ -219,7 +219,9 @@ describe('position', () => {
 
   test('a late fix does not bring an undone bag back', async () => {
     const { phone, farm, recording, hardware, bags, nowMs } = await atScale();
-    await recording.undo(await phone.record('1', 12.4));
+    const bagId = await phone.record('1', 12.4);
+    await farm.advance(500);
+    await recording.undo(bagId);
     hardware.gps.onFix(fixAt(nowMs()));
     await farm.advance(0);
     expect(bags()).toEqual([]);
@@ -257,16 +259,21 @@ describe('undo', () => {
   });
 
   test('each bag has its own window, and an undone bag can be saved for the right picker unasked', async () => {
-    const { phone, recording, bags } = await atScale();
+    const { phone, farm, recording, bags } = await atScale();
     const first = await phone.record('1', 10);
     const second = await phone.record('2', 11);
-    expect(recording.recent.value.map((saved) => saved.worker.name)).toEqual([
+    expect(recording.undoable.value.map((saved) => saved.worker.name)).toEqual([
       'Sipho Nkosi',
       'Thandiwe Dlamini',
     ]);
+    expect((await recording.undo(second)).code).toBe('too_soon');
+    await farm.advance(500);
     await recording.undo(second);
+    expect((await recording.undo(first)).code).toBe('too_soon');
+    expect(recording.last.value).toMatchObject({ kind: 'undone', weightGrams: 11_000 });
     recording.enterNumber('3');
     expect(await recording.save()).toBe('saved');
+    await farm.advance(500);
     await recording.undo(first);
     expect(bags()).toMatchObject([{ workerId: 'worker-0003', weightGrams: 11_000 }]);
   });
@@ -274,6 +281,7 @@ describe('undo', () => {
   test('an undo that cannot be written says so, and the bag still uploads', async () => {
     const { phone, farm, recording, hardware } = await atScale();
     const bagId = await phone.record('1', 12.4);
+    await farm.advance(500);
     hardware.beforeWrite = fullDisk;
     expect((await recording.undo(bagId)).code).toBe('storage_failed');
     hardware.beforeWrite = () => undefined;

@@ -12,7 +12,12 @@ import { trackLoads } from './loads.ts';
 import { judgeTypedWeight, type ManualWeightFault } from './manual-weight.ts';
 import { createPickers, type Picker } from './pickers.ts';
 import { createPositions, type LocationAccess } from './positions.ts';
-import { createSavedBags, type SavedBag, type UndoRefusal } from './saved-bags.ts';
+import {
+  createSavedBags,
+  type LastOutcome,
+  type SavedBag,
+  type UndoRefusal,
+} from './saved-bags.ts';
 import { createSaving, type SaveOutcome, type SaveStage } from './saving.ts';
 import type { UndoWindows } from './undo-windows.ts';
 import { judgeReading, type Weighed, type Weighing } from './weighing.ts';
@@ -31,10 +36,13 @@ export interface Recording {
   /** The scale has not been emptied since the last bag. */
   isLoadUsed: ReadonlySignal<boolean>;
   stage: ReadonlySignal<SaveStage>;
-  recent: ReadonlySignal<SavedBag[]>;
+  last: ReadonlySignal<LastOutcome | null>;
+  undoable: ReadonlySignal<SavedBag[]>;
   locationAccess: ReadonlySignal<LocationAccess>;
   /** Runs the GPS and hands-free saving while Recording is on screen, until the result is called. */
   attend: () => () => void;
+  /** Takes no new tag and saves nothing by itself while a keypad is open, until the result is called. */
+  pause: () => () => void;
   showTag: (code: string) => void;
   enterNumber: (workerNumber: string) => void;
   choose: (workerId: string) => void;
@@ -66,6 +74,7 @@ export interface RecordingOptions {
 export function createRecording(options: RecordingOptions): Recording {
   const { ports, user, activeDay, scale, handsFree } = options;
   const attendants = signal(0);
+  const pauses = signal(0);
   const isAttended = computed(() => attendants.value > 0 && options.foreground.value);
   const containerGrams = computed(() =>
     gramsFromKg(activeDay.value?.details.value.instruction.tareKg ?? 0),
@@ -77,7 +86,7 @@ export function createRecording(options: RecordingOptions): Recording {
   let formBagId: string | null = null;
   const weighing = computed(() => typed.value ?? reading.value);
   const loads = trackLoads(reading);
-  const pickers = createPickers(ports);
+  const pickers = createPickers(ports, loads.leave);
   const positions = createPositions(ports);
   const savedBags = createSavedBags({ ...options, positions });
   const saving = createSaving({ ...options, savedBags, loads, clearForm });
@@ -97,9 +106,10 @@ export function createRecording(options: RecordingOptions): Recording {
     typed.value = null;
   }
 
-  /** A weight typed before anybody is identified is for whoever comes, and then for nobody else. */
-  function dropAnothersWeight(picker: Picker | null): void {
+  function followPicker(picker: Picker | null): void {
+    if (picker !== null) savedBags.forgetLast();
     const bagId = picker?.kind === 'worker' ? picker.bagId : null;
+    // A weight typed before anybody is identified is for whoever comes, and then for nobody else.
     if (formBagId !== null && bagId !== formBagId) typed.value = null;
     formBagId = bagId;
   }
@@ -118,30 +128,38 @@ export function createRecording(options: RecordingOptions): Recording {
     return saving.begin(draftBag(form.value.value, { ...moment, load: loads.current() }));
   }
 
-  /** A typed number or weight is one slip from paying the wrong person, so it waits for a tap. */
-  const needsTap = computed(() => {
+  /** Only a tag that was just shown, over a load that nobody else has had, is sure enough to save itself. */
+  const isUnsure = computed(() => {
     const picker = pickers.current.value;
-    const isNumberTyped = picker?.kind === 'worker' && picker.identifiedBy === 'number';
-    const hasFailed = saving.stage.value.stage === 'failed';
-    return !handsFree.value || isNumberTyped || typed.value !== null || hasFailed;
+    if (picker?.kind !== 'worker') return false;
+    return !pickers.isHeld.value || (!loads.isUsed.value && loads.isInDoubtFor(picker.worker.id));
+  });
+  const needsTap = computed(() => {
+    const { stage } = saving.stage.value;
+    return (
+      !handsFree.value ||
+      stage === 'failed' ||
+      (stage === 'idle' && (isUnsure.value || typed.value !== null))
+    );
   });
   const savesItself = computed(() => {
     const isFree = !needsTap.value && isAttended.value && saving.stage.value.stage === 'idle';
     return isFree && form.value.ok && !loads.isUsed.value;
   });
+  const waitsForTap = computed(
+    () => handsFree.value && needsTap.value && form.value.ok && pickers.isHeld.value,
+  );
 
   function identify(identifiedBy: 'tag' | 'number', code: string): void {
     const roster = activeDay.value?.roster.value;
     const { stage } = saving.stage.value;
-    if (roster === undefined || stage === 'asking' || code.trim() === '') return;
+    if (roster === undefined || code.trim() === '') return;
     if (stage === 'writing') {
       // The next picker is already here, and the save is about to clear the form.
-      void saving.written().then(() => {
-        identify(identifiedBy, code);
-      });
+      void saving.written().then(() => identify(identifiedBy, code));
     } else if (identifiedBy === 'tag' && handsFree.value) {
-      pickers.sight(roster, code);
-    } else {
+      pickers.sight(stage === 'asking' || pauses.value > 0 ? null : roster, code);
+    } else if (stage !== 'asking') {
       pickers.identify(roster, identifiedBy, code);
     }
   }
@@ -152,8 +170,11 @@ export function createRecording(options: RecordingOptions): Recording {
     },
     activeDay.subscribe(clear),
     handsFree.subscribe(clear),
-    pickers.current.subscribe(dropAnothersWeight),
+    pickers.current.subscribe(followPicker),
     effect(() => (isAttended.value ? untracked(() => positions.watch()) : undefined)),
+    waitsForTap.subscribe((isWaiting) => {
+      if (isWaiting) ports.cue('question');
+    }),
     savesItself.subscribe((isDue) => {
       // One camera frame can hold two tags, which are reported one straight after the other.
       if (isDue) void Promise.resolve().then(() => (savesItself.value ? save() : null));
@@ -174,10 +195,19 @@ export function createRecording(options: RecordingOptions): Recording {
     needsTap,
     isLoadUsed: loads.isUsed,
     stage: saving.stage,
-    recent: savedBags.recent,
+    last: savedBags.last,
+    undoable: savedBags.undoable,
     locationAccess: positions.access,
     save,
-    clear,
+    clear() {
+      loads.leave(null);
+      clear();
+    },
+    pause() {
+      pickers.pin();
+      pauses.value += 1;
+      return () => void (pauses.value -= 1);
+    },
     confirm: () => saving.confirm(),
     written: () => saving.written(),
     attend() {

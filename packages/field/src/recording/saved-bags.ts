@@ -1,4 +1,10 @@
-import { loadOf, type Load, type Position, type Worker } from '@harvest/domain';
+import {
+  DUPLICATE_WINDOW_MS,
+  loadOf,
+  type Load,
+  type Position,
+  type Worker,
+} from '@harvest/domain';
 import { batch, computed, signal, type ReadonlySignal } from '@preact/signals-core';
 
 import { unsentBag } from '../day/bag-state.ts';
@@ -8,8 +14,6 @@ import type { Ports } from '../ports.ts';
 import type { Draft } from './draft.ts';
 import type { Positions } from './positions.ts';
 import type { UndoWindows } from './undo-windows.ts';
-
-export const DUPLICATE_WINDOW_MS = 20_000;
 
 /** A bag that was saved moments ago. */
 export interface SavedBag {
@@ -22,12 +26,22 @@ export interface SavedBag {
   undoEndsAtMs: number | null;
 }
 
-export type UndoRefusal = 'too_late' | 'storage_failed';
+/** What the picker at the scale is shown, until the next one is identified. */
+export type LastOutcome =
+  ({ kind: 'saved' } & SavedBag) | { kind: 'undone'; worker: Worker; weightGrams: number };
+
+/** `too_soon` is a tap that came just as the buttons moved, and was meant for another. */
+export type UndoRefusal = 'too_soon' | 'too_late' | 'storage_failed';
+
+/** Longer than a double tap, or a thumb that is already on its way down. */
+const SETTLE_MS = 500;
 
 /** Writes bags, and remembers the last few for Undo and for the duplicate question. */
 export interface SavedBags {
-  /** Newest first: the last bag, and any other that can still be undone. */
-  recent: ReadonlySignal<SavedBag[]>;
+  /** Newest first. */
+  undoable: ReadonlySignal<SavedBag[]>;
+  last: ReadonlySignal<LastOutcome | null>;
+  forgetLast: () => void;
   /** Rejects, with nothing changed, if the store fails. `onSaved` is shown in the same frame. */
   commit: (draft: Draft, onSaved: () => void) => Promise<void>;
   /** Gives the draft of the bag that it has deleted. */
@@ -60,6 +74,8 @@ function stillCounts({ draft }: Save): boolean {
 export function createSavedBags(options: SavedBagsOptions): SavedBags {
   const { ports, activeDay, undoWindows, positions } = options;
   const saves = signal<Save[]>([]);
+  const lastSave = signal<{ save: Save; isUndone: boolean } | null>(null);
+  let changedAtMs = -Infinity;
 
   function present({ draft: { bag, day, worker } }: Save): SavedBag {
     const endsAtMs = undoWindows.endsAtMs.value.get(bag.id) ?? Infinity;
@@ -84,17 +100,34 @@ export function createSavedBags(options: SavedBagsOptions): SavedBags {
   function remember(draft: Draft): void {
     const atMs = ports.clock.elapsedMs();
     const young = saves.value.filter((save) => atMs - save.atMs < DUPLICATE_WINDOW_MS);
-    saves.value = [{ draft, atMs }, ...young];
+    const save = { draft, atMs };
+    saves.value = [save, ...young];
+    lastSave.value = { save, isUndone: false };
+    changedAtMs = atMs;
     undoWindows.start(draft.bag.id);
   }
 
   return {
-    recent: computed(() =>
+    undoable: computed(() =>
       saves.value
         .filter((save) => save.draft.day === activeDay.value && stillCounts(save))
         .map(present)
-        .filter((saved, index) => index === 0 || saved.undoEndsAtMs !== null),
+        .filter((saved) => saved.undoEndsAtMs !== null),
     ),
+    last: computed((): LastOutcome | null => {
+      const { save, isUndone } = lastSave.value ?? {};
+      if (save?.draft.day !== activeDay.value) return null;
+      if (isUndone)
+        return {
+          kind: 'undone',
+          worker: save.draft.worker,
+          weightGrams: save.draft.bag.weightGrams,
+        };
+      return stillCounts(save) ? { kind: 'saved', ...present(save) } : null;
+    }),
+    forgetLast() {
+      lastSave.value = null;
+    },
     async commit(draft, onSaved) {
       const lateFix = draft.bag.lat === null ? positions.soon() : null;
       undoWindows.hold(draft.bag.id);
@@ -112,8 +145,10 @@ export function createSavedBags(options: SavedBagsOptions): SavedBags {
     },
     async undo(bagId) {
       const save = saves.value.find(({ draft }) => draft.bag.id === bagId);
+      if (ports.clock.elapsedMs() - changedAtMs < SETTLE_MS) return 'too_soon';
       if (save === undefined || !undoWindows.isOpen(bagId)) return 'too_late';
       undoWindows.hold(bagId);
+      changedAtMs = ports.clock.elapsedMs();
       try {
         await save.draft.day.change(() => ({ removedBagIds: [bagId] }));
       } catch (error) {
@@ -122,6 +157,8 @@ export function createSavedBags(options: SavedBagsOptions): SavedBags {
         return 'storage_failed';
       }
       undoWindows.end(bagId);
+      lastSave.value = { save, isUndone: true };
+      changedAtMs = ports.clock.elapsedMs();
       return save.draft;
     },
     duplicateAgeMs(workerId) {

@@ -8,6 +8,8 @@ export interface RetryLoop {
   wake: () => void;
   /** Forgets the backoff and runs a round. Resolves when one that began after the call has ended. */
   retryNow: () => Promise<void>;
+  /** Cuts the present wait short. If that round fails too, the next wait is longer still. */
+  tryEarly: () => void;
   isBackingOff: () => boolean;
   /** Resolves when the round that is under way has ended. */
   stop: () => Promise<void>;
@@ -58,6 +60,10 @@ export function createRetryLoop(clock: Clock, round: () => Promise<boolean>): Re
     retryNow() {
       isRetryAsked = true;
       return schedule();
+    },
+    tryEarly() {
+      endBackoff();
+      void schedule();
     },
     isBackingOff: () => cancelBackoff !== null,
     async stop() {

@@ -72,7 +72,7 @@ export function startSync(options: SyncOptions): Sync {
 
   async function probe(): Promise<void> {
     const isWorthIt = loop.isBackingOff() && status.value.failure !== 'session_expired';
-    if (foreground.value && isWorthIt && (await options.isReachable())) await retryNow();
+    if (foreground.value && isWorthIt && (await options.isReachable())) loop.tryEarly();
   }
 
   const stops = [

@@ -98,7 +98,7 @@ export async function launchTestPhone(options: TestPhoneOptions): Promise<TestPh
       await list.refresh();
       const { id } = orThrow(list.view.value.instructions?.[index], 'such instruction');
       valueOrThrow(await instructions.checkOut(id));
-      valueOrThrow(await bins.change());
+      if (bins.current.value === null) valueOrThrow(await bins.change());
       await (organisation.demo ? preferences.demoScale : preferences.scale).set(paired);
       recording.attend();
       await advance(SETTLE_MS);
@@ -116,7 +116,7 @@ export async function launchTestPhone(options: TestPhoneOptions): Promise<TestPh
       const first = await recording.save();
       const outcome = first === 'asking' ? await recording.confirm() : first;
       return orThrow(
-        outcome === 'saved' ? recording.recent.value[0] : null,
+        outcome === 'saved' ? recording.undoable.value[0] : null,
         `bag: ${String(outcome)}`,
       ).bagId;
     },

@@ -25,6 +25,7 @@ export const BIN_REFUSALS: Record<BinRefusal, MessageDescriptor> = {
   no_checkout: msg`Check the instruction out first`,
   bad_number: msg`That is not a bin number. A bin number has at most ${MAX_BIN_NUMBER_LENGTH} characters.`,
   same_bin: msg`That is the bin that you are filling now.`,
+  bin_empty: msg`This bin has no bags yet.`,
   bin_full: msg`Somebody has just closed that bin.`,
 };
 
@@ -40,7 +41,7 @@ const styles = StyleSheet.create({
 });
 
 /** The number is shown before it is used, because the camera may have caught a picker's tag. */
-function BinNumberSheet({ onClose }: { onClose: () => void }): ReactNode {
+export function BinNumberSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useLingui();
   const { bins } = useWorkspace();
   const [number, setNumber] = useState('');
@@ -84,16 +85,12 @@ function BinNumberSheet({ onClose }: { onClose: () => void }): ReactNode {
 }
 
 /** Opens the next bin, by the automatic number or a scanned one, and closes the current one. */
-export function BinActions(): ReactNode {
+export function BinActions({ onScan }: { onScan: () => void }): ReactNode {
   const { t } = useLingui();
   const { bins } = useWorkspace();
   const hasBin = useSnapshot(bins.current) !== null;
   const number = useSnapshot(bins.nextNumber) ?? '';
-  const [isScanning, setIsScanning] = useState(false);
   const { run, refusal } = useAction<BinRefusal>();
-  const setScanning = (next: boolean) => (): void => {
-    setIsScanning(next);
-  };
   return (
     <>
       <Notice slim tone="bad" text={useWords(BIN_REFUSALS, refusal)} />
@@ -109,11 +106,10 @@ export function BinActions(): ReactNode {
           icon={ScanLineIcon}
           label={t`Scan bin number`}
           colour={tones.good.colour}
-          onPress={setScanning(true)}
+          onPress={onScan}
           style={styles.scan}
         />
       </Row>
-      {isScanning && <BinNumberSheet onClose={setScanning(false)} />}
     </>
   );
 }

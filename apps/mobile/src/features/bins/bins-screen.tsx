@@ -2,7 +2,7 @@ import { formatWholeKg } from '@harvest/domain';
 import type { BinRefusal, BinView } from '@harvest/field';
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useDay, useSnapshot, useWhileShown, useWorkspace } from '@/engine/hooks.ts';
@@ -20,7 +20,7 @@ import { space, tones } from '@/ui/theme.ts';
 
 import { useWords } from '../wording/failures.ts';
 import { useFormat } from '../wording/use-format.ts';
-import { BIN_REFUSALS, BinActions } from './bin-actions.tsx';
+import { BIN_REFUSALS, BinActions, BinNumberSheet } from './bin-actions.tsx';
 
 const styles = StyleSheet.create({
   card: { marginBottom: space.s },
@@ -79,6 +79,7 @@ export function BinsScreen(): ReactNode {
   const { isRecording } = useDay();
   const all = useSnapshot(bins.all);
   const { run, refusal } = useAction<BinRefusal>();
+  const [isScanning, setIsScanning] = useState(false);
   const refusalText = useWords(BIN_REFUSALS, refusal);
   useWhileShown(instructions.watchActive);
   const fillerOf = (bin: BinView): (() => unknown) | null =>
@@ -106,9 +107,10 @@ export function BinsScreen(): ReactNode {
       {isRecording && (
         <Actions>
           <Notice slim tone="bad" text={refusalText} />
-          <BinActions />
+          <BinActions onScan={() => setIsScanning(true)} />
         </Actions>
       )}
+      {isScanning && <BinNumberSheet onClose={() => setIsScanning(false)} />}
     </>
   );
 }

@@ -16,7 +16,7 @@ const styles = StyleSheet.create({
   frame: {
     flexGrow: 1,
     flexShrink: 1,
-    minHeight: TOUCH_SIZE,
+    minHeight: 2 * TOUCH_SIZE,
     borderRadius: radius.card,
     backgroundColor: colours.night,
     overflow: 'hidden',

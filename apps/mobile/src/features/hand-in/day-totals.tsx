@@ -43,7 +43,7 @@ export function Totals({
   return (
     <Column>
       <Row>
-        <Tile figure={format.roundKg(gramsFromKg(kg))} label="kg" />
+        <Tile figure={format.kg(gramsFromKg(kg))} label="kg" />
         <Tile
           figure={formatCount(bags)}
           label={t`${plural(bags, { one: 'bag', other: 'bags' })}`}
@@ -82,11 +82,11 @@ export function BelowTarget({
         <Row key={workerId} role="group" aria-label={name} style={styles.worker}>
           <Text fill>{name}</Text>
           <Text variant="small" muted>
-            <Text variant="strong">{format.roundKg(gramsFromKg(kg))}</Text>
+            <Text variant="strong">{format.kg(gramsFromKg(kg))}</Text>
             {' kg'}
           </Text>
           <Text variant="strong" colour={tones.bad.colour} style={styles.short}>
-            {format.roundKg(gramsFromKg(kg) - targetGrams)}
+            {format.kg(gramsFromKg(kg) - targetGrams)}
           </Text>
         </Row>
       ))}

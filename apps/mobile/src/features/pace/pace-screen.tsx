@@ -86,7 +86,7 @@ function WorkerLine({
             <Text variant="strong" fill>
               {worker.name}
             </Text>
-            <Kilograms kg={format.roundKg(grams)} />
+            <Kilograms kg={format.kg(grams)} />
             <Text variant="strong" colour={tones[tone].colour} style={styles.percent}>
               {percent}
             </Text>

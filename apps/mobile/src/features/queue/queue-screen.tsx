@@ -1,7 +1,7 @@
-import type { QueuedBag } from '@harvest/field';
+import type { ConfirmFile, QueuedBag } from '@harvest/field';
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { useSnapshot, useWorkspace } from '@/engine/hooks.ts';
 import { useAction } from '@/engine/use-action.ts';
@@ -10,7 +10,9 @@ import { Empty } from '@/ui/empty.tsx';
 import { CheckIcon, CloudOffIcon, DownloadIcon, InboxIcon, RefreshCwIcon } from '@/ui/icons.ts';
 import { Notice } from '@/ui/notice.tsx';
 import { Actions, Frame, ListBody } from '@/ui/page.tsx';
+import { Sheet } from '@/ui/sheet.tsx';
 import { CardPart } from '@/ui/stack.tsx';
+import { Text } from '@/ui/text.tsx';
 
 import { BagLine } from '../bags/bag-line.tsx';
 import { Header } from '../shell/header.tsx';
@@ -54,6 +56,13 @@ function QueueActions({ bags }: { bags: QueuedBag[] }): ReactNode {
   const { queue } = useWorkspace();
   const retrying = useAction<'storage_failed'>();
   const other = useAction<'storage_failed' | 'cancelled'>();
+  const [confirmFile, setConfirmFile] = useState<ConfirmFile | null>(null);
+  const closeQuestion = (): void => setConfirmFile(null);
+  const saveToFile: typeof queue.saveToFile = async () => {
+    const saved = await queue.saveToFile();
+    if (saved.ok && bags.length > 0) setConfirmFile(() => saved.value);
+    return saved;
+  };
   const hasFailed = retrying.refusal !== null || other.refusal === 'storage_failed';
   const hasHeld = bags.some((queued) => queued.isHeld);
   const isAllHeld = hasHeld && bags.every((queued) => queued.isHeld);
@@ -64,7 +73,7 @@ function QueueActions({ bags }: { bags: QueuedBag[] }): ReactNode {
         look="quiet"
         icon={DownloadIcon}
         label={t`Save bags to a file`}
-        onPress={() => other.run(queue.saveToFile)}
+        onPress={() => other.run(saveToFile)}
       />
       {hasHeld && (
         <Button
@@ -82,6 +91,24 @@ function QueueActions({ bags }: { bags: QueuedBag[] }): ReactNode {
           busy={retrying.isBusy}
           onPress={() => retrying.run(queue.retryNow)}
         />
+      )}
+      {confirmFile && (
+        <Sheet
+          title={t`Is the file safe?`}
+          onClose={closeQuestion}
+          actions={
+            <>
+              <Button label={t`No`} onPress={closeQuestion} />
+              <Button
+                main
+                label={t`Yes, it is safe`}
+                onPress={() => other.run(confirmFile).then(closeQuestion)}
+              />
+            </>
+          }
+        >
+          <Text>{t`Say yes only if you have sent it to the office, or kept it where you can find it.`}</Text>
+        </Sheet>
       )}
     </Actions>
   );

@@ -1,4 +1,5 @@
 import type { Picker } from '@harvest/field';
+import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -14,6 +15,12 @@ import { useFormat } from '../wording/use-format.ts';
 
 /** A longer name than this would not fit one line in the largest type. */
 const SHORT_NAME_LENGTH = 18;
+
+const REFUSALS = {
+  not_found: msg`Worker not found`,
+  inactive: msg`Worker inactive`,
+  lapsed: msg`No bag was saved`,
+};
 
 const styles = StyleSheet.create({
   card: { minHeight: 66, paddingVertical: 6, paddingRight: 0, justifyContent: 'center' },
@@ -73,12 +80,12 @@ export function PickerCard({ picker }: { picker: Picker | null }): ReactNode {
         {isRefused ? (
           <Column role="alert" gap="none" fill>
             <Text variant="title" colour={tones.bad.colour}>
-              {picker.kind === 'inactive' ? t`Worker inactive` : t`Worker not found`}
+              {t(REFUSALS[picker.kind])}
             </Text>
             <Text variant="small" numberOfLines={1}>
-              {picker.kind === 'inactive'
-                ? `${picker.worker.workerNumber} · ${picker.worker.name}`
-                : picker.code}
+              {picker.kind === 'not_found'
+                ? picker.code
+                : `${picker.worker.workerNumber} · ${picker.worker.name}`}
             </Text>
           </Column>
         ) : (

@@ -35,7 +35,7 @@ function DoubtNotice({ doubt }: { doubt: Doubt }): ReactNode {
     return <Notice tone="waiting" text={t`The scale has not been emptied since the last bag.`} />;
   }
   const { secondsAgo } = doubt;
-  const text = t`${plural(secondsAgo, { one: 'A bag was saved for this picker # second ago.', other: 'A bag was saved for this picker # seconds ago.' })}`;
+  const text = t`${plural(secondsAgo, { 0: 'A bag was saved for this picker just now.', one: 'A bag was saved for this picker # second ago.', other: 'A bag was saved for this picker # seconds ago.' })}`;
   return <Notice tone="waiting" text={text} />;
 }
 
@@ -94,7 +94,7 @@ export function UndoRefused({
   refusal,
   onClose,
 }: {
-  refusal: UndoRefusal;
+  refusal: Exclude<UndoRefusal, 'too_soon'>;
   onClose: () => void;
 }): ReactNode {
   const { t } = useLingui();

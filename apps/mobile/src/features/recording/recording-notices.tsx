@@ -40,7 +40,7 @@ export function RecordingNotices(): ReactNode {
           tone="waiting"
           icon={MapPinOffIcon}
           text={t`Location is off. Bags still save.`}
-          onPress={openSystemSettings}
+          onPress={access === 'denied' ? openSystemSettings : null}
         />
       )}
     </>

@@ -1,109 +1,124 @@
 import type { UndoRefusal } from '@harvest/field';
 import { useLingui } from '@lingui/react/macro';
 import { Redirect, useIsFocused } from 'expo-router';
-import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { useDay, useEngine, useSnapshot, useWhileShown, useWorkspace } from '@/engine/hooks.ts';
 import { useAction } from '@/engine/use-action.ts';
 import { KeepAwake } from '@/platform/keep-awake';
 import { KeyboardReader } from '@/platform/keyboard-reader';
-import { Button } from '@/ui/button.tsx';
-import { KeyboardIcon, ScanLineIcon, XIcon } from '@/ui/icons.ts';
-import { Column, Row } from '@/ui/stack.tsx';
+import { Column } from '@/ui/stack.tsx';
 import { FontScaleLimit } from '@/ui/text.tsx';
 import { DENSE_FONT_SCALE, space } from '@/ui/theme.ts';
 
+import { BinNumberSheet } from '../bins/bin-actions.tsx';
 import { Viewfinder } from '../camera/viewfinder.tsx';
 import { SimulatorPanel } from '../scale/simulator-panel.tsx';
 import { BinStrip } from './bin-strip.tsx';
 import { ManualWeightSheet, NumberSheet } from './entry-sheets.tsx';
-import { HandsFreeToggle } from './hands-free-toggle.tsx';
 import { MainAction } from './main-action.tsx';
 import { PickerCard } from './picker-card.tsx';
 import { Questions, UndoRefused } from './questions.tsx';
 import { RecordingNotices } from './recording-notices.tsx';
-import { SavedCard, UndoRow } from './saved-bags.tsx';
+import { SavedCard, UndoneCard, UndoRow } from './saved-bags.tsx';
+import { Tools } from './tools.tsx';
 import { WeightCard } from './weight-card.tsx';
 
 const styles = StyleSheet.create({
-  form: { paddingHorizontal: space.m, paddingVertical: space.s, overflow: 'hidden' },
+  form: { paddingHorizontal: space.m, paddingVertical: space.s },
+  cards: { flexGrow: 1, gap: space.s },
 });
 
-type Entry = 'camera' | 'number' | 'weight' | null;
+type Entry = 'camera' | 'number' | 'weight' | 'bin' | null;
 
-function Form(): ReactNode {
-  const { t } = useLingui();
+interface CardsProps {
+  isHandsFree: boolean;
+  camera: ReactNode;
+  onManual: () => void;
+}
+
+/** Who is at the scale, or what has just happened there, and the weight. */
+function Cards({ isHandsFree, camera, onManual }: CardsProps): ReactNode {
   const { recording } = useWorkspace();
-  const isHandsFree = useSnapshot(useEngine().device.preferences.handsFree.value) === true;
   const picker = useSnapshot(recording.picker);
-  const recent = useSnapshot(recording.recent);
-  const isShown = useIsFocused();
-  const [entry, setEntry] = useState<Entry>(null);
-  const undoing = useAction<UndoRefusal>();
-  const torch = useState(false);
-  useWhileShown(recording.attend);
-
-  const open = (next: Entry) => (): void => {
-    setEntry(next);
-  };
-  function takeTag(code: string): void {
-    recording.showTag(code);
-    if (entry === 'camera') setEntry(null);
-  }
-
-  const isTyping = entry === 'number' || entry === 'weight';
-  const hasCamera = isHandsFree || entry === 'camera';
-  const [last] = recent;
-  const isLastShown = picker === null && (isHandsFree || last?.undoEndsAtMs !== null);
-  const saved = isLastShown ? last : undefined;
-  const undoable = recent.filter((bag) => bag !== saved && bag.undoEndsAtMs !== null);
-  const undo = (bagId: string): Promise<boolean> => undoing.run(() => recording.undo(bagId));
+  const last = useSnapshot(recording.last);
+  const { run, refusal, reset } = useAction<UndoRefusal>();
+  const saved = last?.kind === 'saved' && (isHandsFree || last.undoEndsAtMs !== null) ? last : null;
+  const undone = last?.kind === 'undone' ? last : null;
+  const earlier = useSnapshot(recording.undoable).filter(({ bagId }) => bagId !== saved?.bagId);
+  const undo = (bagId: string): Promise<boolean> => run(() => recording.undo(bagId));
   return (
-    <Column fill style={styles.form}>
-      {isShown && <KeepAwake />}
-      {isShown && !isTyping && <KeyboardReader onCode={takeTag} />}
+    // It scrolls only where large type and several notices leave no other way to keep Save in sight.
+    <ScrollView keyboardShouldPersistTaps="always" contentContainerStyle={styles.cards}>
       <SimulatorPanel />
       <RecordingNotices />
       {saved && (
         <SavedCard
           saved={saved}
           onUndo={undo}
-          isLow={hasCamera || undoable.length > 0}
-          fills={!hasCamera}
+          isLow={Boolean(camera) || earlier.length > 0}
+          fills={!camera}
         />
       )}
-      {(picker !== null || (!saved && !hasCamera)) && <PickerCard picker={picker} />}
-      <UndoRow bags={undoable} onUndo={undo} />
-      {hasCamera && isShown && (
-        <Viewfinder
-          prompt={isHandsFree ? t`Show the next tag` : t`Show the tag`}
-          instead={t`Use Enter number.`}
-          onCode={isTyping ? () => undefined : takeTag}
-          torch={torch}
-        />
+      {undone && <UndoneCard {...undone} />}
+      {(picker !== null || !(saved ?? undone ?? camera)) && <PickerCard picker={picker} />}
+      {camera}
+      <WeightCard isSlim={Boolean(saved ?? camera)} onManual={onManual} />
+      <UndoRow bags={earlier} onUndo={undo} />
+      {refusal !== null && refusal !== 'too_soon' && (
+        <UndoRefused refusal={refusal} onClose={reset} />
       )}
-      <WeightCard isSlim={hasCamera || saved !== undefined} onManual={open('weight')} />
-      <Row>
-        {isHandsFree && <HandsFreeToggle />}
-        {!isHandsFree && hasCamera && (
-          <Button fill icon={XIcon} label={t`Stop scanning`} onPress={open(null)} />
-        )}
-        {!hasCamera && (
-          <Button fill icon={ScanLineIcon} label={t`Scan tag`} onPress={open('camera')} />
-        )}
-        <Button fill icon={KeyboardIcon} label={t`Enter number`} onPress={open('number')} />
-      </Row>
-      <MainAction />
-      {entry === 'number' && <NumberSheet onClose={open(null)} />}
-      {entry === 'weight' && <ManualWeightSheet onClose={open(null)} />}
+    </ScrollView>
+  );
+}
+
+function Form(): ReactNode {
+  const { t } = useLingui();
+  const { recording } = useWorkspace();
+  const isHandsFree = useSnapshot(useEngine().device.preferences.handsFree.value) === true;
+  const isShown = useIsFocused();
+  const [entry, setEntry] = useState<Entry>(null);
+  const torch = useState(false);
+  const hasSheet = entry !== null && entry !== 'camera';
+  useWhileShown(recording.attend);
+  useEffect(() => (hasSheet ? recording.pause() : undefined), [hasSheet, recording]);
+
+  const close = (): void => setEntry(null);
+  function takeTag(code: string): void {
+    recording.showTag(code);
+    if (entry === 'camera') close();
+  }
+
+  // Android has one camera for all views, so the bin's sheet must have it to itself.
+  const camera = isShown && entry !== 'bin' && (isHandsFree || entry === 'camera') && (
+    <Viewfinder
+      prompt={isHandsFree ? t`Show the next tag` : t`Show the tag`}
+      instead={t`Use Enter number.`}
+      onCode={takeTag}
+      torch={torch}
+    />
+  );
+  return (
+    <Column fill style={styles.form}>
+      {isShown && <KeepAwake />}
+      {isShown && !hasSheet && <KeyboardReader onCode={takeTag} />}
+      <Cards isHandsFree={isHandsFree} camera={camera} onManual={() => setEntry('weight')} />
+      <Tools
+        isScanning={entry === 'camera'}
+        onScan={(isOn) => setEntry(isOn ? 'camera' : null)}
+        onEnterNumber={() => setEntry('number')}
+      />
+      <MainAction onScanBin={() => setEntry('bin')} />
+      {entry === 'number' && <NumberSheet onClose={close} />}
+      {entry === 'weight' && <ManualWeightSheet onClose={close} />}
+      {entry === 'bin' && <BinNumberSheet onClose={close} />}
       <Questions />
-      {undoing.refusal && <UndoRefused refusal={undoing.refusal} onClose={undoing.reset} />}
     </Column>
   );
 }
 
-/** The screen at the scale. It never scrolls: the weight takes whatever room is left. */
+/** The screen at the scale. The weight takes whatever room is left. */
 export function RecordingScreen(): ReactNode {
   if (!useDay().isRecording) return <Redirect href="/overview" />;
   return (

@@ -2,12 +2,14 @@ import type { SavedBag } from '@harvest/field';
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { useEffect, useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useEngine } from '@/engine/hooks.ts';
 import { Button } from '@/ui/button.tsx';
 import { CheckIcon, Undo2Icon } from '@/ui/icons.ts';
+import { Notice } from '@/ui/notice.tsx';
 import { Column, Row } from '@/ui/stack.tsx';
+import { Tap } from '@/ui/tap.tsx';
 import { Text } from '@/ui/text.tsx';
 import { colours, radius, space, tones } from '@/ui/theme.ts';
 
@@ -25,8 +27,16 @@ const styles = StyleSheet.create({
   },
   fills: { flexGrow: 1 },
   spread: { justifyContent: 'space-between' },
-  row: { flexGrow: 0, flexShrink: 0 },
-  chips: { gap: space.s },
+  // Of one width, so that none moves under a thumb when the oldest runs out.
+  chip: {
+    flexBasis: '32.5%',
+    flexShrink: 1,
+    paddingHorizontal: space.s,
+    borderWidth: 2,
+    borderColor: tones.good.colour,
+    borderRadius: radius.control,
+    backgroundColor: colours.card,
+  },
 });
 
 type OnUndo = (bagId: string) => unknown;
@@ -48,22 +58,38 @@ interface UndoProps {
   saved: SavedBag;
   endsAtMs: number;
   onUndo: OnUndo;
-  /** On the saved bag's own card the name is already there. */
-  isOnCard?: boolean;
 }
 
-function UndoButton({ saved, endsAtMs, onUndo, isOnCard }: UndoProps): ReactNode {
+function UndoButton({ saved, endsAtMs, onUndo }: UndoProps): ReactNode {
+  const { t } = useLingui();
+  const seconds = useSecondsLeft(endsAtMs);
+  const { name } = saved.worker;
+  const label = t`Undo ${seconds}`;
+  return (
+    <Button
+      look="white"
+      icon={Undo2Icon}
+      label={label}
+      name={`${label} ${name}`}
+      onPress={() => onUndo(saved.bagId)}
+    />
+  );
+}
+
+function UndoChip({ saved, endsAtMs, onUndo }: UndoProps): ReactNode {
   const { t } = useLingui();
   const seconds = useSecondsLeft(endsAtMs);
   const { name } = saved.worker;
   return (
-    <Button
-      look={isOnCard ? 'white' : 'outline'}
-      icon={Undo2Icon}
-      label={isOnCard ? t`Undo ${seconds}` : `${name} ${String(seconds)}`}
-      name={t`Undo the bag of ${name}`}
-      onPress={() => onUndo(saved.bagId)}
-    />
+    <Tap onPress={() => onUndo(saved.bagId)} style={styles.chip}>
+      <Row gap="xs">
+        <Undo2Icon size={16} color={tones.good.colour} />
+        <Text variant="tiny" colour={tones.good.colour}>{t`Undo ${seconds}`}</Text>
+      </Row>
+      <Text variant="label" numberOfLines={1}>
+        {name}
+      </Text>
+    </Tap>
   );
 }
 
@@ -85,7 +111,7 @@ export function SavedCard({ saved, onUndo, isLow, fills }: CardProps): ReactNode
     <BigWeight kg={format.kg(saved.weightGrams)} size={isLow ? 44 : 60} colour={colours.card} />
   );
   const undo = undoEndsAtMs !== null && (
-    <UndoButton key={bagId} isOnCard saved={saved} endsAtMs={undoEndsAtMs} onUndo={onUndo} />
+    <UndoButton key={bagId} saved={saved} endsAtMs={undoEndsAtMs} onUndo={onUndo} />
   );
   const today = <Text variant="heading" colour={colours.card}>{t`Today ${total} kg`}</Text>;
   const count = (
@@ -135,16 +161,11 @@ export function SavedCard({ saved, onUndo, isLow, fills }: CardProps): ReactNode
 export function UndoRow({ bags, onUndo }: { bags: SavedBag[]; onUndo: OnUndo }): ReactNode {
   if (bags.length === 0) return null;
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.row}
-      contentContainerStyle={styles.chips}
-    >
+    <Row gap="xs">
       {bags.map(
         (saved) =>
           saved.undoEndsAtMs !== null && (
-            <UndoButton
+            <UndoChip
               key={saved.bagId}
               saved={saved}
               endsAtMs={saved.undoEndsAtMs}
@@ -152,6 +173,16 @@ export function UndoRow({ bags, onUndo }: { bags: SavedBag[]; onUndo: OnUndo }):
             />
           ),
       )}
-    </ScrollView>
+    </Row>
   );
+}
+
+/** Takes the saved bag's place after Undo, so that it is plain which bag has gone. */
+export function UndoneCard({
+  worker: { name },
+  weightGrams,
+}: Pick<SavedBag, 'worker' | 'weightGrams'>): ReactNode {
+  const { t } = useLingui();
+  const kg = useFormat().kg(weightGrams);
+  return <Notice tone="waiting" icon={Undo2Icon} text={t`Undone: ${kg} kg of ${name}`} />;
 }

@@ -11,18 +11,17 @@ import { Pill } from '@/ui/pill.tsx';
 import { Card, Column, Row } from '@/ui/stack.tsx';
 import { IconTap } from '@/ui/tap.tsx';
 import { Text } from '@/ui/text.tsx';
-import { colours, space, tones } from '@/ui/theme.ts';
+import { colours, space, tones, TOUCH_SIZE } from '@/ui/theme.ts';
 
 import { ConnectScaleButton } from '../scale/connect-scale-button.tsx';
 import { useFormat } from '../wording/use-format.ts';
 import { BigWeight } from './big-weight.tsx';
-import { HandsFreeToggle } from './hands-free-toggle.tsx';
 import { WEIGHT_STATES } from './weight-words.ts';
 
 const LARGEST_SIZE = 96;
 const SLIM_SIZE = 30;
-/** What the card needs besides the number: its state, and the row of controls. */
-const ROOM_AROUND_NUMBER = 96;
+/** What the card needs besides the number: the tare, and the row with its state. */
+const ROOM_AROUND_NUMBER = 74;
 
 const styles = StyleSheet.create({
   card: { minHeight: 54, paddingVertical: 2, paddingHorizontal: space.m, justifyContent: 'center' },
@@ -33,6 +32,8 @@ const styles = StyleSheet.create({
     paddingVertical: 0,
     paddingHorizontal: space.m - 2,
   },
+  large: { flexGrow: 1, flexBasis: 0 },
+  foot: { minHeight: TOUCH_SIZE },
   reading: { alignItems: 'center', justifyContent: 'center' },
   spread: { justifyContent: 'space-between' },
   state: { flexShrink: 1, justifyContent: 'flex-end' },
@@ -52,12 +53,12 @@ function StatePill({ weighing, large }: { weighing: Weighing; large?: boolean })
 }
 
 /** The only part of the screen that is drawn again for each frame from the scale. */
-function Reading({ size }: { size: number }): ReactNode {
+function Reading({ size, manual }: { size: number; manual: ReactNode }): ReactNode {
   const { t } = useLingui();
   const format = useFormat();
   const weighing = useSnapshot(useWorkspace().recording.weighing);
   const isSlim = size === SLIM_SIZE;
-  if (weighing.state === 'no_scale') return <ConnectScaleButton />;
+  const hasScale = weighing.state !== 'no_scale';
   const weighed = 'netGrams' in weighing ? weighing : null;
   const kg = weighed && format.kg(weighed.state === 'empty' ? 0 : weighed.netGrams);
   const hasTare = weighed !== null && weighed.tareGrams > 0 && weighed.state !== 'empty';
@@ -73,23 +74,35 @@ function Reading({ size }: { size: number }): ReactNode {
   );
   if (isSlim) {
     return (
-      <Row fill style={styles.spread}>
-        <Column gap="none">
-          {number}
-          {subtraction}
-        </Column>
-        <Row style={styles.state}>
-          <StatePill weighing={weighing} />
-        </Row>
+      <Row gap="xs">
+        {hasScale ? (
+          <Row fill style={styles.spread}>
+            <Column gap="none">
+              {number}
+              {subtraction}
+            </Column>
+            <Row style={styles.state}>
+              <StatePill weighing={weighing} />
+            </Row>
+          </Row>
+        ) : (
+          <Column fill>
+            <ConnectScaleButton />
+          </Column>
+        )}
+        {manual}
       </Row>
     );
   }
   return (
     <>
-      {number}
-      <Row>
+      <Column fill gap="none" style={styles.reading}>
+        {hasScale ? number : <ConnectScaleButton />}
         {subtraction}
+      </Column>
+      <Row style={[styles.foot, manual ? styles.spread : styles.reading]}>
         <StatePill large weighing={weighing} />
+        {manual}
       </Row>
     </>
   );
@@ -114,32 +127,21 @@ export function WeightCard({ isSlim, onManual }: Props): ReactNode {
   const manual = isTyped
     ? { label: t`Use the scale`, icon: BluetoothIcon, onPress: recording.useScale }
     : { label: t`Manual weight`, icon: PencilIcon, onPress: onManual };
+  const manualControl = isOneLine ? (
+    <IconTap {...manual} colour={tones.good.colour} />
+  ) : (
+    <Button look="quiet" small {...manual} />
+  );
   return (
     <Card
-      fill={!isSlim}
       gap="none"
       onLayout={({ nativeEvent }) => {
         // The large card's last height is kept, so that it comes back at its size at once.
         if (!isSlim) setHeight(nativeEvent.layout.height);
       }}
-      style={[styles.card, canSave && styles.ready]}
+      style={[styles.card, !isSlim && styles.large, canSave && styles.ready]}
     >
-      {isOneLine ? (
-        <Row gap="xs" style={styles.spread}>
-          <Reading size={SLIM_SIZE} />
-          {mayType && <IconTap {...manual} colour={tones.good.colour} />}
-        </Row>
-      ) : (
-        <>
-          <Column fill gap="none" style={styles.reading}>
-            <Reading size={size} />
-          </Column>
-          <Row gap="none" style={styles.spread}>
-            <HandsFreeToggle />
-            {mayType && <Button look="quiet" small {...manual} />}
-          </Row>
-        </>
-      )}
+      <Reading size={isOneLine ? SLIM_SIZE : size} manual={mayType && manualControl} />
     </Card>
   );
 }

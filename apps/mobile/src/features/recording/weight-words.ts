@@ -48,6 +48,7 @@ export const SAVE_BLOCKERS: Record<SaveBlocker, MessageDescriptor> = {
   no_worker: msg`Scan a tag or enter a number`,
   not_found: ANOTHER_WORKER,
   inactive: ANOTHER_WORKER,
+  lapsed: msg`Scan a tag or enter a number`,
   several: msg`Choose whose bag it is`,
   no_scale: msg`Connect a scale`,
   disconnected: msg`Switch the scale on`,

@@ -7,7 +7,7 @@ import { Button } from '@/ui/button.tsx';
 import { Choices } from '@/ui/choices.tsx';
 import { FlaskConicalIcon } from '@/ui/icons.ts';
 import { Actions, Body, Frame } from '@/ui/page.tsx';
-import { Card } from '@/ui/stack.tsx';
+import { Card, Column } from '@/ui/stack.tsx';
 import { Text } from '@/ui/text.tsx';
 
 import { goBack, Header } from '../shell/header.tsx';
@@ -35,14 +35,16 @@ function SimulatorCard({ simulated }: { simulated: SimulatedScale }): ReactNode 
           goBack();
         }}
       />
-      <Choices
-        label={t`Format`}
-        options={PROTOCOL_OPTIONS}
-        chosen={protocol}
-        onChoose={(chosen) => {
-          simulated.setProtocol(chosen);
-        }}
-      />
+      <Column testID="technical">
+        <Choices
+          label={t`Format`}
+          options={PROTOCOL_OPTIONS}
+          chosen={protocol}
+          onChoose={(chosen) => {
+            simulated.setProtocol(chosen);
+          }}
+        />
+      </Column>
     </Card>
   );
 }

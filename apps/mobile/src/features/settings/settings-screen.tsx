@@ -1,4 +1,4 @@
-import { LOCALES, may } from '@harvest/domain';
+import { LANGUAGE_NAMES, LOCALES, may } from '@harvest/domain';
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactNode } from 'react';
@@ -18,7 +18,6 @@ import { PairedScale } from '../scale/paired-scale.tsx';
 import { showScales } from '../scale/scale-badge.tsx';
 import { Header } from '../shell/header.tsx';
 import { FAILURES } from '../wording/failures.ts';
-import { LANGUAGE_NAMES } from '../wording/languages.ts';
 import { useFormat } from '../wording/use-format.ts';
 
 function Language(): ReactNode {

@@ -1,3 +1,4 @@
+import { LANGUAGE_NAMES } from '@harvest/domain';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,7 +10,6 @@ import { Text } from '@/ui/text.tsx';
 import { colours, radius, space, tones } from '@/ui/theme.ts';
 import { useEngine } from '@/engine/hooks.ts';
 
-import { LANGUAGE_NAMES } from '../wording/languages.ts';
 import { useFormat } from '../wording/use-format.ts';
 
 const styles = StyleSheet.create({
