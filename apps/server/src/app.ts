@@ -12,8 +12,10 @@ import { serveCheckOut } from './checkouts/check-out.ts';
 import { serveHandIn } from './checkouts/hand-in.ts';
 import type { Context } from './context.ts';
 import { answerError, logRequests } from './http/errors.ts';
+import { SESSION_COOKIE } from './http/office-api.ts';
 import { createPhoneApi } from './http/phone-api.ts';
 import { serveInstructions } from './instructions/routes.ts';
+import { serveOffice } from './office.ts';
 import { servePages } from './pages/pages.ts';
 import { Problem } from './problem.ts';
 
@@ -37,7 +39,7 @@ async function describeRoutes(app: FastifyInstance): Promise<void> {
       components: {
         securitySchemes: {
           accessToken: { type: 'http', scheme: 'bearer', bearerFormat: 'JWT' },
-          consoleSession: { type: 'apiKey', in: 'cookie', name: 'harvest_session' },
+          consoleSession: { type: 'apiKey', in: 'cookie', name: SESSION_COOKIE },
         },
       },
     },
@@ -93,6 +95,7 @@ export async function buildApp(
   ]) {
     serve(api, context);
   }
+  await app.register((scope) => serveOffice(scope, context, options.mapTiles ?? null));
   await app.register((scope) => servePages(scope, context, options.mapTiles));
   return app;
 }

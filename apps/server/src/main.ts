@@ -2,9 +2,10 @@ import { DEFAULT_TIME_ZONE } from '@harvest/domain';
 import { Command, InvalidArgumentError, Option } from 'commander';
 
 import manifest from '../package.json' with { type: 'json' };
+import type { ImportFlags } from './commands/import-workers.ts';
 import type { InitFlags } from './commands/init.ts';
 import type { ServeFlags } from './commands/serve.ts';
-import { messageOf } from './commands/storage.ts';
+import { messageOf, type StorageFlags } from './commands/storage.ts';
 
 const HIGHEST_PORT = 65_535;
 
@@ -52,6 +53,24 @@ command(
   .requiredOption('--admin <email>', "the administrator's e-mail address")
   .option('--time-zone <zone>', "the farm's time zone", DEFAULT_TIME_ZONE)
   .action(async (flags: InitFlags) => (await import('./commands/init.ts')).init(flags));
+
+command('import-workers', 'Import a CSV or XLSX worker list, all or nothing.')
+  .argument('<file>')
+  .option('--org <name>', 'the organisation, where there are several')
+  .option('--dry-run', 'change nothing')
+  .option('--json', 'print the workers as they were read')
+  .action(async (file: string, flags: ImportFlags) =>
+    (await import('./commands/import-workers.ts')).importFile(file, flags),
+  );
+
+command(
+  'reset-password',
+  "Set an account's password, which is asked for or taken from HARVEST_NEW_PASSWORD.",
+)
+  .argument('<email>')
+  .action(async (email: string, flags: StorageFlags) =>
+    (await import('./commands/reset-password.ts')).resetPassword(email, flags),
+  );
 
 await program.parseAsync().catch((error: unknown) => {
   console.error(messageOf(error));

@@ -54,3 +54,19 @@ export async function createFarm(context: Context, farm: NewFarm): Promise<UserR
   });
   return administrator;
 }
+
+/** Runs a change to the farm's own records, one at a time, and tells phones to fetch its roster again. */
+export function changeFarm<Value>(
+  context: Context,
+  orgId: string,
+  work: (within: Context) => Promise<Value>,
+): Promise<Value> {
+  return transact(context, async (within) => {
+    await within.db
+      .updateTable('organisations')
+      .set({ rosterVersion: newToken(within) })
+      .where('id', '=', orgId)
+      .execute();
+    return work(within);
+  });
+}

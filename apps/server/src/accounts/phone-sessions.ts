@@ -1,4 +1,4 @@
-import { routes, userSchema, type Session } from '@harvest/domain';
+import { ACCESS_TOKEN_LIFETIME_MS, routes, userSchema, type Session } from '@harvest/domain';
 import { z } from 'zod';
 
 import { momentOf, newToken, type Context } from '../context.ts';
@@ -13,8 +13,6 @@ import {
   type Caller,
 } from './sessions.ts';
 import { sign, verify } from './signing.ts';
-
-export const ACCESS_TOKEN_LIFETIME_MS = 15 * 60_000;
 
 const refreshClaimsSchema = sessionClaimsSchema.extend({ generation: z.int() });
 

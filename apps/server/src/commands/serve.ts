@@ -1,6 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 
 import { hashPassword } from '../accounts/passwords.ts';
+import { setUpToken } from '../accounts/set-up.ts';
 import { buildApp } from '../app.ts';
 import { newToken, type Context } from '../context.ts';
 import { DEMO_ACCOUNTS, DEMO_PASSWORD } from '../demo/accounts.ts';
@@ -75,6 +76,13 @@ export function serve(flags: ServeFlags): Promise<void> {
       `  Phone app:      ${origin}/app/`,
       `  Office console: ${origin}/office/`,
     ];
+    const token = await setUpToken(context);
+    if (token !== null)
+      lines.push(
+        '',
+        'This server has no farm yet. Create it with this link, which works once:',
+        `  ${origin}/office/set-up#${token}`,
+      );
     console.log([...lines, ...demoLines].join('\n'));
     if (flags.demo) {
       const keepUp = (): void =>

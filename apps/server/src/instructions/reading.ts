@@ -10,18 +10,17 @@ import type { Bin, Checkout, Details, Instruction, Summary, Tally, Worker } from
 
 import type { Caller } from '../accounts/sessions.ts';
 import { momentOf, type Context } from '../context.ts';
+import { byName, getOwned } from '../database/owned.ts';
 import type { BinRow, InstructionRow } from '../database/tables.ts';
-import { orNotFound } from '../problem.ts';
 import type { InstructionKey } from './writing.ts';
 
 /** One of the caller's organisation's instructions. Throws if there is no such one. */
-export async function getInstruction(
-  { db }: Context,
+export function getInstruction(
+  context: Context,
   { orgId }: Caller,
   id: string,
 ): Promise<InstructionRow> {
-  const row = db.selectFrom('instructions').where('orgId', '=', orgId).where('id', '=', id);
-  return orNotFound(await row.selectAll().executeTakeFirst());
+  return getOwned(context, 'instructions', orgId, id);
 }
 
 /** One date's instructions, by block. */
@@ -38,9 +37,7 @@ export async function instructionsOn(
     .orderBy('id')
     .execute();
   return rows.sort(
-    (a, b) =>
-      a.blockName.localeCompare(b.blockName, 'en', { numeric: true }) ||
-      a.workdayStart.localeCompare(b.workdayStart),
+    (a, b) => byName(a.blockName, b.blockName) || a.workdayStart.localeCompare(b.workdayStart),
   );
 }
 
@@ -51,7 +48,7 @@ export async function readCheckouts(
 ): Promise<Checkout[]> {
   const rows = await db
     .selectFrom('checkouts')
-    .innerJoin('users', (join) =>
+    .leftJoin('users', (join) =>
       join.onRef('users.orgId', '=', 'checkouts.orgId').onRef('users.id', '=', 'supervisorId'),
     )
     .where('checkouts.orgId', '=', orgId)
@@ -70,6 +67,8 @@ export async function readCheckouts(
     .execute();
   return rows.map(({ checkedOutAtMs, handedInAtMs, unverified, ...rest }) => ({
     ...rest,
+    // A restore can lose an account whose bags then come back in a file.
+    supervisorName: rest.supervisorName ?? '?',
     checkedOutAt: momentOf(checkedOutAtMs),
     handedInAt: handedInAtMs === null ? null : momentOf(handedInAtMs),
     unverified: unverified === 1,

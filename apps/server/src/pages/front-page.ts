@@ -1,5 +1,6 @@
 import { LOCALES, type Locale } from '@harvest/domain';
 import type { FastifyRequest } from 'fastify';
+import { renderSVG } from 'uqr';
 import { z } from 'zod';
 
 import type { Context } from '../context.ts';
@@ -53,12 +54,7 @@ function sampleWorkers({ db }: Context): Promise<WorkerRow[]> {
     .execute();
 }
 
-async function demoPart(
-  request: FastifyRequest,
-  words: FrontPageWords,
-  workers: WorkerRow[],
-): Promise<string> {
-  const { toSVG } = await import('bwip-js/node');
+function demoPart(request: FastifyRequest, words: FrontPageWords, workers: WorkerRow[]): string {
   const password = isFromThisMachine(request)
     ? `${words.passwordIs} <code>${DEMO_PASSWORD}</code>`
     : words.passwordPrinted;
@@ -68,7 +64,7 @@ async function demoPart(
   );
   const tags = workers.map(({ tagCode, name, workerNumber, active }) => {
     const note = escaped(workerNumber) + (active === 1 ? '' : ` · ${words.inactive}`);
-    return `<li class="card">${toSVG({ bcid: 'qrcode', text: tagCode })}<b>${escaped(name)}</b><span>${note}</span></li>`;
+    return `<li class="card">${renderSVG(tagCode, { border: 0 })}<b>${escaped(name)}</b><span>${note}</span></li>`;
   });
   return `<h2>${words.accounts}</h2><p>${password}</p><ul class="card accounts">${accounts.join('')}</ul>
     <h2>${words.tags}</h2><p>${words.tagsHelp}</p><ul class="tags">${tags.join('')}</ul>`;
@@ -86,5 +82,5 @@ export async function frontPage(context: Context, request: FastifyRequest): Prom
     <main><header><h1>Field Harvest</h1><a href="/?lang=${other}" lang="${other}">${words.otherLanguage}</a></header>
     <p>${words.lead}</p>
     <nav><a href="/app/">${words.openApp}</a><a href="/office/">${words.openConsole}</a></nav>
-    ${workers.length > 0 ? await demoPart(request, words, workers) : ''}</main></html>`;
+    ${workers.length > 0 ? demoPart(request, words, workers) : ''}</main></html>`;
 }

@@ -1,0 +1,123 @@
+import { kgFromGrams, type Bag } from '@harvest/domain';
+import { MAX_MATTERS_LISTED, officeRoutes, type Matter } from '@harvest/domain/office';
+import { sql, type SelectQueryBuilder } from 'kysely';
+
+import { findCheckout } from '../checkouts/checkouts.ts';
+import { type Context } from '../context.ts';
+import { getOwned } from '../database/owned.ts';
+import type { BagRow, ConflictRow, Tables } from '../database/tables.ts';
+import type { OfficeApi } from '../http/office-api.ts';
+import { createBagLister } from '../watching/bag-lists.ts';
+import { countedBags, type Bags } from '../watching/counted-bags.ts';
+import { readPeople } from '../workers/worker-rows.ts';
+
+/** Something that waits for the office, with the bag that it is about. */
+export interface Waiting extends Pick<Matter, 'matterId' | 'kind'> {
+  bag: BagRow;
+  conflict?: ConflictRow;
+}
+
+/** Held bags, and voids that a phone asked for. The condition is written as its index has it. */
+export function waitingBags({ db }: Context, orgId: string): Bags {
+  return db
+    .selectFrom('bags')
+    .where('orgId', '=', orgId)
+    .where(sql<boolean>`deleted = 0 and (status = 'held' or "voidWish" = 'open')`);
+}
+
+function openConflicts(
+  { db }: Context,
+  orgId: string,
+): SelectQueryBuilder<Tables, 'conflicts', object> {
+  return db.selectFrom('conflicts').where('orgId', '=', orgId).where('decided', '=', 0);
+}
+
+/** How many things wait in Review. */
+export async function countMatters(context: Context, orgId: string): Promise<number> {
+  const count = sql<number>`count(*)`.as('count');
+  const bags = await waitingBags(context, orgId).select(count).executeTakeFirstOrThrow();
+  return (
+    bags.count + (await openConflicts(context, orgId).select(count).executeTakeFirstOrThrow()).count
+  );
+}
+
+function ofBag(bag: BagRow): Waiting {
+  const kind = bag.voidWish === 'open' ? 'void' : 'held';
+  return { matterId: `${kind}:${bag.id}`, kind, bag };
+}
+
+async function ofConflict(context: Context, conflict: ConflictRow): Promise<Waiting> {
+  const { orgId, instructionId, checkoutId } = conflict;
+  const stored = await getOwned(context, 'bags', orgId, conflict.bagId);
+  const supervisorId = (await findCheckout(context, orgId, checkoutId))?.supervisorId ?? '';
+  const sent = { ...(JSON.parse(conflict.json) as Bag), instructionId, checkoutId, supervisorId };
+  const bag: BagRow = { ...stored, ...sent, status: 'held', reason: 'conflict', deleted: 0 };
+  return { matterId: `conflict:${conflict.id}`, kind: 'conflict', bag, conflict };
+}
+
+/** As many as Review lists, oldest first. */
+export async function readWaiting(context: Context, orgId: string): Promise<Waiting[]> {
+  const bags = await waitingBags(context, orgId)
+    .selectAll()
+    .orderBy('receivedAtMs')
+    .orderBy('recordedAtMs')
+    .limit(MAX_MATTERS_LISTED)
+    .execute();
+  const conflicts = await openConflicts(context, orgId)
+    .selectAll()
+    .orderBy('receivedAtMs')
+    .limit(MAX_MATTERS_LISTED - bags.length)
+    .execute();
+  return [
+    ...bags.map(ofBag),
+    ...(await Promise.all(conflicts.map((conflict) => ofConflict(context, conflict)))),
+  ];
+}
+
+/** Whether accepting would pay a known worker for a real bag. */
+export function canAccept({ kind, bag }: Waiting, people: ReadonlyMap<string, unknown>): boolean {
+  return (
+    kind === 'void' ||
+    (people.has(bag.workerId) && bag.weightGrams > 0 && bag.reason !== 'already_replaced')
+  );
+}
+
+async function listMatters(context: Context, orgId: string): Promise<Matter[]> {
+  const waiting = await readWaiting(context, orgId);
+  const people = await readPeople(context, orgId);
+  const keyOf = (bag: Pick<BagRow, 'instructionId' | 'workerId'>): string =>
+    `${bag.instructionId} ${people.get(bag.workerId)?.id ?? ''}`;
+  const paper = await countedBags(context, orgId, [
+    ...new Set(waiting.map(({ bag }) => bag.instructionId)),
+  ])
+    .where('checkoutId', 'is', null)
+    .where('replaces', 'is', null)
+    .select(['instructionId', 'workerId', 'weightGrams'])
+    .execute();
+  const paperOf = Map.groupBy(paper, keyOf);
+  const lister = await createBagLister(context, orgId);
+  return Promise.all(
+    waiting.map(async (each) => {
+      const { matterId, kind, bag } = each;
+      const paperKg = kgFromGrams(
+        (paperOf.get(keyOf(bag)) ?? []).reduce((sum, { weightGrams }) => sum + weightGrams, 0),
+      );
+      return {
+        ...(await lister.describe(bag)),
+        matterId,
+        kind,
+        reason: bag.reason,
+        paperKg,
+        canAccept: canAccept(each, people),
+      };
+    }),
+  );
+}
+
+/** What the server has kept and not counted, for the office to see. */
+export function serveMatters(api: OfficeApi, context: Context): void {
+  api.serve(officeRoutes.listMatters, async (_input, { orgId }) => ({
+    total: await countMatters(context, orgId),
+    matters: await listMatters(context, orgId),
+  }));
+}

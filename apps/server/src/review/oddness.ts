@@ -1,0 +1,109 @@
+import { DUPLICATE_WINDOW_MS, isAutomaticBinNumber } from '@harvest/domain';
+import {
+  MAX_MATTERS_LISTED,
+  officeRoutes,
+  type Oddness,
+  type PlacedBag,
+} from '@harvest/domain/office';
+
+import type { Context } from '../context.ts';
+import type { BagRow, InstructionRow } from '../database/tables.ts';
+import type { OfficeApi } from '../http/office-api.ts';
+import { instructionsOn, readBins, readCheckouts } from '../instructions/reading.ts';
+import { createBagLister, type BagLister, type ListedBag } from '../watching/bag-lists.ts';
+import { countedBags } from '../watching/counted-bags.ts';
+
+/** No phone's clock is exact, and this much changes nobody's day. */
+const CLOCK_TOLERANCE_MS = 10 * 60_000;
+
+type PhoneBag = ListedBag & Pick<BagRow, 'receivedAtMs'>;
+
+async function twoPhonePairs(bags: PhoneBag[], lister: BagLister): Promise<Oddness['twoPhones']> {
+  const lastOf = new Map<string, PhoneBag>();
+  const pairs: [PlacedBag, PlacedBag][] = [];
+  for (const bag of bags) {
+    const last = lastOf.get(bag.workerId);
+    lastOf.set(bag.workerId, bag);
+    if (
+      last === undefined ||
+      last.checkoutId === bag.checkoutId ||
+      bag.recordedAtMs - last.recordedAtMs > DUPLICATE_WINDOW_MS
+    )
+      continue;
+    if (pairs.length < MAX_MATTERS_LISTED)
+      pairs.push([await lister.describe(last), await lister.describe(bag)]);
+  }
+  return pairs;
+}
+
+/** Every instruction has its own A1, but a scanned number names one bin on the whole farm. */
+async function repeatedBins(
+  context: Context,
+  instructions: InstructionRow[],
+): Promise<Oddness['repeatedBins']> {
+  const bins = (await Promise.all(instructions.map((row) => readBins(context, row)))).flat();
+  const groups = Map.groupBy(bins, ({ numberKey, instructionId }) =>
+    isAutomaticBinNumber(numberKey) ? `${instructionId} ${numberKey}` : numberKey,
+  );
+  return [...groups.values()]
+    .filter((same) => same.length > 1)
+    .map((same) => ({ binNumber: same[0]?.binNumber ?? '', count: same.length }));
+}
+
+/** A bag cannot have been recorded before its check-out, or after the server received it. */
+async function wrongClocks(
+  context: Context,
+  instruction: InstructionRow,
+  byCheckout: Map<string | null, PhoneBag[]>,
+): Promise<Oddness['wrongClocks']> {
+  return (await readCheckouts(context, instruction)).flatMap(
+    ({ id, instructionId, supervisorName, checkedOutAt }) => {
+      const earliestMs = Date.parse(checkedOutAt) - CLOCK_TOLERANCE_MS;
+      const wrong = (byCheckout.get(id) ?? []).filter(
+        (bag) =>
+          bag.recordedAtMs < earliestMs || bag.recordedAtMs > bag.receivedAtMs + CLOCK_TOLERANCE_MS,
+      );
+      return wrong.length === 0
+        ? []
+        : [{ instructionId, blockName: instruction.blockName, supervisorName, bags: wrong.length }];
+    },
+  );
+}
+
+/** What counts as it stands, but deserves a look. */
+export function serveOddness(api: OfficeApi, context: Context): void {
+  api.serve(officeRoutes.listOddness, async ({ query }, { orgId }) => {
+    const instructions = await instructionsOn(context, orgId, query.date);
+    const bags = await countedBags(
+      context,
+      orgId,
+      instructions.map(({ id }) => id),
+    )
+      .where('checkoutId', 'is not', null)
+      .select([
+        'id',
+        'instructionId',
+        'checkoutId',
+        'supervisorId',
+        'workerId',
+        'binId',
+        'weightGrams',
+        'source',
+      ])
+      .select(['recordedAtMs', 'receivedAtMs', 'status', 'deleted'])
+      .orderBy('recordedAtMs')
+      .execute();
+    const lister = await createBagLister(context, orgId);
+    const byCheckout = Map.groupBy(bags, (bag) => bag.checkoutId);
+    return {
+      manual: await lister.list(
+        bags.filter((bag) => bag.source === 'manual').slice(0, MAX_MATTERS_LISTED),
+      ),
+      twoPhones: await twoPhonePairs(bags, lister),
+      repeatedBins: await repeatedBins(context, instructions),
+      wrongClocks: (
+        await Promise.all(instructions.map((row) => wrongClocks(context, row, byCheckout)))
+      ).flat(),
+    };
+  });
+}

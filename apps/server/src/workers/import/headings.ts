@@ -1,0 +1,78 @@
+import { ROSTER_FIELDS, type ColumnMapping, type RosterField } from '@harvest/domain/office';
+
+import type { Sheet } from './sheets.ts';
+
+/** Headings are looked for in so many rows, and those rows are shown for mapping by hand. */
+export const TOP_ROWS = 20;
+
+const PERSON =
+  '(worker|employee|emp|staff|picker|payroll|clock|personnel|werkers?|werknemers?|plukkers?|personeel|klok)s?';
+const NUMBER = '(number|num|no|nr|nommer|code|kode|id|#)';
+
+/** Matched without case, accents, spaces or punctuation. An `ID number` is a national one, and no match. */
+const HEADINGS: Record<RosterField, string> = {
+  workerNumber: `${PERSON}(se)?${NUMBER}`,
+  name: `(${PERSON}(se)?)?(full|volle)?(name|naam)|nameandsurname|namesurname|naamenvan|naamvan`,
+  firstName: 'firstnames?|givennames?|forenames?|voorna(am|me)|noemnaam',
+  surname: 'surname|lastname|familyname|van',
+  team: '(team|span|crew|gang|group|groep|ploeg|plukspan)(name|naam)?',
+  tagCode: `(tag|card|badge|rfid|qr|kaart|kaartjie|etiket|plaatjie)${NUMBER}?|barcode|strepieskode`,
+  active: '(is)?(active|aktief)|status|employed|indiens',
+};
+
+/** These can also head a mere count of rows or a column of names, and so yield to a plainer heading. */
+const WEAK_HEADINGS: Partial<Record<RosterField, string>> = {
+  workerNumber: '(number|num|no|nr|nommer|code|kode)',
+  name: PERSON,
+};
+
+function fieldOf(cell: string, headings: Partial<Record<RosterField, string>>): RosterField | null {
+  const key = cell
+    .normalize('NFD')
+    .toLowerCase()
+    .replace(/\(.*\)|[^a-z#]/g, '');
+  return (
+    ROSTER_FIELDS.find(
+      (field) => headings[field] !== undefined && new RegExp(`^(${headings[field]})$`).test(key),
+    ) ?? null
+  );
+}
+
+function columnsOf(row: string[]): ColumnMapping['columns'] {
+  const plain = row.map((cell) => fieldOf(cell, HEADINGS));
+  const has = (field: RosterField | null): boolean =>
+    plain.includes(field) || (field === 'name' && plain.includes('firstName'));
+  const columns = row.map(
+    (cell, index) =>
+      plain[index] ?? [fieldOf(cell, WEAK_HEADINGS)].find((field) => !has(field)) ?? null,
+  );
+  // A lone `No` is more likely somebody's answer to `Active` than a heading.
+  if (!plain.some(Boolean) && columns.filter(Boolean).length < 2) return plain;
+  // `Naam` beside `Van` is a first name.
+  const isSplit = columns.includes('surname') && !columns.includes('firstName');
+  const isBare = (index: number): boolean => !/full|volle|surname|van/i.test(row[index] ?? '');
+  return columns.map((field, index) =>
+    isSplit && field === 'name' && isBare(index) ? 'firstName' : field,
+  );
+}
+
+function recognised({ columns }: ColumnMapping): number {
+  return columns.filter((field) => field !== null).length;
+}
+
+/** Finds the row with the most known headings, whatever stands above it. */
+export function recogniseColumns(sheet: Sheet): ColumnMapping {
+  const tried = sheet
+    .slice(0, TOP_ROWS)
+    .map((row, index) => ({ headingRow: index + 1, columns: columnsOf(row) }));
+  const [best] = tried.sort((a, b) => recognised(b) - recognised(a));
+  return best === undefined || recognised(best) === 0 ? { headingRow: 0, columns: [] } : best;
+}
+
+/** How well a CSV has been split: by its known headings, and with none by the rows that have split at all. */
+export function fitness(sample: Sheet): number {
+  return (
+    recognised(recogniseColumns(sample)) * sample.length +
+    sample.filter((row) => row.length > 1).length
+  );
+}

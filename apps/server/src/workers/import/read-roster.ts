@@ -1,0 +1,130 @@
+import { normaliseCode } from '@harvest/domain';
+import { nameSchema, ROSTER_FIELDS } from '@harvest/domain/office';
+import type { ColumnMapping, RosterFault, RosterField } from '@harvest/domain/office';
+
+import { Problem } from '../../problem.ts';
+import { fitness, recogniseColumns, TOP_ROWS } from './headings.ts';
+import { checkRowCount, readSheets, type Sheet } from './sheets.ts';
+
+const YES = /^(y|yes|j|ja|true|waar|1|x|active|aktief)$/i;
+const NO = /^(n|no|nee|false|onwaar|vals|0|inactive|not active|onaktief|nie aktief( nie)?)$/i;
+/** What Excel makes of a long number, a fraction or something that looks like a date. */
+const MANGLED = /^(\d+([.,]\d+)?e[+-]\d+|\d+[.,]\d+|\d{4}[-/]\d\d[-/]\d\d|#.*[!?]|#N\/A)$/i;
+
+/** One row of a worker list. What the file does not say is undefined, and is left alone. */
+export interface RosterRow {
+  /** As the spreadsheet numbers it. */
+  row: number;
+  workerNumber: string;
+  name: string | undefined;
+  team: string | null | undefined;
+  tagCode: string | undefined;
+  active: boolean | undefined;
+}
+
+export interface Roster {
+  mapping: ColumnMapping;
+  top: Sheet;
+  rows: RosterRow[];
+  faults: RosterFault[];
+}
+
+/** Without the marks by which a spreadsheet keeps a number's zeros, or the `.0` that it adds. */
+function codeText(cell: string): string {
+  return cell.replace(/^="(.*)"$|^'(.*)$/, '$1$2').replace(/^(\d+)[.,]00?$/, '$1');
+}
+
+function readRow(
+  cells: string[],
+  row: number,
+  columns: ColumnMapping['columns'],
+  faults: RosterFault[],
+): RosterRow {
+  const fault = (code: RosterFault['code'], value = ''): void =>
+    void faults.push({ code, rows: [row], value: value.slice(0, 40) });
+  const cell = (field: RosterField): string | undefined =>
+    columns.includes(field) ? (cells[columns.indexOf(field)] ?? '') : undefined;
+  const parts = [cell('firstName'), cell('surname')].filter((part) => part !== undefined);
+  const name = cell('name') ?? (parts.length === 0 ? undefined : parts.join(' ').trim());
+  const [workerNumber, tagCode] = [
+    codeText(cell('workerNumber') ?? ''),
+    codeText(cell('tagCode') ?? ''),
+  ];
+  const [team, active = ''] = [cell('team'), cell('active')];
+  if (workerNumber === '') fault('no_number', name);
+  else if (name === '') fault('no_name', workerNumber);
+  for (const code of [workerNumber, tagCode]) if (MANGLED.test(code)) fault('mangled_number', code);
+  for (const text of [workerNumber, name, team, tagCode]) {
+    if (text && (text.includes('\ufffd') || !nameSchema.safeParse(text).success))
+      fault('bad_text', text);
+  }
+  if (active !== '' && !YES.test(active) && !NO.test(active)) fault('bad_active', active);
+  return {
+    row,
+    workerNumber,
+    name,
+    team: team === '' ? null : team,
+    tagCode: tagCode === '' ? undefined : tagCode,
+    active: active === '' ? undefined : YES.test(active),
+  };
+}
+
+function duplicates(
+  rows: RosterRow[],
+  field: 'workerNumber' | 'tagCode',
+  code: RosterFault['code'],
+): RosterFault[] {
+  const byCode = Map.groupBy(
+    rows.filter((row) => row[field]),
+    (row) => normaliseCode(row[field] ?? ''),
+  );
+  return [...byCode.values()]
+    .filter((same) => same.length > 1)
+    .map((same) => ({ code, rows: same.map(({ row }) => row), value: same[0]?.[field] ?? '' }));
+}
+
+function mappingFaults({ headingRow, columns }: ColumnMapping, sheet: Sheet): RosterFault[] {
+  if (!columns.includes('workerNumber')) return [{ code: 'no_number_column', rows: [], value: '' }];
+  const headingsOf = (field: RosterField): string[] =>
+    columns.flatMap((each, index) =>
+      each === field ? [sheet[headingRow - 1]?.[index] ?? ''] : [],
+    );
+  return ROSTER_FIELDS.map(headingsOf)
+    .filter((headings) => headings.length > 1)
+    .map((headings) => ({ code: 'two_columns', rows: [], value: headings.join(', ') }));
+}
+
+function readRows(
+  sheet: Sheet,
+  { headingRow, columns }: ColumnMapping,
+  faults: RosterFault[],
+): RosterRow[] {
+  const headings = sheet[headingRow - 1]?.join();
+  const filled = sheet
+    .map((cells, index) => ({ cells, row: index + 1 }))
+    // A printed list repeats its headings on each page.
+    .filter(({ cells, row }) => row > headingRow && cells.join() !== headings)
+    .filter(({ cells }) => cells.some((cell, index) => cell !== '' && columns[index]));
+  checkRowCount(filled.length);
+  return filled.map(({ cells, row }) => readRow(cells, row, columns, faults));
+}
+
+/** Reads a worker list, by its own headings or a given mapping, and notes all that is wrong in it. */
+export async function readRoster(bytes: Buffer, given?: ColumnMapping): Promise<Roster> {
+  const sheets = (await readSheets(bytes, fitness)).filter((each) =>
+    each.some((row) => row.some(Boolean)),
+  );
+  const lists = sheets.filter((each) => recogniseColumns(each).columns.includes('workerNumber'));
+  const sheet = lists[0] ?? sheets[0];
+  if (sheet === undefined) throw new Problem('empty_file');
+  const mapping = given ?? recogniseColumns(sheet);
+  const faults = mappingFaults(mapping, sheet);
+  if (lists.length > 1) faults.push({ code: 'several_sheets', rows: [], value: '' });
+  const rows = faults.length === 0 ? readRows(sheet, mapping, faults) : [];
+  const repeats = [
+    ...duplicates(rows, 'workerNumber', 'duplicate_number'),
+    ...duplicates(rows, 'tagCode', 'duplicate_tag'),
+  ];
+  if (faults.length === 0 && rows.length === 0) throw new Problem('empty_file');
+  return { mapping, top: sheet.slice(0, TOP_ROWS), rows, faults: [...faults, ...repeats] };
+}
