@@ -1,0 +1,62 @@
+import { mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { chromium } from '@playwright/test';
+
+import { chromiumLaunchOptions } from '../../support/chromium.ts';
+import { createCamera } from './camera.ts';
+
+export const ORCHARD = { latitude: -33.93, longitude: 18.86, accuracy: 5 };
+
+/** Chromium as a small phone, with a profile that outlives it, a camera and a place. */
+export async function launchBrowser(
+  folder,
+  { permissions = ['camera', 'geolocation'], ...options } = {},
+) {
+  mkdirSync(folder, { recursive: true });
+  const camera = createCamera(join(folder, 'camera.y4m'));
+  const launchOptions = chromiumLaunchOptions();
+  const context = await chromium.launchPersistentContext(join(folder, 'profile'), {
+    ...launchOptions,
+    args: [...launchOptions.args, ...camera.args],
+    viewport: { width: 360, height: 640 },
+    locale: 'en-ZA',
+    geolocation: ORCHARD,
+    permissions,
+    ...options,
+  });
+  const page = context.pages()[0];
+
+  return {
+    context,
+    page,
+    camera,
+    /** Ends every one of this browser's processes at once, as a flat battery would. */
+    async kill() {
+      const session = await context.browser().newBrowserCDPSession();
+      const { processInfo } = await session.send('SystemInfo.getProcessInfo');
+      const closed = context.waitForEvent('close');
+      const browserLast = processInfo.sort(
+        (a, b) => Number(a.type === 'browser') - Number(b.type === 'browser'),
+      );
+      for (const { id } of browserLast) process.kill(id, 'SIGKILL');
+      await closed;
+    },
+    /** Gives the phone a fingerprint reader, and returns the means to make it accept or refuse. */
+    async addFingerprintReader() {
+      const session = await context.newCDPSession(page);
+      await session.send('WebAuthn.enable');
+      const { authenticatorId } = await session.send('WebAuthn.addVirtualAuthenticator', {
+        options: {
+          protocol: 'ctap2',
+          transport: 'internal',
+          hasResidentKey: true,
+          hasUserVerification: true,
+          isUserVerified: true,
+        },
+      });
+      return (isUserVerified) =>
+        session.send('WebAuthn.setUserVerified', { authenticatorId, isUserVerified });
+    },
+  };
+}
