@@ -1,5 +1,5 @@
 import js from '@eslint/js';
-import expo from 'eslint-config-expo/flat.js';
+import expo from 'eslint-plugin-expo';
 import lingui from 'eslint-plugin-lingui';
 import hooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
@@ -28,7 +28,10 @@ export default defineConfig(
   js.configs.recommended,
   typescript.configs.recommended,
   { files: ['**/*.{js,cjs}'], languageOptions: { globals: globals.node } },
-  { files: ['apps/mobile/*.js'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  {
+    files: ['apps/mobile/*.js', 'apps/mobile/testing/**', '**/*.native-test.*'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
   {
     files: SOURCE,
     ignores: TESTS,
@@ -54,7 +57,8 @@ export default defineConfig(
   {
     files: ['apps/mobile/**/*.{ts,tsx}'],
     ignores: TESTS,
-    extends: [expo.filter((config) => config.plugins?.expo)],
+    plugins: { expo },
+    rules: { 'expo/no-env-var-destructuring': 'error', 'expo/no-dynamic-env-var': 'error' },
   },
   {
     files: SCREENS,
@@ -68,7 +72,7 @@ export default defineConfig(
           // Codes, routes, colours and units have no space in them and start with no capital.
           ignore: ['^[^A-Z\\s]\\S*$', '^[^\\p{L}]*(kg|t|ha)?[^\\p{L}]*$', '^(Inter_|rgba\\()'],
           ignoreFunctions: ['Error', 'StyleSheet.create', '*.format'],
-          ignoreNames: ['fontFamily', 'valueFormat'],
+          ignoreNames: ['flex', 'fontFamily', 'valueFormat'],
         },
       ],
     },

@@ -11,5 +11,6 @@ export default defineConfig({
   workers: Math.min(availableParallelism(), 3),
   timeout: 150_000,
   expect: { timeout: 15_000 },
+  use: { actionTimeout: 20_000 },
   reporter: 'list',
 });

@@ -9,11 +9,7 @@ export default defineConfig({
         test: {
           ...shared,
           name: 'unit',
-          include: [
-            '{packages,apps}/*/src/**/*.test.ts',
-            
-            '{launcher,tests}/**/*.test.{js,ts}',
-          ],
+          include: ['{packages,apps}/*/src/**/*.test.ts', '{launcher,tests}/**/*.test.{js,ts}'],
         },
       },
       {

@@ -5,7 +5,7 @@ import { defineConfig } from 'vite';
 export default defineConfig({
   base: '/office/',
   logLevel: 'warn',
-  plugins: [react(), lingui({ macroTransform: true })],
+  plugins: [react(), lingui({ macroTransform: true, cwd: import.meta.dirname })],
   // The content security policy allows no font or script in a data address.
   build: { assetsInlineLimit: 0, chunkSizeWarningLimit: 1000 },
   server: { proxy: { '/office/api': { target: 'http://127.0.0.1:3000', changeOrigin: false } } },

@@ -3,7 +3,8 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { seriousFaultsOn } from './support/axe.ts';
-import { launchBrowser } from './support/browser.ts';
+import { launchBrowser } from '../support/browser.ts';
+import { addBluetoothScale } from './support/bluetooth-scale.ts';
 import { PASSWORD } from './support/farm.ts';
 import { expect, test } from './support/fixtures.ts';
 import { csvFile, tourEmptyOffice, tourOffice } from './support/office-tour.ts';
@@ -21,7 +22,22 @@ const ROSTER = [
 /** The middle tag of a page, as scissors would cut it: its picture, and the text on it. */
 function cutTag(pdf, page) {
   const [width, height] = [288, 400];
-  const cut = ['-f', page, '-l', page, '-r', 115.2, '-x', 332, '-y', 474, '-W', width, '-H', height];
+  const cut = [
+    '-f',
+    page,
+    '-l',
+    page,
+    '-r',
+    115.2,
+    '-x',
+    332,
+    '-y',
+    474,
+    '-W',
+    width,
+    '-H',
+    height,
+  ];
   const picture = execFileSync('pdftoppm', ['-gray', ...cut.map(String), pdf]);
   return {
     picture: { width, height, pixels: picture.subarray(-width * height) },
@@ -67,8 +83,19 @@ test('from an empty database to a first bag, with a tag cut from the printed she
     origin: emptyServer.origin,
     instruction: { blockName: 'Rivierblok', crop: 'Pere' },
   });
-  await phone.start('jan@kleinrivier.example');
-  await phone.saveBag({ name, tagCode: tag.picture }, '13.40');
+  const hang = await addBluetoothScale(phone.page);
+  await phone.open();
+  await phone.signIn('jan@kleinrivier.example');
+  await phone.checkOut();
+  await phone.tap('Open bin {number}', { number: 'A1' });
+  await phone.tap('No scale paired');
+  await phone.tap('Search for scales');
+  await phone.page.getByRole('button', { name: 'Shed scale' }).click();
+  await hang('13.40');
+  await phone.tap('Yes, it is the same');
+  await phone.scan(tag.picture);
+  await phone.tap('Save');
+  await expect(phone.savedCard).toContainText(name);
   await expect(row.getByRole('cell', { name: '13', exact: true })).toBeVisible({ timeout: 45_000 });
   await expect(row).toContainText('Jan Roux');
   await phone.context.close();
@@ -89,17 +116,17 @@ test("the office's void, paper bags and reassignment reach the phone's totals", 
   launchOffice,
 }) => {
   const [first, second] = farm.pickers;
+  await phone.start();
   await farm.uploadFromColleague([
     { workerId: first.id, weightKg: 11.11 },
     { workerId: first.id, weightKg: 12.22 },
   ]);
-  await phone.start();
   const office = await launchOffice(farm);
   const chooseSecond = async () => {
     await office.dialog.getByRole('combobox', { name: 'Worker' }).fill(second.name);
-    await office.page.getByRole('option', { name: second.name }).click();
+    await office.page.getByRole('listbox').getByRole('option', { name: second.name }).click();
   };
-  await office.signIn('office@demo.example');
+  await office.signIn('admin@demo.example');
   await office.page.goto(`${farm.origin}/office/instructions/${farm.instruction.id}?show=bags`);
   await office.act('11.11', 'Void bag');
   await office.submit({ Reason: 'Weighed twice' });
@@ -110,7 +137,9 @@ test("the office's void, paper bags and reassignment reach the phone's totals", 
   await chooseSecond();
   await office.submit({ 'Weights in kg': '20,5 21', 'Bin number': 'P1', Reason: 'Flat battery' });
   await office.go('Audit trail');
-  await expect(office.page.getByRole('table')).toContainText(/Flat battery.*Wrong tag.*Weighed twice/);
+  await expect(office.page.getByRole('table')).toContainText(
+    /Flat battery.*Wrong tag.*Weighed twice/,
+  );
 
   await phone.page.reload();
   await phone.signIn();

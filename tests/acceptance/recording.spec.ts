@@ -1,4 +1,4 @@
-import { ORCHARD } from './support/browser.ts';
+import { ORCHARD } from '../support/browser.ts';
 import { expect, test } from './support/fixtures.ts';
 
 const A_MINUTE = { timeout: 60_000 };

@@ -4,12 +4,12 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
-import { launchBrowser } from './support/browser.ts';
+import { launchBrowser } from '../support/browser.ts';
 import { startFarm } from './support/farm.ts';
 import { openOffice } from './support/office.ts';
 import { tourEmptyOffice, tourOffice } from './support/office-tour.ts';
 import { operate } from './support/phone.ts';
-import { startServer } from './support/server.ts';
+import { startServer } from '../support/server.ts';
 import { tour } from './support/tour.ts';
 
 const IN_THE_MANUAL = [

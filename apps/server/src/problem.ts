@@ -1,7 +1,7 @@
 import { PROBLEMS, type ProblemCode } from '@harvest/domain';
 import { OFFICE_PROBLEMS, type OfficeProblemCode } from '@harvest/domain/office';
 
-export const ALL_PROBLEMS = { ...PROBLEMS, ...OFFICE_PROBLEMS };
+const ALL_PROBLEMS = { ...PROBLEMS, ...OFFICE_PROBLEMS };
 
 /** An expected refusal. It is thrown, so that it also rolls back the transaction that it is in. */
 export class Problem extends Error {

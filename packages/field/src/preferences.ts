@@ -7,7 +7,7 @@ import { randomId } from './ids.ts';
 import type { Ports, TextStore } from './ports.ts';
 
 /** A choice that belongs to the phone, whoever is signed in. */
-export interface Preference<Value> {
+interface Preference<Value> {
   value: ReadonlySignal<Value | null>;
   /** Takes effect at once. If it cannot be stored it lasts until the app closes. */
   set: (value: Value | null) => Promise<void>;

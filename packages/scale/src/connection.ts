@@ -8,7 +8,7 @@ import type { Timers } from './timers.ts';
 import { TransportError } from './transport.ts';
 import type { Characteristic, ScaleTransport, TransportProblem } from './transport.ts';
 
-export const RECONNECT_EVERY_MS = 5000;
+const RECONNECT_EVERY_MS = 5000;
 /** A link can die with no word from the radio, so one that should be sending and is not is remade. */
 const DEAD_AFTER_MS = 15_000;
 

@@ -1,9 +1,9 @@
 import type { Reading } from './reading.ts';
 import type { Timers } from './timers.ts';
 
-export const STABLE_AFTER_MS = 1000;
-export const READING_EXPIRES_MS = 2000;
-export const SINGLE_VALUE_EXPIRES_MS = 10_000;
+const STABLE_AFTER_MS = 1000;
+const READING_EXPIRES_MS = 2000;
+const SINGLE_VALUE_EXPIRES_MS = 10_000;
 /** Frames agree when they lie within one division of an ordinary hanging scale. */
 const AGREEMENT_GRAMS = 20;
 /** A printout's lines come closer together than this, and are one weighing. */

@@ -8,7 +8,7 @@ export const DAMAGED: Reading = { kind: 'error', cause: 'damaged' };
 export const SCALE_ERROR: Reading = { kind: 'error', cause: 'scale' };
 export const COUNT: Reading = { kind: 'error', cause: 'count' };
 
-export const GRAMS_PER_POUND = 453.59237;
+const GRAMS_PER_POUND = 453.59237;
 const GRAMS_PER_UNIT = new Map([
   ['kg', 1000],
   ['g', 1],

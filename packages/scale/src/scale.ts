@@ -112,7 +112,9 @@ export function createScale({
   ): void {
     letGo();
     const own: Attempt = (attempt = { abort: new AbortController() });
-    const show = (next: Pairing): void => void (attempt === own && (pairing.value = next));
+    const show = (next: Pairing): void => {
+      if (attempt === own) pairing.value = next;
+    };
     status.value = inUse ? { state: 'connecting', scale: inUse } : { state: 'unpaired' };
     show(first);
     work(own, show).catch((error: unknown) => {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { startServer } from './server.ts';
+import { startServer } from '../../support/server.ts';
 
 export const PASSWORD = 'harvest-demo';
 export const SUPERVISOR = 'supervisor@demo.example';

@@ -4,11 +4,11 @@ import { join } from 'node:path';
 
 import { test as base, expect } from '@playwright/test';
 
-import { launchBrowser } from './browser.ts';
+import { launchBrowser } from '../../support/browser.ts';
 import { startFarm } from './farm.ts';
 import { openOffice } from './office.ts';
 import { operate } from './phone.ts';
-import { startServer } from './server.ts';
+import { startServer } from '../../support/server.ts';
 
 /** Notes what no page may do: throw, break its content security policy, or call another host. */
 function watch(context, faults) {

@@ -112,7 +112,12 @@ async function puttingRight(office, visit) {
   await visit('import', office.named('button', 'Choose a file'));
   await office.chooseFile(
     'Choose a file',
-    csvFile(['Nommer;Naam;Span', '9001;Liezl Adams;Nuut', '9002;Sipho Dube;Nuut', '9002;Jan Roux;']),
+    csvFile([
+      'Nommer;Naam;Span',
+      '9001;Liezl Adams;Nuut',
+      '9002;Sipho Dube;Nuut',
+      '9002;Jan Roux;',
+    ]),
   );
   await visit('import-preview', office.text('To put right first'));
 }

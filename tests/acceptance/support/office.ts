@@ -34,7 +34,8 @@ export async function openOffice(origin, locale = 'en') {
         .getByRole('link', { name: new RegExp(`^${say(english)}`) })
         .click(),
     async fill(fields) {
-      for (const [english, value] of Object.entries(fields)) await office.field(english).fill(value);
+      for (const [english, value] of Object.entries(fields))
+        await office.field(english).fill(value);
     },
     async submit(fields = {}) {
       await office.fill(fields);
@@ -43,7 +44,13 @@ export async function openOffice(origin, locale = 'en') {
     },
     /** Chooses from the menu at the end of the first row that has the text. */
     async act(rowText, english) {
-      await page.getByRole('row').filter({ hasText: rowText }).first().getByRole('button').last().click();
+      await page
+        .getByRole('row')
+        .filter({ hasText: rowText })
+        .first()
+        .getByRole('button')
+        .last()
+        .click();
       await named('menuitem', english).click();
     },
     async signIn(email) {

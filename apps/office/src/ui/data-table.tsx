@@ -22,7 +22,7 @@ export interface Column<Row> {
   numeric?: boolean;
 }
 
-export type RowAction = [label: string, act: () => void];
+type RowAction = [label: string, act: () => void];
 
 interface Props<Row> {
   /** One that is false is left out. */

@@ -14,7 +14,7 @@ export interface Closable {
 }
 
 /** A box over the page. */
-export function Dialog({
+function Dialog({
   title,
   wide,
   onClose,

@@ -56,7 +56,7 @@ export function useSubmission<Values extends Record<string, unknown>, Body>(
   options: SubmissionOptions<Values, Body>,
 ): Submission<Values> {
   const { t } = useLingui();
-  const { schema, toBody = (values) => values } = options;
+  const { schema, toBody = (values: Values): unknown => values } = options;
   const form = useForm<Values>({
     initialValues: options.initial,
     validate(values) {

@@ -24,7 +24,9 @@ async function letIn(context: Context, user: UserRow, reply: FastifyReply): Prom
 }
 
 async function progressOf({ db }: Context, { orgId }: Caller): Promise<Who['progress']> {
-  const any = (table: 'workers' | 'blocks' | 'users' | 'instructions' | 'checkouts') =>
+  const any = (
+    table: 'workers' | 'blocks' | 'users' | 'instructions' | 'checkouts',
+  ): Promise<unknown[]> =>
     db.selectFrom(table).where('orgId', '=', orgId).select('id').limit(2).execute();
   return {
     workers: (await any('workers')).length > 0,

@@ -60,7 +60,7 @@ export interface WorkerRow extends Owned {
   mergedInto: string | null;
 }
 
-export interface BlockRow extends Owned {
+interface BlockRow extends Owned {
   name: string;
   nameKey: string;
   crop: string;

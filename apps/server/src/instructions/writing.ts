@@ -90,11 +90,17 @@ export async function addTeams(
     await db
       .insertInto('members')
       .columns(['orgId', 'instructionId', 'workerId', 'teamId'])
-      .expression(({ selectFrom, val, cast }) =>
-        selectFrom('workers')
+      .expression((eb) =>
+        eb
+          .selectFrom('workers')
           .where('orgId', '=', orgId)
           .where('teamId', 'in', ids)
-          .select(['orgId', cast(val(instructionId), 'text').as('instructionId'), 'id', 'teamId']),
+          .select([
+            'orgId',
+            eb.cast(eb.val(instructionId), 'text').as('instructionId'),
+            'id',
+            'teamId',
+          ]),
       )
       .onConflict((conflict) => conflict.doNothing())
       .execute();

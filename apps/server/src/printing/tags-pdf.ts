@@ -17,7 +17,7 @@ const WORDS = {
 function drawTag(pdf: Pdf, place: number, worker: WorkerRow, footer: string): void {
   const left = GRID.left + (place % GRID.columns) * GRID.width;
   const top = GRID.top + Math.floor(place / GRID.columns) * GRID.height;
-  const line = (y: number, height: number) => ({
+  const line = (y: number, height: number): Record<'x' | 'y' | 'width' | 'height', number> => ({
     x: left + 10,
     y: top + y,
     width: GRID.width - 20,

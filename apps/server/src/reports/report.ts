@@ -133,7 +133,12 @@ async function byTeam(context: Context, scope: Scope): Promise<ReportRow[]> {
   );
 }
 
-function byInstruction(context: Context, scope: Scope) {
+function byInstruction(
+  context: Context,
+  scope: Scope,
+): Promise<
+  (Record<'date' | 'blockId' | 'blockName', string> & Record<'bags' | 'grams', number>)[]
+> {
   const columns = ['date', 'blockId', 'blockName'] as const;
   return workerTotals(context, scope)
     .select([...columns, ...SUMS])

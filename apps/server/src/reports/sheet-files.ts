@@ -6,7 +6,7 @@ import writeWorkbook, { type Cell as WorkbookCell } from 'write-excel-file/node'
 import { Problem } from '../problem.ts';
 
 /** A workbook is made in memory. A season's bags go out as CSV, which streams. */
-export const MAX_XLSX_ROWS = 50_000;
+const MAX_XLSX_ROWS = 50_000;
 
 /** A moment is `YYYY-MM-DD`, with or without ` hh:mm:ss`, on the farm's clock. */
 export type Cell = string | number | null | { moment: string };

@@ -80,3 +80,10 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     },
   };
 }
+
+/** Makes a demo farm of any size in a folder, for `serve --demo` to open. Gives its database file. */
+export async function seedDemoFolder(folder: string, size: DemoSize): Promise<string> {
+  const context = await openContext({ folder }, { nowMs: Date.now, randomBytes });
+  await keepDemoFarm(context, size).finally(() => context.db.destroy());
+  return join(folder, DATABASE_FILE);
+}

@@ -1,6 +1,6 @@
 import { farmTime, kgFromGrams, planDay, rankPace } from '@harvest/domain';
 import { officeRoutes, type Progress, type Today } from '@harvest/domain/office';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 
 import { listPhones } from '../accounts/phones.ts';
 import { momentOf, type Context } from '../context.ts';
@@ -55,6 +55,7 @@ async function curveOf(
       0,
     );
     return {
+      atMs,
       time: farmTime(atMs, timeZone),
       pickedKg: atMs > nowMs ? null : kgFromGrams(picked),
       targetKg: kgFromGrams(expected),
@@ -63,7 +64,7 @@ async function curveOf(
 }
 
 async function placesOf(bags: Bags): Promise<Today['places']> {
-  const square = (column: 'lat' | 'lon') =>
+  const square = (column: 'lat' | 'lon'): RawBuilder<number> =>
     sql<number>`round(${sql.ref(column)} * ${sql.lit(SQUARES_PER_DEGREE)})`;
   const rows = await bags
     .where('lat', 'is not', null)

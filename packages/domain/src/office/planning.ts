@@ -36,7 +36,7 @@ const instructionFieldsSchema = z
   })
   .refine((fields) => fields.workdayStart < fields.workdayEnd, {
     path: ['workdayEnd'],
-    message: 'is not after the start',
+    error: 'is not after the start',
   });
 
 const plannedSchema = instructionSchema.extend({

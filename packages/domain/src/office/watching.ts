@@ -36,7 +36,12 @@ const todaySchema = z.object({
   now: z.string(),
   instructions: z.array(progressSchema),
   curve: z.array(
-    z.object({ time: z.string(), pickedKg: z.number().nullable(), targetKg: z.number() }),
+    z.object({
+      atMs: z.number(),
+      time: z.string(),
+      pickedKg: z.number().nullable(),
+      targetKg: z.number(),
+    }),
   ),
   places: z.array(
     z.object({ instructionId: z.string(), lat: z.number(), lon: z.number(), bags: z.int() }),

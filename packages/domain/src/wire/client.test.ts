@@ -27,7 +27,10 @@ test.each([
 
 test('ids and cursors stay text in the address', async () => {
   const paths = [];
-  const send = async ({ path }) => void paths.push(path) ?? null;
+  const send = async ({ path }) => {
+    paths.push(path);
+    return null;
+  };
   await callRoute(send, routes.pullBags, { params: { id: '../a?b' }, query: { cursor: '1&x=2' } });
   await callRoute(send, routes.listInstructions, { query: { date: undefined } });
   expect(paths).toEqual(['/instructions/..%2Fa%3Fb/bags?cursor=1%26x%3D2', '/instructions']);

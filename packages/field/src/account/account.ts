@@ -33,7 +33,7 @@ export type SignInRefusal =
   | 'bags_waiting'
   | 'storage_failed';
 
-export interface SignIn {
+interface SignIn {
   email: string;
   password: string;
   /** Go ahead although the last user's bags then wait until that user signs in again. */

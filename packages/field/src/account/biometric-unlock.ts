@@ -4,10 +4,10 @@ import { computed, signal, type ReadonlySignal } from '@preact/signals-core';
 import type { Ports } from '../ports.ts';
 import type { Vault } from './vault.ts';
 
-export const MAX_BIOMETRIC_FAILURES = 3;
+const MAX_BIOMETRIC_FAILURES = 3;
 
 /** `needs_password` follows three failures or an expired session. */
-export type BiometricState = 'unavailable' | 'unasked' | 'off' | 'on' | 'needs_password';
+type BiometricState = 'unavailable' | 'unasked' | 'off' | 'on' | 'needs_password';
 export type BiometricRefusal = 'failed' | 'cancelled' | 'needs_password';
 
 /** Face or fingerprint in place of the password. It needs no signal. */

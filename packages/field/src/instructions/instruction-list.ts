@@ -8,7 +8,7 @@ import type { Call } from '../sync/context.ts';
 
 const REFRESH_INTERVAL_MS = 30_000;
 
-export interface InstructionListView {
+interface InstructionListView {
   date: string;
   today: string;
   /** What the server last said of this date. Null if it has not been heard. */

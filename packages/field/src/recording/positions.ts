@@ -3,8 +3,8 @@ import { signal, type ReadonlySignal } from '@preact/signals-core';
 
 import type { Fix, Ports } from '../ports.ts';
 
-export const MAX_FIX_AGE_MS = 10_000;
-export const LATE_FIX_MS = 3000;
+const MAX_FIX_AGE_MS = 10_000;
+const LATE_FIX_MS = 3000;
 
 export type LocationAccess = 'unknown' | 'granted' | 'denied' | 'off';
 

@@ -2,7 +2,7 @@ import { bagWeightFault, netWeight, type NetWeight } from '@harvest/domain';
 import type { LiveWeight, ScaleStatus } from '@harvest/scale';
 
 /** Why there is no number to show. */
-export type NoWeight =
+type NoWeight =
   | 'no_scale'
   | 'disconnected'
   | 'no_reading'

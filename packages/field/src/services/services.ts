@@ -1,6 +1,6 @@
 import type { ApiResult, RouteInput, RouteReply, Routes, Session } from '@harvest/domain';
 
-export type Credentials = RouteInput<Routes['login']>['body'];
+type Credentials = RouteInput<Routes['login']>['body'];
 
 /** The only way in which the app reaches accounts. */
 export interface AuthService {

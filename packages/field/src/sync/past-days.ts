@@ -6,7 +6,7 @@ import type { SettledDay } from '../store/store.ts';
 import type { Call } from './context.ts';
 
 /** For so long after hand-in a phone can still give a restored server its bags again. */
-export const KEEP_HANDED_IN_MS = 30 * DAY_MS;
+const KEEP_HANDED_IN_MS = 30 * DAY_MS;
 const KEEP_VIEWED_MS = 2 * DAY_MS;
 
 export interface PastDays {

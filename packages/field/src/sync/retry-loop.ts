@@ -1,7 +1,7 @@
 import type { Clock } from '../ports.ts';
 
-export const FIRST_BACKOFF_MS = 5000;
-export const LONGEST_BACKOFF_MS = 300_000;
+const FIRST_BACKOFF_MS = 5000;
+const LONGEST_BACKOFF_MS = 300_000;
 
 export interface RetryLoop {
   /** Runs a round soon, unless the loop is backing off. */

@@ -9,8 +9,8 @@ import { createRetryLoop } from './retry-loop.ts';
 import { createRounds, type RoundsContext } from './rounds.ts';
 
 /** With a round trip on top, the ranking is never more than 30 s old. */
-export const POLL_INTERVAL_MS = 25_000;
-export const PROBE_INTERVAL_MS = 30_000;
+const POLL_INTERVAL_MS = 25_000;
+const PROBE_INTERVAL_MS = 30_000;
 
 export type SyncFailure = ApiFailure | 'storage_failed';
 

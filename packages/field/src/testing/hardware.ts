@@ -41,6 +41,15 @@ const NO_BLUETOOTH: ScaleTransport = {
 /** What a killed app gets from anything that it was waiting for. */
 const never = <Value>(): Promise<Value> => new Promise(() => undefined);
 
+/** What one run of the app holds open. */
+interface Run {
+  connections: SqlConnection[];
+  network: Set<(connected: boolean) => void>;
+  foreground: Set<(foreground: boolean) => void>;
+}
+
+const newRun = (): Run => ({ connections: [], network: new Set(), foreground: new Set() });
+
 /** Makes a phone with real SQLite files, and everything else in memory. */
 export function createHardware(options: HardwareOptions): Hardware {
   const { timers } = options;
@@ -48,14 +57,6 @@ export function createHardware(options: HardwareOptions): Hardware {
   const databases = createNodeDatabases(options.folder);
   let run = newRun();
   let isForeground = true;
-
-  function newRun() {
-    return {
-      connections: new Array<SqlConnection>(),
-      network: new Set<(connected: boolean) => void>(),
-      foreground: new Set<(foreground: boolean) => void>(),
-    };
-  }
 
   function boot(): Ports {
     for (const connection of run.connections) void connection.close();

@@ -12,6 +12,7 @@ const SEARCH_MS = 15_000;
 const MAX_SCANS = 5;
 const SCAN_WINDOW_MS = 31_000;
 /** The library's default listens for a tenth of the time. */
+// eslint-disable-next-line @typescript-eslint/no-unsafe-enum-assignment -- importing the enum would start the library
 const LOW_LATENCY: BleScanMode = 2;
 
 function nearbyDevice({ id, name, advertising }: Peripheral): NearbyDevice {

@@ -8,7 +8,7 @@ interface Schema extends DBSchema {
 /** IndexedDB with strict durability, because localStorage loses recent writes if the browser is killed. */
 function createTextStore(name: string): TextStore {
   // A connection for each use, since a browser may close one that is kept while the app is away.
-  async function use<Value>(
+  async function withDatabase<Value>(
     work: (database: IDBPDatabase<Schema>) => Promise<Value>,
   ): Promise<Value> {
     const database = await openDB<Schema>(name, 1, {
@@ -20,19 +20,19 @@ function createTextStore(name: string): TextStore {
   }
 
   const write = (key: string, text: string | null): Promise<void> =>
-    use(async (database) => {
+    withDatabase(async (database) => {
       const { store, done } = database.transaction('texts', 'readwrite', { durability: 'strict' });
       await Promise.all([text === null ? store.delete(key) : store.put(text, key), done]);
     });
 
   return {
-    get: (key) => use(async (database) => (await database.get('texts', key)) ?? null),
+    get: (key) => withDatabase(async (database) => (await database.get('texts', key)) ?? null),
     set: write,
     remove: (key) => write(key, null),
   };
 }
 
-export const preferences: TextStore = createTextStore('harvest-preferences');
+export const preferences = createTextStore('harvest-preferences');
 
 /** A browser has no secure storage, so the password's hash has only its cost to guard it. */
 export const secrets: Secrets = {

@@ -38,7 +38,7 @@ export function PaperDialog({
   const format = useFormat();
   // Each bag's id follows from its place in this form, so that sending it twice enters it once.
   const [formId] = useState(() => v4());
-  const bagsOf = (lines: Line[]) =>
+  const bagsOf = (lines: Line[]): { id: string; workerId: string; weightKg: number | null }[] =>
     lines.flatMap((line, row) =>
       weightsOf(line).map((weightKg, place) => ({
         id: v5(`${row} ${place}`, formId),

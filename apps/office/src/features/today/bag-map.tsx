@@ -57,7 +57,9 @@ function Canvas(today: Today): ReactNode {
       maxZoom: MAX_ZOOM,
     };
     const view = { map: map(element.current, options), wasMoved: false };
-    control.zoom({ zoomInTitle: t`Zoom in`, zoomOutTitle: t`Zoom out` }).addTo(view.map);
+    control
+      .zoom({ position: 'bottomright', zoomInTitle: t`Zoom in`, zoomOutTitle: t`Zoom out` })
+      .addTo(view.map);
     control.scale({ imperial: false }).addTo(view.map);
     if (mapTiles !== null) tileLayer(mapTiles, { maxZoom: MAX_ZOOM }).addTo(view.map);
     element.current.onpointerdown = () => (view.wasMoved = true);

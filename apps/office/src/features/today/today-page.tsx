@@ -11,12 +11,7 @@ import { DataTable } from '../../ui/data-table.tsx';
 import { DateChooser, useDate } from '../../ui/dates.tsx';
 import { Empty, Figures, Loaded, Page, Panel, Pill, To } from '../../ui/page.tsx';
 import { useFormat } from '../../ui/use-format.ts';
-import {
-  PaceBar,
-  paceOf,
-  paceText,
-  PhoneState,
-} from '../instructions/progress-parts.tsx';
+import { PaceBar, paceOf, paceText, PhoneState } from '../instructions/progress-parts.tsx';
 import { isSilent } from '../people/last-heard.tsx';
 import { BagMap } from './bag-map.tsx';
 import { Checklist } from './checklist.tsx';
@@ -49,14 +44,12 @@ function DayFigures({ instructions, now }: Today): ReactNode {
 function Curve({ curve }: Today): ReactNode {
   const { t } = useLingui();
   const format = useFormat();
-  const points = curve.map((point) => ({ ...point, minute: minutesOf(point.time) }));
-  const timeAt = (minute: unknown): string =>
-    points.find((point) => point.minute === minute)?.time ?? '';
+  const timeAt = (atMs: unknown): string => curve.find((point) => point.atMs === atMs)?.time ?? '';
   return (
     <CompositeChart
       h={244}
-      data={points}
-      dataKey="minute"
+      data={curve}
+      dataKey="atMs"
       curveType="linear"
       withDots={false}
       strokeDasharray="0"
@@ -67,7 +60,7 @@ function Curve({ curve }: Today): ReactNode {
       xAxisProps={{
         type: 'number',
         domain: ['dataMin', 'dataMax'],
-        ticks: points.map(({ minute }) => minute).filter((minute) => minute % 60 === 0),
+        ticks: curve.filter(({ time }) => time.endsWith(':00')).map(({ atMs }) => atMs),
         tickFormatter: timeAt,
       }}
       tooltipProps={{ labelFormatter: timeAt }}

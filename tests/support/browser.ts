@@ -1,18 +1,33 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { chromium } from '@playwright/test';
+import {
+  chromium,
+  type BrowserContext,
+  type BrowserContextOptions,
+  type Page,
+} from '@playwright/test';
 
-import { chromiumLaunchOptions } from '../../support/chromium.ts';
-import { createCamera } from './camera.ts';
+import { chromiumLaunchOptions } from './chromium.ts';
+import { createCamera, type Camera } from './camera.ts';
 
 export const ORCHARD = { latitude: -33.93, longitude: 18.86, accuracy: 5 };
 
+export interface PhoneBrowser {
+  context: BrowserContext;
+  page: Page;
+  camera: Camera;
+  /** Ends every one of this browser's processes at once, as a flat battery would. */
+  kill: () => Promise<void>;
+  /** Gives the phone a fingerprint reader, and returns the means to make it accept or refuse. */
+  addFingerprintReader: () => Promise<(isUserVerified: boolean) => Promise<unknown>>;
+}
+
 /** Chromium as a small phone, with a profile that outlives it, a camera and a place. */
 export async function launchBrowser(
-  folder,
-  { permissions = ['camera', 'geolocation'], ...options } = {},
-) {
+  folder: string,
+  { permissions = ['camera', 'geolocation'], ...options }: BrowserContextOptions = {},
+): Promise<PhoneBrowser> {
   mkdirSync(folder, { recursive: true });
   const camera = createCamera(join(folder, 'camera.y4m'));
   const launchOptions = chromiumLaunchOptions();
@@ -25,15 +40,15 @@ export async function launchBrowser(
     permissions,
     ...options,
   });
-  const page = context.pages()[0];
+  const page = context.pages()[0] ?? (await context.newPage());
 
   return {
     context,
     page,
     camera,
-    /** Ends every one of this browser's processes at once, as a flat battery would. */
     async kill() {
-      const session = await context.browser().newBrowserCDPSession();
+      const session = await context.browser()?.newBrowserCDPSession();
+      if (session === undefined) throw new Error('The browser has closed.');
       const { processInfo } = await session.send('SystemInfo.getProcessInfo');
       const closed = context.waitForEvent('close');
       const browserLast = processInfo.sort(
@@ -42,7 +57,6 @@ export async function launchBrowser(
       for (const { id } of browserLast) process.kill(id, 'SIGKILL');
       await closed;
     },
-    /** Gives the phone a fingerprint reader, and returns the means to make it accept or refuse. */
     async addFingerprintReader() {
       const session = await context.newCDPSession(page);
       await session.send('WebAuthn.enable');

@@ -1,0 +1,38 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { fileURLToPath } from 'node:url';
+
+const COMMAND = fileURLToPath(new URL('../../apps/server/src/main.ts', import.meta.url));
+
+export interface RunningServer {
+  origin: string;
+  setUpLink: string | undefined;
+  pid: number | undefined;
+  stop: (signal?: NodeJS.Signals) => Promise<void>;
+}
+
+/** The real command on a free port, with what it printed. */
+export async function startServer(dataFolder: string, ...flags: string[]): Promise<RunningServer> {
+  const server = spawn(
+    process.execPath,
+    [COMMAND, 'serve', '--port', '0', '--data', dataFolder, ...flags],
+    { stdio: ['ignore', 'pipe', 'ignore'], env: { ...process.env, DATABASE_URL: undefined } },
+  );
+  const ended = once(server, 'exit');
+  // WebAuthn refuses a bare IP address.
+  const printed = String(await Promise.race([once(server.stdout, 'data'), ended])).replaceAll(
+    '127.0.0.1',
+    'localhost',
+  );
+  const [origin] = /http:\/\/localhost:\d+/.exec(printed) ?? [];
+  if (origin === undefined) throw new Error('The server ended before it printed its address.');
+  return {
+    origin,
+    setUpLink: /http\S+set-up\S+/.exec(printed)?.[0],
+    pid: server.pid,
+    async stop(signal) {
+      server.kill(signal);
+      await ended;
+    },
+  };
+}
