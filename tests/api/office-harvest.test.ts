@@ -38,6 +38,7 @@ describe('watching', () => {
     const picked = (time) => curve.find((point) => point.time === time).pickedKg;
     expect(['07:00', '07:15', '07:30', '09:00', '09:15'].map(picked)).toEqual([0, 0, 40, 60, null]);
     expect(curve.at(-1)).toEqual({
+      atMs: Date.parse('2027-01-06T14:00:00Z'),
       time: '16:00',
       pickedKg: null,
       targetKg: 6 * (400 + 450 + 320),
@@ -146,6 +147,115 @@ describe('watching', () => {
       '%PDF-',
       `attachment; filename="bin-00k_17-${TODAY}.pdf"`,
     ]);
+  });
+});
+
+describe('a bag that was corrected more than once', () => {
+  async function movedTwice(login, secondFields) {
+    const scene = await inTheOffice(login);
+    const { bag } = scene.phone;
+    const first = bag({ weightKg: 1 });
+    const second = bag({ weightKg: 2, replaces: first.id, ...secondFields });
+    return { ...scene, first, second, third: bag({ weightKg: 4, replaces: second.id }) };
+  }
+
+  test.each([[[2]], [[1, 2]], [[2, 1]]])('counts once when %j are accepted', async (places) => {
+    const { phone, matters, decide, first, second, third } = await movedTwice('supervisor2');
+    const bags = [first, second, third];
+    await phone.upload(bags);
+    for (const place of places)
+      await decide(
+        (await matters()).filter(({ id }) => id === bags[place].id),
+        true,
+      );
+    expect([(await phone.totals()).kg, await matters()]).toEqual([4, []]);
+  });
+
+  test('counts once when all are accepted together, and Review names the bag that goes', async () => {
+    const { phone, office, matters, decide, first, second, third } =
+      await movedTwice('supervisor2');
+    await phone.upload([first, third, second]);
+    expect((await matters()).map(({ voids }) => voids.id)).toEqual([first.id, first.id]);
+    expect((await decide(await matters(), true)).status).toBe(204);
+    expect((await phone.totals()).kg).toBe(4);
+    expect((await office.read('/audit?page=1')).entries.map(({ action }) => action)).toContain(
+      'void',
+    );
+  });
+
+  test.each(['012', '021', '102', '120', '201', '210'])(
+    'counts once with a held correction in the middle, arriving in the order %s',
+    async (order) => {
+      const { phone, first, second, third } = await movedTwice('supervisor', {
+        workerId: 'nobody',
+      });
+      for (const place of order) await phone.upload([[first, second, third][place]]);
+      expect((await phone.totals()).kg).toBe(4);
+    },
+  );
+
+  test('stops counting when the void of its held correction is accepted', async () => {
+    const { phone, matters, decide, first, second } = await movedTwice('supervisor2');
+    await phone.upload([first, { ...second, deleted: true }]);
+    await decide(await matters(), true);
+    expect((await phone.totals()).kg).toBe(0);
+  });
+
+  test("after the office has moved it, the phone's correction is not offered, and its void is", async () => {
+    const { phone, office, matters, first, second } = await movedTwice('supervisor2');
+    await phone.upload([first]);
+    await office.post(`/bags/${first.id}/reassign`, { workerId: phone.pickers[1].id, reason });
+    await phone.upload([second, { ...first, deleted: true }]);
+    expect((await matters()).map(({ kind, canAccept }) => [kind, canAccept]).sort()).toEqual([
+      ['held', false],
+      ['void', true],
+    ]);
+  });
+});
+
+describe('guards', () => {
+  test('a slip of the decimal point cannot be accepted, and a waiting conflict leaves a report incomplete', async () => {
+    const { phone, office, matters, decide } = await inTheOffice();
+    const bag = phone.bag();
+    await phone.upload([bag, phone.bag({ weightKg: 1240 })]);
+    expect((await decide(await matters(), true)).status).toBe(409);
+    await decide(await matters(), false);
+    await phone.upload([{ ...bag, weightKg: 20 }]);
+    expect((await office.read(`/report?${PERIOD}&by=day`)).outstanding.heldBags).toBe(1);
+  });
+
+  test('a sheet of paper that was changed after a lost reply is refused, and a returning phone is pointed out', async () => {
+    const { rig, phone, office, url } = await inTheOffice();
+    const ids = [randomUUID(), randomUUID(), randomUUID()];
+    const enter = async (...weights) => {
+      const bags = weights.map((weightKg, place) => ({
+        id: ids[place],
+        workerId: phone.pickers[0].id,
+        weightKg,
+      }));
+      return (await office.post(`${url}/paper`, { bags, binNumber: 'P1', reason })).status;
+    };
+    await phone.upload([phone.bag({ weightKg: 1 })]);
+    rig.clock.nowMs += 60_000;
+    const tries = [[12, 13], [12, 13], [20, 12, 13], [12], [12, 14]];
+    const answers = [];
+    for (const weights of tries) answers.push(await enter(...weights));
+    expect([answers, (await phone.totals()).kg]).toEqual([[204, 204, 409, 409, 409], 26]);
+    const late = phone.bag();
+    await phone.upload([late, phone.bag({ workerId: phone.pickers[1].id })]);
+    expect((await office.read(`/oddness?date=${TODAY}`)).afterPaper).toMatchObject([
+      { id: late.id },
+    ]);
+  });
+
+  test('a day that has been handed in is not edited until it is reopened', async () => {
+    const { phone, office, url } = await inTheOffice();
+    await phone.handIn([]);
+    const [planned] = await office.read(`/instructions?date=${TODAY}`);
+    const edit = () => office.put(url, { ...planned, teamIds: [] });
+    expect(await edit()).toMatchObject(refusal(409, 'instruction_handed_in'));
+    await office.post(`${url}/reopen`, { reason });
+    expect((await edit()).status).toBe(204);
   });
 });
 

@@ -235,10 +235,16 @@ describe('workers', () => {
     const [picker, other] = phone.pickers;
     const early = phone.bag({ workerId: spareId, weightKg: 10 });
     await phone.upload([early, phone.bag({ weightKg: 1 })]);
-    expect(await office.post(`/workers/${other.id}/merge`, { intoId: picker.id })).toMatchObject(
-      refusal(409, 'cannot_merge'),
-    );
-    await office.post(`/workers/${spareId}/merge`, { intoId: picker.id });
+    expect(
+      await office.post(`/workers/${other.id}/merge`, {
+        intoId: picker.id,
+        reason: 'Left her tag at home',
+      }),
+    ).toMatchObject(refusal(409, 'cannot_merge'));
+    await office.post(`/workers/${spareId}/merge`, {
+      intoId: picker.id,
+      reason: 'Left her tag at home',
+    });
     expect(
       await phone.results([early, phone.bag({ workerId: spareId, weightKg: 5 })]),
     ).toMatchObject([{ status: 'counted' }, { status: 'counted' }]);

@@ -2,6 +2,7 @@ import { bagFromWire, type Bag, type KeptBag } from './bag.ts';
 import { may } from './permissions.ts';
 import { bagWeightFault } from './weight.ts';
 import type { BagResult, SentBag } from './wire/model.ts';
+import { ancestorsOf } from './lineage.ts';
 
 export type HeldReason =
   | 'checkout_closed'
@@ -24,7 +25,7 @@ export interface Circumstances {
   /** The sender's, as they are now. A disabled account has none. */
   permissions: readonly string[];
   workers: ReadonlyMap<string, { active: boolean }>;
-  /** Every kept bag whose `id` or `replaces` is among the batch's `relatedBagIds`. */
+  /** The kept bags among the batch's `relatedBagIds`, and all that corrections link to them. */
   related: Iterable<KeptBag>;
 }
 
@@ -66,6 +67,7 @@ function isAlreadyReplaced(book: Book, { id, replaces }: Bag): boolean {
 
 function heldReason(book: Book, bag: Bag): HeldReason | null {
   if (!book.checkoutOpen) return 'checkout_closed';
+  if (book.heldFor === 'from_file') return book.heldFor;
   if (!isPermitted(book, bag)) return 'not_permitted';
   if (book.heldFor !== null) return book.heldFor;
   const worker = book.workers.get(bag.workerId);
@@ -108,8 +110,30 @@ function keepNewBag(book: Book, bag: Bag): KeptBag {
   });
 }
 
+/** A phone voids a bag that the office has given to somebody else, so the office has to choose. */
+function askOfficeToVoid(book: Book, kept: KeptBag): void {
+  const moved = [...book.bags.values()].find(
+    (bag) => bag.checkoutId === null && !bag.deleted && ancestorsOf(book.bags, bag).includes(kept),
+  );
+  if (moved?.voidRequested === false) enter(book, { ...moved, voidRequested: true });
+}
+
+/** Once a correction counts or is void, no earlier form of its bag may count, held ones between them or not. */
+function voidSuperseded(book: Book): void {
+  for (const bag of [...book.bags.values()]) {
+    if (bag.replaces === null || (bag.status !== 'counted' && !bag.deleted)) continue;
+    for (const earlier of ancestorsOf(book.bags, bag)) {
+      if (earlier.checkoutId !== bag.checkoutId) break;
+      if (!earlier.deleted) enter(book, { ...earlier, deleted: true });
+    }
+  }
+}
+
 function applyVoid(book: Book, kept: KeptBag): KeptBag {
-  if (kept.deleted) return kept;
+  if (kept.deleted) {
+    askOfficeToVoid(book, kept);
+    return kept;
+  }
   const isGranted =
     book.checkoutOpen && may(book, 'harvest.record') && may(book, 'harvest.void_bag');
   if (isGranted) return enter(book, { ...kept, deleted: true });
@@ -142,6 +166,7 @@ export function admitBags(circumstances: Circumstances, sent: readonly SentBag[]
     admission.results.push(resultOf(sentBag.id, sentBag.deleted ? applyVoid(book, kept) : kept));
   }
 
+  voidSuperseded(book);
   for (const after of book.bags.values()) {
     const before = stored.get(after.id);
     if (before === undefined) admission.created.push(after);

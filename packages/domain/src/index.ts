@@ -16,3 +16,4 @@ export * from './wire/model.ts';
 export * from './wire/problems.ts';
 export * from './wire/routes.ts';
 export * from './worker-code.ts';
+export * from './lineage.ts';

@@ -94,7 +94,7 @@ function Shell(): ReactNode {
   const [isOpen, { toggle, close }] = useDisclosure();
   const farm = (
     <Group gap="xs" wrap="nowrap">
-      <Sprout color={tones.good.colour} />
+      <Sprout style={{ flexShrink: 0 }} color={tones.good.colour} />
       <Text fw={600} fz={17} truncate>
         {useWho().organisation.name}
       </Text>

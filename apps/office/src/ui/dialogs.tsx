@@ -13,13 +13,14 @@ export interface Closable {
   onClose: () => void;
 }
 
-/** A box over the page. */
+/** A box over the page. Once something is typed in it, only its own buttons close it. */
 function Dialog({
   title,
   wide,
+  isDirty,
   onClose,
   children,
-}: Closable & { title: string; wide?: boolean; children: ReactNode }): ReactNode {
+}: Closable & { title: string; wide?: boolean; isDirty: boolean; children: ReactNode }): ReactNode {
   const { t } = useLingui();
   return (
     <Modal
@@ -27,6 +28,8 @@ function Dialog({
       title={title}
       size={wide ? 'lg' : 'md'}
       onClose={onClose}
+      closeOnEscape={!isDirty}
+      closeOnClickOutside={!isDirty}
       closeButtonProps={{ 'aria-label': t`Close` }}
     >
       {children}
@@ -50,7 +53,7 @@ export function FormDialog<Values extends Record<string, unknown>, Body>(
   const { t } = useLingui();
   const { form, onSubmit, isPending, error } = useSubmission({ ...props, onDone: props.onClose });
   return (
-    <Dialog title={props.title} wide={props.wide} onClose={props.onClose}>
+    <Dialog title={props.title} wide={props.wide} isDirty={form.isDirty()} onClose={props.onClose}>
       <form noValidate onSubmit={onSubmit}>
         <Stack>
           {props.children(form)}

@@ -12,16 +12,10 @@ import type { Locked } from '../instructions/writing.ts';
 import { orNotFound, Problem } from '../problem.ts';
 import { keptBagOf, newBagRow, writeBags, type BagWrite } from './bag-rows.ts';
 import { writeBins } from './bins.ts';
+import { readLineages } from './lineages.ts';
 
 /** Who sends a batch, as far as the rules care. */
 export type Sender = Pick<Circumstances, 'permissions' | 'heldFor'>;
-
-function readRelated({ db, instruction }: Locked, sent: SentBag[]): Promise<BagRow[]> {
-  const ids = relatedBagIds(sent);
-  const bags = db.selectFrom('bags').where('orgId', '=', instruction.orgId).selectAll();
-  const replacing = bags.where('replaces', 'is not', null).where('replaces', 'in', ids);
-  return bags.where('id', 'in', ids).unionAll(replacing).execute();
-}
 
 async function readWorkers(
   { db, instruction }: Locked,
@@ -29,15 +23,19 @@ async function readWorkers(
 ): Promise<Circumstances['workers']> {
   const rows = await db
     .selectFrom('workers')
-    .where('orgId', '=', instruction.orgId)
+    .leftJoin('workers as owner', (join) =>
+      join.onRef('owner.orgId', '=', 'workers.orgId').onRef('owner.id', '=', 'workers.mergedInto'),
+    )
+    .where('workers.orgId', '=', instruction.orgId)
     .where(
-      'id',
+      'workers.id',
       'in',
       sent.map((bag) => bag.workerId),
     )
-    .select(['id', 'active'])
+    .select(['workers.id', 'workers.active', 'owner.active as ownerActive'])
     .execute();
-  return new Map(rows.map(({ id, active }) => [id, { active: active === 1 }]));
+  // A merged spare tag is as active as its worker.
+  return new Map(rows.map((row) => [row.id, { active: (row.ownerActive ?? row.active) === 1 }]));
 }
 
 function conflictRow(
@@ -67,8 +65,8 @@ function conflictRow(
   };
 }
 
-function changeOf(related: BagRow[], { after }: Admission['changed'][number]): BagWrite {
-  const before = orNotFound(related.find((row) => row.id === after.id));
+function changeOf(related: Map<string, BagRow>, { after }: Admission['changed'][number]): BagWrite {
+  const before = orNotFound(related.get(after.id));
   const voidWish = before.voidWish ?? (after.voidRequested ? 'open' : null);
   return { before, after: { ...before, deleted: Number(after.deleted), voidWish } };
 }
@@ -80,15 +78,14 @@ export async function takeBags(
   sender: Sender,
   sent: SentBag[],
 ): Promise<Admission> {
-  const isEmpty = sent.length === 0;
-  const related = isEmpty ? [] : await readRelated(locked, sent);
+  const related = await readLineages(locked, checkout.orgId, relatedBagIds(sent));
   const circumstances: Circumstances = {
     ...sender,
     instructionId: checkout.instructionId,
     checkoutId: checkout.id,
     checkoutOpen: checkout.handedInAtMs === null,
-    workers: isEmpty ? new Map() : await readWorkers(locked, sent),
-    related: related.map(keptBagOf),
+    workers: sent.length === 0 ? new Map() : await readWorkers(locked, sent),
+    related: Array.from(related.values(), keptBagOf),
   };
   const admission = admitBags(circumstances, sent);
   await writeBags(locked, [

@@ -23,6 +23,12 @@ const FAULTS: Record<RosterFault['code'], (value: string) => string> = {
   two_columns: (value) =>
     `Two columns mean the same: ${value}. Remove one, or map the columns in the console.`,
   several_sheets: () => 'More than one sheet has a worker list. Put them on one sheet.',
+  row_count: (value) =>
+    `The column "${value}" may only count the rows. Head the worker numbers "Worker number", or map the columns in the console.`,
+  half_name: () =>
+    'Only half of the name is recognised. Use the headings "First name" and "Surname", or "Full name".',
+  extra_cells: () =>
+    'There are more cells than headings. A name with a comma needs quotation marks.',
   no_number: (value) => `${value || 'The worker'} has no number.`,
   no_name: (value) => `Worker ${value} has no name.`,
   mangled_number: (value) =>

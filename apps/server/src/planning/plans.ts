@@ -99,6 +99,8 @@ async function isInUse(locked: Locked): Promise<boolean> {
 /** Until it is used, an instruction's teams are copied afresh. After that, those that stay keep their members. */
 async function edit(locked: Locked, fields: InstructionFields): Promise<undefined> {
   const { instruction } = locked;
+  if (instruction.status === 'handed_in' && instruction.recovered === 0)
+    throw new Problem('instruction_handed_in');
   const isUsed = await isInUse(locked);
   if (isUsed && (fields.date !== instruction.date || fields.blockId !== instruction.blockId))
     throw new Problem('instruction_in_use');

@@ -33,7 +33,7 @@ export function reportTable(rows: ReportRow[], by: ReportGroup, words: ExportWor
   };
 }
 
-/** Every bag, an instruction at a time, so that memory holds one and uploads go on in between. */
+/** Every bag, a few hundred at a time, so that memory stays flat and uploads go on in between. */
 export function bagTable(
   context: Context,
   { orgId, from, to }: Scope,
@@ -55,10 +55,13 @@ export function bagTable(
       .execute()) {
       const describe = await lister.of(id);
       const offsetMs = Date.parse(`${date}T12:00:00Z`) - farmMomentMs(date, '12:00', timeZone);
-      const bags = await db
-        .selectFrom('bags')
-        .where('orgId', '=', orgId)
+      const ofFarm = db.selectFrom('bags').where('orgId', '=', orgId);
+      const ids = await ofFarm
         .where('instructionId', '=', id)
+        .select('id')
+        .orderBy('recordedAtMs')
+        .execute();
+      const bags = ofFarm
         .select([
           'id',
           'instructionId',
@@ -69,37 +72,39 @@ export function bagTable(
           'weightGrams',
           'tareGrams',
         ])
-        .select(['source', 'recordedAtMs', 'status', 'deleted', 'lat', 'lon'])
-        .execute();
-      for (const some of chunks(bags.sort((a, b) => a.recordedAtMs - b.recordedAtMs))) {
+        .select(['source', 'recordedAtMs', 'status', 'deleted', 'lat', 'lon']);
+      for (const some of chunks(ids.map((bag) => bag.id))) {
         await setImmediate();
-        yield some.map((row): Cell[] => {
-          const bag = describe(row);
-          const time = {
-            moment: momentOf(row.recordedAtMs + offsetMs)
-              .slice(0, 19)
-              .replace('T', ' '),
-          };
-          const who = [
-            bag.workerNumber,
-            bag.name,
-            { moment: date },
-            time,
-            bag.blockName,
-            bag.binNumber,
-          ];
-          return [
-            ...who,
-            bag.kg,
-            kgFromGrams(row.tareGrams),
-            words[bag.state],
-            words[bag.source],
-            bag.supervisorName,
-            row.lat,
-            row.lon,
-            bag.id,
-          ];
-        });
+        const rows = await bags.where('id', 'in', some).execute();
+        yield rows
+          .sort((a, b) => a.recordedAtMs - b.recordedAtMs)
+          .map((row): Cell[] => {
+            const bag = describe(row);
+            const time = {
+              moment: momentOf(row.recordedAtMs + offsetMs)
+                .slice(0, 19)
+                .replace('T', ' '),
+            };
+            const who = [
+              bag.workerNumber,
+              bag.name,
+              { moment: date },
+              time,
+              bag.blockName,
+              bag.binNumber,
+            ];
+            return [
+              ...who,
+              bag.kg,
+              kgFromGrams(row.tareGrams),
+              words[bag.state],
+              words[bag.source],
+              bag.supervisorName,
+              row.lat,
+              row.lon,
+              bag.id,
+            ];
+          });
       }
     }
   }

@@ -5,7 +5,7 @@ import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Context } from '../context.ts';
 import { byName } from '../database/owned.ts';
 import type { Tables } from '../database/tables.ts';
-import { waitingBags } from '../review/matters.ts';
+import { openConflicts, waitingBags } from '../review/matters.ts';
 import { readPeople } from '../workers/worker-rows.ts';
 
 /** One organisation's dates. */
@@ -205,7 +205,10 @@ export async function readOutstanding(
     .orderBy('date')
     .execute();
   const ids = new Set((await instructions.select('id').execute()).map(({ id }) => id));
-  const waiting = await waitingBags(context, orgId).select('instructionId').execute();
+  const waiting = await waitingBags(context, orgId)
+    .select('instructionId')
+    .unionAll(openConflicts(context, orgId).select('instructionId'))
+    .execute();
   return {
     phones: phones.map(({ name, unverified, ...phone }) => ({
       ...phone,

@@ -13,6 +13,7 @@ import { changeDetails, lockInstruction, type Locked } from '../instructions/wri
 import { orNotFound, Problem } from '../problem.ts';
 import { getWorker } from '../workers/workers.ts';
 import { audit, auditBags } from './audit.ts';
+import { isPayableWeight } from './matters.ts';
 
 /** A counted bag that the office makes. It belongs to no check-out, and so to no phone's proof. */
 export function officeBag(locked: Locked, caller: Caller, bag: Bag): BagWrite {
@@ -52,6 +53,7 @@ export async function lockBag<Value>(
 export function serveCorrections(api: OfficeApi, context: Context): void {
   api.serve(officeRoutes.voidBag, ({ params, body: { reason } }, caller) =>
     lockBag(context, caller.orgId, params.id, async (locked, bag) => {
+      if (bag.status !== 'counted') throw new Problem('already_decided');
       await writeBags(locked, [voiding(bag)]);
       return auditBags(locked, caller, { action: 'void', reason, bags: [bag] });
     }),
@@ -61,7 +63,8 @@ export function serveCorrections(api: OfficeApi, context: Context): void {
     lockBag(context, caller.orgId, params.id, async (locked, bag) => {
       await getWorker(locked, caller.orgId, workerId);
       // A held correction's old bag still counts, and would be paid beside this one.
-      if (bag.weightGrams <= 0 || (bag.status !== 'counted' && bag.replaces !== null))
+      const isHeldCorrection = bag.status === 'held' && bag.replaces !== null;
+      if (!isPayableWeight(bag.weightGrams) || bag.status === 'dismissed' || isHeldCorrection)
         throw new Problem('already_decided');
       const moved = officeBag(locked, caller, {
         ...bag,

@@ -1,4 +1,4 @@
-import { officeRoutes, type AuditEntry } from '@harvest/domain/office';
+import { officeRoutes } from '@harvest/domain/office';
 
 import type { Caller } from '../accounts/sessions.ts';
 import { writeBags } from '../bags/bag-rows.ts';
@@ -12,62 +12,68 @@ import { Problem } from '../problem.ts';
 import { readPeople } from '../workers/worker-rows.ts';
 import { auditBags } from './audit.ts';
 import { lockBag, officeBag, voiding } from './corrections.ts';
-import { canAccept, readWaiting, type Waiting } from './matters.ts';
+import { canAccept, earlierBags, readWaiting, type Waiting } from './matters.ts';
 
-/** Both halves of a correction take effect, or neither does. */
-async function acceptHeld(locked: Locked, bag: BagRow): Promise<void> {
-  const own = locked.db
-    .selectFrom('bags')
-    .where('orgId', '=', bag.orgId)
-    .where('id', '=', bag.replaces ?? '');
-  const corrected = await own.select('id').executeTakeFirst();
-  if (corrected)
-    await lockBag(locked, bag.orgId, corrected.id, (lockedOld, old) =>
-      writeBags(lockedOld, [voiding(old)]),
-    );
-  await lockBag(locked, bag.orgId, bag.id, (again, before) =>
-    writeBags(again, [{ before, after: { ...before, status: 'counted', reason: null } }]),
-  );
-}
+type People = ReadonlyMap<string, unknown>;
 
-/** A bag never changes, so the stored one is voided and what was sent becomes a new one. */
+const OUTCOMES = {
+  accept: { status: 'counted', reason: null },
+  dismiss: { status: 'dismissed' },
+  void: { voidWish: 'decided', deleted: 1 },
+  keep: { voidWish: 'decided' },
+} as const;
+
+/** A bag never changes, so what was sent under a stored bag's id becomes a new one. */
 async function acceptConflict(
   within: Context,
   caller: Caller,
   { orgId, bagId, instructionId }: ConflictRow,
   sent: BagRow,
 ): Promise<void> {
-  await lockBag(within, orgId, bagId, (locked, stored) => writeBags(locked, [voiding(stored)]));
   await lockInstruction(within, { orgId, id: instructionId }, (locked) =>
     writeBags(locked, [officeBag(locked, caller, { ...sent, id: newId(locked), replaces: bagId })]),
   );
 }
 
+/** Voids the earlier forms of a bag that is being accepted, and gives those that counted. */
+async function voidEarlier(within: Context, waiting: Waiting, people: People): Promise<BagRow[]> {
+  const earlier = await earlierBags(within, waiting);
+  if (!canAccept(waiting, earlier, people)) throw new Problem('already_decided');
+  const live = earlier.filter(({ deleted }) => deleted === 0);
+  for (const { orgId, id } of live)
+    await lockBag(within, orgId, id, (locked, bag) => writeBags(locked, [voiding(bag)]));
+  return live.filter(({ status }) => status === 'counted');
+}
+
+/** Gives the counted bags that the decision has voided in passing. */
 async function decide(
   within: Context,
   caller: Caller,
-  { kind, bag, conflict }: Waiting,
-  accept: boolean,
-): Promise<void> {
-  if (conflict !== undefined) {
-    await updateOwned(within, 'conflicts', conflict, { decided: 1 });
-    if (accept) await acceptConflict(within, caller, conflict, bag);
-    return;
-  }
-  await lockBag(within, bag.orgId, bag.id, (locked, before) => {
-    // Being voided meanwhile, by an accepted correction, leaves it void whatever is decided here.
+  waiting: Waiting,
+  { accept, people }: { accept: boolean; people: People },
+): Promise<BagRow[]> {
+  const { kind, bag, conflict } = waiting;
+  return lockBag(within, bag.orgId, bag.id, async (locked, before) => {
+    if (conflict !== undefined) {
+      await updateOwned(within, 'conflicts', conflict, { decided: 1 });
+      const voided = accept ? await voidEarlier(locked, waiting, people) : [];
+      if (accept) await acceptConflict(within, caller, conflict, bag);
+      return voided;
+    }
     if (before.status !== bag.status || before.voidWish !== bag.voidWish)
       throw new Problem('already_decided');
-    if (kind === 'held' && accept) return acceptHeld(locked, before);
-    const decided =
-      kind === 'void'
-        ? ({ voidWish: 'decided', deleted: accept ? 1 : before.deleted } as const)
-        : ({ status: 'dismissed' } as const);
-    return writeBags(locked, [{ before, after: { ...before, ...decided } }]);
+    // A later correction of it, accepted in the same go, has settled it.
+    if (before.deleted === 1) return [];
+    const voided = accept ? await voidEarlier(locked, waiting, people) : [];
+    const after = { ...before, ...OUTCOMES[actionOf(waiting, accept)] };
+    await lockInstruction(locked, locked.instruction, (again) =>
+      writeBags(again, [{ before, after }]),
+    );
+    return voided;
   });
 }
 
-function actionOf({ kind }: Waiting, accept: boolean): AuditEntry['action'] {
+function actionOf({ kind }: Waiting, accept: boolean): keyof typeof OUTCOMES {
   if (kind === 'void') return accept ? 'void' : 'keep';
   return accept ? 'accept' : 'dismiss';
 }
@@ -96,13 +102,13 @@ export function serveDecisions(api: OfficeApi, context: Context): void {
         wanted.has(matterId),
       );
       const people = await readPeople(within, caller.orgId);
-      if (
-        chosen.length < wanted.size ||
-        (body.accept && !chosen.every((each) => canAccept(each, people)))
-      )
-        throw new Problem('already_decided');
-      for (const each of chosen) await decide(within, caller, each, body.accept);
-      await auditDecisions(within, caller, chosen, body);
+      if (chosen.length < wanted.size) throw new Problem('already_decided');
+      const voided: Waiting[] = [];
+      for (const each of chosen) {
+        for (const bag of await decide(within, caller, each, { ...body, people }))
+          voided.push({ ...each, kind: 'void', bag });
+      }
+      await auditDecisions(within, caller, [...chosen, ...voided], body);
       return undefined;
     }),
   );

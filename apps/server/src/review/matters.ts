@@ -1,4 +1,4 @@
-import { kgFromGrams, type Bag } from '@harvest/domain';
+import { ancestorsOf, kgFromGrams, MAX_BAG_GRAMS, type Bag } from '@harvest/domain';
 import { MAX_MATTERS_LISTED, officeRoutes, type Matter } from '@harvest/domain/office';
 import { sql, type SelectQueryBuilder } from 'kysely';
 
@@ -10,6 +10,7 @@ import type { OfficeApi } from '../http/office-api.ts';
 import { createBagLister } from '../watching/bag-lists.ts';
 import { countedBags, type Bags } from '../watching/counted-bags.ts';
 import { readPeople } from '../workers/worker-rows.ts';
+import { readLineages } from '../bags/lineages.ts';
 
 /** Something that waits for the office, with the bag that it is about. */
 export interface Waiting extends Pick<Matter, 'matterId' | 'kind'> {
@@ -25,7 +26,8 @@ export function waitingBags({ db }: Context, orgId: string): Bags {
     .where(sql<boolean>`deleted = 0 and (status = 'held' or "voidWish" = 'open')`);
 }
 
-function openConflicts(
+/** Bags that came under another bag's id, and are not yet decided. */
+export function openConflicts(
   { db }: Context,
   orgId: string,
 ): SelectQueryBuilder<Tables, 'conflicts', object> {
@@ -74,12 +76,33 @@ export async function readWaiting(context: Context, orgId: string): Promise<Wait
   ];
 }
 
-/** Whether accepting would pay a known worker for a real bag. */
-export function canAccept({ kind, bag }: Waiting, people: ReadonlyMap<string, unknown>): boolean {
-  return (
-    kind === 'void' ||
-    (people.has(bag.workerId) && bag.weightGrams > 0 && bag.reason !== 'already_replaced')
-  );
+/** The earlier forms of a waiting bag, nearest first. A conflict's is the bag that has its id. */
+export async function earlierBags(context: Context, { bag, kind }: Waiting): Promise<BagRow[]> {
+  if (kind === 'conflict') return [await getOwned(context, 'bags', bag.orgId, bag.id)];
+  if (bag.replaces === null) return [];
+  return ancestorsOf(await readLineages(context, bag.orgId, [bag.id]), bag);
+}
+
+/** The office may count a bag that is somewhat overweight, but not a slip of the decimal point. */
+export function isPayableWeight(grams: number): boolean {
+  return grams > 0 && grams <= 2 * MAX_BAG_GRAMS;
+}
+
+/** Whether accepting would pay a known worker for a real bag, which nothing else has voided or replaced. */
+export function canAccept(
+  { kind, bag }: Waiting,
+  earlier: BagRow[],
+  people: ReadonlyMap<string, unknown>,
+): boolean {
+  const settled = earlier.find(({ status, deleted }) => status === 'counted' || deleted === 1);
+  const isSuperseded = bag.reason === 'already_replaced' || settled?.deleted === 1;
+  const isPayable = people.has(bag.workerId) && isPayableWeight(bag.weightGrams);
+  return kind === 'void' || (isPayable && !isSuperseded);
+}
+
+/** The bags that were entered from paper, also after the office has moved them. */
+export function fromPaper(counted: Bags): Bags {
+  return counted.where('checkoutId', 'is', null).where('source', '=', 'manual');
 }
 
 async function listMatters(context: Context, orgId: string): Promise<Matter[]> {
@@ -87,11 +110,9 @@ async function listMatters(context: Context, orgId: string): Promise<Matter[]> {
   const people = await readPeople(context, orgId);
   const keyOf = (bag: Pick<BagRow, 'instructionId' | 'workerId'>): string =>
     `${bag.instructionId} ${people.get(bag.workerId)?.id ?? ''}`;
-  const paper = await countedBags(context, orgId, [
-    ...new Set(waiting.map(({ bag }) => bag.instructionId)),
-  ])
-    .where('checkoutId', 'is', null)
-    .where('replaces', 'is', null)
+  const paper = await fromPaper(
+    countedBags(context, orgId, [...new Set(waiting.map(({ bag }) => bag.instructionId))]),
+  )
     .select(['instructionId', 'workerId', 'weightGrams'])
     .execute();
   const paperOf = Map.groupBy(paper, keyOf);
@@ -99,6 +120,8 @@ async function listMatters(context: Context, orgId: string): Promise<Matter[]> {
   return Promise.all(
     waiting.map(async (each) => {
       const { matterId, kind, bag } = each;
+      const earlier = await earlierBags(context, each);
+      const counting = earlier.find(({ status, deleted }) => status === 'counted' && deleted === 0);
       const paperKg = kgFromGrams(
         (paperOf.get(keyOf(bag)) ?? []).reduce((sum, { weightGrams }) => sum + weightGrams, 0),
       );
@@ -108,7 +131,8 @@ async function listMatters(context: Context, orgId: string): Promise<Matter[]> {
         kind,
         reason: bag.reason,
         paperKg,
-        canAccept: canAccept(each, people),
+        canAccept: canAccept(each, earlier, people),
+        voids: counting ? await lister.describe(counting) : null,
       };
     }),
   );

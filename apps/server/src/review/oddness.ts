@@ -11,7 +11,9 @@ import type { BagRow, InstructionRow } from '../database/tables.ts';
 import type { OfficeApi } from '../http/office-api.ts';
 import { instructionsOn, readBins, readCheckouts } from '../instructions/reading.ts';
 import { createBagLister, type BagLister, type ListedBag } from '../watching/bag-lists.ts';
-import { countedBags } from '../watching/counted-bags.ts';
+import { countedBags, type Bags } from '../watching/counted-bags.ts';
+import { fromPaper } from './matters.ts';
+import { readPeople } from '../workers/worker-rows.ts';
 
 /** No phone's clock is exact, and this much changes nobody's day. */
 const CLOCK_TOLERANCE_MS = 10 * 60_000;
@@ -34,6 +36,29 @@ async function twoPhonePairs(bags: PhoneBag[], lister: BagLister): Promise<Oddne
       pairs.push([await lister.describe(last), await lister.describe(bag)]);
   }
   return pairs;
+}
+
+/** A phone that was given up for the day may come back with the bags that were also written down. */
+async function afterPaper(
+  context: Context,
+  orgId: string,
+  counted: Bags,
+  bags: PhoneBag[],
+): Promise<PhoneBag[]> {
+  const paper = await fromPaper(counted)
+    .select(['instructionId', 'workerId', 'receivedAtMs'])
+    .execute();
+  if (paper.length === 0) return [];
+  const people = await readPeople(context, orgId);
+  const keyOf = (bag: Pick<BagRow, 'instructionId' | 'workerId'>): string =>
+    `${bag.instructionId} ${people.get(bag.workerId)?.id ?? ''}`;
+  const paperOf = Map.groupBy(paper, keyOf);
+  // Weighed before the paper was entered, and unknown to the office at the time.
+  const overlaps = (bag: PhoneBag): boolean =>
+    (paperOf.get(keyOf(bag)) ?? []).some(
+      ({ receivedAtMs }) => bag.recordedAtMs <= receivedAtMs && receivedAtMs <= bag.receivedAtMs,
+    );
+  return bags.filter(overlaps).slice(0, MAX_MATTERS_LISTED);
 }
 
 /** Every instruction has its own A1, but a scanned number names one bin on the whole farm. */
@@ -74,11 +99,12 @@ async function wrongClocks(
 export function serveOddness(api: OfficeApi, context: Context): void {
   api.serve(officeRoutes.listOddness, async ({ query }, { orgId }) => {
     const instructions = await instructionsOn(context, orgId, query.date);
-    const bags = await countedBags(
+    const counted = countedBags(
       context,
       orgId,
       instructions.map(({ id }) => id),
-    )
+    );
+    const bags = await counted
       .where('checkoutId', 'is not', null)
       .select([
         'id',
@@ -100,6 +126,7 @@ export function serveOddness(api: OfficeApi, context: Context): void {
         bags.filter((bag) => bag.source === 'manual').slice(0, MAX_MATTERS_LISTED),
       ),
       twoPhones: await twoPhonePairs(bags, lister),
+      afterPaper: await lister.list(await afterPaper(context, orgId, counted, bags)),
       repeatedBins: await repeatedBins(context, instructions),
       wrongClocks: (
         await Promise.all(instructions.map((row) => wrongClocks(context, row, byCheckout)))

@@ -71,6 +71,34 @@ async function binIdFor(
   return id;
 }
 
+/** Whether this very sheet has been entered. Throws if it has, but was changed before it was sent again. */
+async function wasEntered(
+  { db, instruction: { orgId, id } }: Locked,
+  sheet: Map<string, Paper['bags'][number]>,
+): Promise<boolean> {
+  const ids = [...sheet.keys()];
+  const stored = await db
+    .selectFrom('bags')
+    .where('orgId', '=', orgId)
+    .where('id', 'in', ids)
+    .select(['id', 'workerId', 'weightGrams'])
+    .execute();
+  if (stored.length === 0) return false;
+  const entry = await db
+    .selectFrom('audit')
+    .where('orgId', '=', orgId)
+    .where('instructionId', '=', id)
+    .where('bagIds', '=', ids.join(' '))
+    .select('id')
+    .executeTakeFirst();
+  const isSame = stored.every((bag) => {
+    const sent = sheet.get(bag.id);
+    return sent?.workerId === bag.workerId && gramsFromKg(sent.weightKg) === bag.weightGrams;
+  });
+  if (entry === undefined || !isSame) throw new Problem('paper_differs');
+  return true;
+}
+
 async function enterPaper(
   locked: Locked,
   caller: Caller,
@@ -79,12 +107,7 @@ async function enterPaper(
   const people = await readPeople(locked, caller.orgId);
   if (!bags.every(({ workerId }) => people.has(workerId))) throw new Problem('not_found');
   const fresh = new Map(bags.map((bag) => [bag.id, bag]));
-  const stored = locked.db
-    .selectFrom('bags')
-    .where('orgId', '=', caller.orgId)
-    .where('id', 'in', [...fresh.keys()]);
-  for (const { id } of await stored.select('id').execute()) fresh.delete(id);
-  if (fresh.size === 0) return undefined;
+  if (await wasEntered(locked, fresh)) return undefined;
   const { date, workdayEnd } = locked.instruction;
   // Paper has no times. They are put at the end of the workday, or now if that has not come.
   const recordedAtMs = Math.min(

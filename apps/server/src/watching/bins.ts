@@ -24,11 +24,10 @@ type Filter = (where: ExpressionBuilder<Tables, 'bins' | 'instructions'>) => Exp
 async function findBinRows({ db }: Context, orgId: string, filter: Filter): Promise<BinRow[]> {
   const rows = await db
     .selectFrom('instructions')
-    .innerJoin('bins', (join) =>
-      join
-        .onRef('bins.orgId', '=', 'instructions.orgId')
-        .onRef('bins.instructionId', '=', 'instructions.id'),
-    )
+    // A cross join makes SQLite start from the instructions, and not from every bin that there is.
+    .crossJoin('bins')
+    .where('bins.orgId', '=', orgId)
+    .whereRef('bins.instructionId', '=', 'instructions.id')
     .where('instructions.orgId', '=', orgId)
     .where(filter)
     .leftJoin('totals', (join) =>

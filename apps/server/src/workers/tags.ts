@@ -3,13 +3,14 @@ import { officeRoutes } from '@harvest/domain/office';
 import { changeFarm } from '../accounts/organisations.ts';
 import type { Context } from '../context.ts';
 import { updateOwned } from '../database/owned.ts';
-import type { WorkerRow } from '../database/tables.ts';
+import type { BagRow, WorkerRow } from '../database/tables.ts';
 import { insertRows } from '../database/writing.ts';
 import { offerFile, type OfficeApi } from '../http/office-api.ts';
 import { Problem } from '../problem.ts';
 import { audit } from '../review/audit.ts';
 import { newTagCode, newWorker, readWorkers, tagFields } from './worker-rows.ts';
 import { getWorker } from './workers.ts';
+import { countedBags } from '../watching/counted-bags.ts';
 
 /** Spare tags are numbered S1, S2 and so on, around any such numbers that workers have. */
 function newSpares(
@@ -25,6 +26,28 @@ function newSpares(
       spares.push({ ...newWorker(context, orgId, `S${number}`), spare: 1 });
   }
   return spares;
+}
+
+/** The kept totals say on which instructions to look. */
+async function bagsOfWorker(
+  context: Context,
+  { orgId, id }: WorkerRow,
+): Promise<Pick<BagRow, 'id' | 'workerId' | 'weightGrams'>[]> {
+  const days = await context.db
+    .selectFrom('totals')
+    .where('orgId', '=', orgId)
+    .where('kind', '=', 'worker')
+    .where('subjectId', '=', id)
+    .select('instructionId')
+    .execute();
+  return countedBags(
+    context,
+    orgId,
+    days.map((day) => day.instructionId),
+  )
+    .where('workerId', '=', id)
+    .select(['id', 'workerId', 'weightGrams'])
+    .execute();
 }
 
 /** Replacing, adding, merging and printing tags. */
@@ -58,10 +81,10 @@ export function serveTags(api: OfficeApi, context: Context): void {
       if (spare.spare === 0 || worker.spare === 1) throw new Problem('cannot_merge');
       await audit(within, caller, {
         action: 'merge',
-        reason: '',
+        reason: body.reason,
         instructionId: null,
         subject: `${spare.name} → ${worker.name}`,
-        bags: [],
+        bags: await bagsOfWorker(within, spare),
       });
       return updateOwned(within, 'workers', spare, {
         mergedInto: worker.id,

@@ -43,11 +43,15 @@ const matterSchema = placedBagSchema.extend({
   paperKg: z.number(),
   /** An unknown worker's bag has to be reassigned. */
   canAccept: z.boolean(),
+  /** The earlier form of this bag that counts now, and that accepting would void. */
+  voids: placedBagSchema.nullable(),
 });
 
 const oddnessSchema = z.object({
   manual: z.array(placedBagSchema),
   twoPhones: z.array(z.tuple([placedBagSchema, placedBagSchema])),
+  /** Bags that a phone brought after their worker's had been entered from paper. */
+  afterPaper: z.array(placedBagSchema),
   repeatedBins: z.array(z.object({ binNumber: z.string(), count: z.int() })),
   wrongClocks: z.array(
     z.object({
@@ -154,7 +158,7 @@ export const correctingRoutes = {
         .max(MAX_PAPER_BAGS),
     }),
     reply: done,
-    problems: ['not_found'],
+    problems: ['paper_differs', 'not_found'],
   },
   closeCheckout: {
     method: 'POST',

@@ -7,6 +7,8 @@ import { READS_FARM } from './workforce.ts';
 
 const PLAN = ['harvest.plan'] as const;
 const MAX_TEAMS = 500;
+/** Above what a number such as `1,200` becomes when its comma is taken for a decimal one. */
+const MIN_KG = 5;
 const MAX_KG = 100_000;
 const MAX_HECTARES = 100_000;
 
@@ -24,10 +26,10 @@ const instructionFieldsSchema = z
   .object({
     date: officeDateSchema,
     blockId: idSchema,
-    targetKgPerWorker: z.number().min(1).max(MAX_KG),
+    targetKgPerWorker: z.number().min(MIN_KG).max(MAX_KG),
     workdayStart: instructionSchema.shape.workdayStart,
     workdayEnd: instructionSchema.shape.workdayEnd,
-    binCapacityKg: z.number().min(1).max(MAX_KG),
+    binCapacityKg: z.number().min(MIN_KG).max(MAX_KG),
     tareKg: z.number().min(0).max(kgFromGrams(MAX_BAG_GRAMS)),
     teamIds: z
       .array(idSchema)
@@ -103,7 +105,7 @@ export const planningRoutes = {
     params: byId,
     body: instructionFieldsSchema,
     reply: done,
-    problems: ['not_found', 'instruction_in_use'],
+    problems: ['not_found', 'instruction_in_use', 'instruction_handed_in'],
   },
   copyInstructions: {
     method: 'POST',

@@ -17,10 +17,13 @@ export const OFFICE_PROBLEMS = {
   name_taken: { status: 409, message: 'This name is already in use.' },
   cannot_merge: { status: 409, message: 'Only a spare tag can be merged, into a named worker.' },
   instruction_in_use: { status: 409, message: 'The instruction has been checked out.' },
+  instruction_handed_in: { status: 409, message: 'Reopen the instruction to change it.' },
+  paper_differs: { status: 409, message: 'These ids were entered before, as other bags.' },
   already_decided: { status: 409, message: 'This has been changed since it was shown.' },
   file_too_large: { status: 413, message: 'The file is over 10 MB, or 50 MB unpacked.' },
   too_many_rows: { status: 413, message: 'There are more rows than the limit.' },
   unreadable_file: { status: 422, message: 'The file is not of a kind that can be read here.' },
+  stray_quote: { status: 422, message: 'A quotation mark is not closed.' },
   old_excel: { status: 422, message: 'Save the workbook as .xlsx or CSV, with no password.' },
   empty_file: { status: 422, message: 'The file has no rows.' },
 } as const satisfies Record<string, { status: number; message: string }>;

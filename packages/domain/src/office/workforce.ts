@@ -3,7 +3,15 @@ import { z } from 'zod';
 import { LOCALES } from '../locale.ts';
 import { idSchema } from '../wire/model.ts';
 import { columnMappingSchema, rosterFaultSchema } from './roster.ts';
-import { byId, done, fileReply, idsSchema, nameSchema, type OfficeRoute } from './route.ts';
+import {
+  byId,
+  done,
+  fileReply,
+  idsSchema,
+  nameSchema,
+  reasonSchema,
+  type OfficeRoute,
+} from './route.ts';
 
 export const MAX_SPARE_TAGS = 200;
 
@@ -118,7 +126,7 @@ export const workforceRoutes = {
     summary: "Counts a spare tag's bags, past and future, as an existing worker's.",
     access: PLAN,
     params: byId,
-    body: z.object({ intoId: idSchema }),
+    body: z.object({ intoId: idSchema, reason: reasonSchema }),
     reply: done,
     problems: ['not_found', 'cannot_merge'],
   },
@@ -142,7 +150,14 @@ export const workforceRoutes = {
       apply: z.boolean(),
     }),
     reply: importSchema,
-    problems: ['file_too_large', 'too_many_rows', 'unreadable_file', 'old_excel', 'empty_file'],
+    problems: [
+      'file_too_large',
+      'too_many_rows',
+      'unreadable_file',
+      'stray_quote',
+      'old_excel',
+      'empty_file',
+    ],
   },
   addTeam: {
     method: 'POST',

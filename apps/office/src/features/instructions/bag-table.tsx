@@ -9,7 +9,7 @@ import { useMay } from '../../api/hooks.ts';
 import { DataTable } from '../../ui/data-table.tsx';
 import { FormDialog, ReasonDialog, useDialog, type Closable } from '../../ui/dialogs.tsx';
 import { ReasonInput } from '../../ui/inputs.tsx';
-import { Pill } from '../../ui/page.tsx';
+import { Notice, Pill } from '../../ui/page.tsx';
 import { useFormat } from '../../ui/use-format.ts';
 import { WorkerSelect } from '../workers/worker-select.tsx';
 
@@ -42,7 +42,11 @@ function VoidDialog({ bag: { id, name, ...bag }, onClose }: Props): ReactNode {
 }
 
 /** Gives a bag to the right worker. */
-export function ReassignDialog({ bag: { id, name, ...bag }, onClose }: Props): ReactNode {
+export function ReassignDialog({
+  bag: { id, name, ...bag },
+  paperKg = 0,
+  onClose,
+}: Props & { paperKg?: number }): ReactNode {
   const { t } = useLingui();
   const kg = useFormat().decimal(bag.kg);
   return (
@@ -57,6 +61,9 @@ export function ReassignDialog({ bag: { id, name, ...bag }, onClose }: Props): R
       {(form) => (
         <>
           <Text>{t`The ${kg} kg bag of ${name} will count for this worker instead.`}</Text>
+          {paperKg > 0 && (
+            <Notice tone="waiting">{t`Bags were also entered from paper for ${name}. Make sure that these are not the same ones, or they are paid twice.`}</Notice>
+          )}
           <WorkerSelect label={t`Worker`} {...form.getInputProps('workerId')} />
           <ReasonInput {...form.getInputProps('reason')} />
         </>
@@ -92,7 +99,7 @@ export function BagTable({ bags, empty }: { bags: BagRow[]; empty: string }): Re
         actionsOf={
           useMay('harvest.correct') &&
           ((bag) => [
-            bag.state !== 'voided' && [
+            bag.state === 'counted' && [
               t`Reassign bag`,
               open((onClose) => <ReassignDialog bag={bag} onClose={onClose} />),
             ],

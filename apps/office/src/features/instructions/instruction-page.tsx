@@ -176,7 +176,11 @@ function Details(detail: Detail): ReactNode {
       <Button
         variant="default"
         onClick={open((onClose) => (
-          <PaperDialog instructionId={id} onClose={onClose} />
+          <PaperDialog
+            instructionId={id}
+            isPhoneOut={detail.checkouts.some(isOpenCheckout)}
+            onClose={onClose}
+          />
         ))}
       >{t`Enter bags from paper`}</Button>
     </>

@@ -60,7 +60,7 @@ export function InstructionsPage(): ReactNode {
               rows={instructions}
               keyOf={({ id }) => id}
               nameOf={({ blockName }) => blockName}
-              empty={t`No instructions for this date. Add one, or copy another day's to it.`}
+              empty={t`No instructions for this date. Add one, or go to a day that has some and copy those.`}
               columns={[
                 {
                   title: t`Block`,
@@ -89,7 +89,7 @@ export function InstructionsPage(): ReactNode {
               actionsOf={
                 farm &&
                 ((instruction) => [
-                  [
+                  (instruction.status !== 'handed_in' || instruction.recovered) && [
                     t`Edit`,
                     open((onClose) => (
                       <InstructionDialog {...farm} instruction={instruction} onClose={onClose} />

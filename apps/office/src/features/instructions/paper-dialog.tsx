@@ -12,6 +12,7 @@ import { FormDialog, type Closable } from '../../ui/dialogs.tsx';
 import { ReasonInput } from '../../ui/inputs.tsx';
 import { useFormat } from '../../ui/use-format.ts';
 import { WorkerSelect } from '../workers/worker-select.tsx';
+import { Notice } from '../../ui/page.tsx';
 
 const { addPaperBags } = officeRoutes;
 const EMPTY_LINE = { workerId: '', weights: '' };
@@ -32,8 +33,9 @@ function weightsOf({ weights }: Line): (number | null)[] {
 /** Enters bags that were written down while there was no phone. */
 export function PaperDialog({
   instructionId,
+  isPhoneOut,
   onClose,
-}: Closable & { instructionId: string }): ReactNode {
+}: Closable & { instructionId: string; isPhoneOut: boolean }): ReactNode {
   const { t } = useLingui();
   const format = useFormat();
   // Each bag's id follows from its place in this form, so that sending it twice enters it once.
@@ -70,6 +72,9 @@ export function PaperDialog({
         const wasTried = 'bags' in form.errors;
         return (
           <>
+            {isPhoneOut && (
+              <Notice tone="waiting">{t`A phone has not handed in, and its bags will count when they arrive. Enter only bags that are not on it. If it is lost, close its check-out first.`}</Notice>
+            )}
             <Text>{t`Type each bag's net weight, with a space between them.`}</Text>
             {form.values.lines.map((line, row) => (
               <Group key={row} grow align="flex-start">

@@ -5,19 +5,22 @@ import { msg, plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { BarChart } from '@mantine/charts';
 import { Button, Group, List, Menu, SegmentedControl } from '@mantine/core';
+import { notifications } from '@mantine/notifications';
 import { useMutation } from '@tanstack/react-query';
 import { Download } from 'lucide-react';
 import type { ReactNode } from 'react';
 
-import { download, saveFrom } from '../../api/client.ts';
+import { download, Refused, saveFrom } from '../../api/client.ts';
 import { useRead } from '../../api/hooks.ts';
 import { colours, tones } from '../../theme.ts';
 import { DataTable } from '../../ui/data-table.tsx';
 import { DateInput, useDate, useParameter } from '../../ui/dates.tsx';
-import { Failure, Loaded, Notice, Page, Panel, To } from '../../ui/page.tsx';
+import { Loaded, Notice, Page, Panel, To } from '../../ui/page.tsx';
 import { useFormat } from '../../ui/use-format.ts';
+import { failureWords } from '../../api/failures.ts';
 
 const MAX_WORKER_BARS = 25;
+const MAX_PHONES_NAMED = 6;
 /** The library's own tick has a transform, which would undo the slant. */
 const NAME_TICK = { fontSize: 12, fill: colours.muted };
 const GROUP_NAMES = { worker: msg`Worker`, team: msg`Team`, block: msg`Block`, day: msg`Day` };
@@ -36,6 +39,13 @@ function ExportMenu({ by, ...period }: Period & { by: ReportGroup }): ReactNode 
       // A season's CSV is hundreds of megabytes, which the browser must stream to disk.
       if (chosen.format === 'xlsx') await download(officeRoutes.exportReport, input);
       else saveFrom(pathOf(officeRoutes.exportReport, input));
+    },
+    onError(error) {
+      const isTooLong = error instanceof Refused && error.code === 'too_many_rows';
+      const message = isTooLong
+        ? t`An Excel export takes 50 000 rows. Choose fewer dates, or CSV.`
+        : t(failureWords(error));
+      notifications.show({ message, color: 'red', autoClose: 15_000, withCloseButton: false });
     },
   });
   const menu = (label: string, what: ReportGroup | 'bag'): ReactNode => (
@@ -60,7 +70,6 @@ function ExportMenu({ by, ...period }: Period & { by: ReportGroup }): ReactNode 
   );
   return (
     <>
-      <Failure error={exporting.error} />
       {menu(t`Export every bag`, 'bag')}
       {menu(t`Export this report`, by)}
     </>
@@ -70,6 +79,7 @@ function ExportMenu({ by, ...period }: Period & { by: ReportGroup }): ReactNode 
 function Completeness({ phones, heldBags }: Outstanding): ReactNode {
   const { t } = useLingui();
   const format = useFormat();
+  const more = phones.length - MAX_PHONES_NAMED;
   if (phones.length + heldBags === 0)
     return (
       <Notice tone="good">{t`Complete: every phone has handed in, and no bag waits in Review.`}</Notice>
@@ -78,16 +88,21 @@ function Completeness({ phones, heldBags }: Outstanding): ReactNode {
     <Notice tone="waiting">
       <b>{t`Not complete. These figures can still change.`}</b>
       <List fz="inherit">
-        {phones.map(({ supervisorName: name, blockName: block, unverified, ...phone }, index) => {
-          const date = format.date(phone.date);
-          return (
-            <List.Item key={index}>
-              {unverified
-                ? t`${name}, ${block}, ${date}: closed by the office, unverified.`
-                : t`${name}, ${block}, ${date}: not handed in.`}
-            </List.Item>
-          );
-        })}
+        {phones
+          .slice(-MAX_PHONES_NAMED)
+          .map(({ supervisorName: name, blockName: block, unverified, ...phone }, index) => {
+            const date = format.date(phone.date);
+            return (
+              <List.Item key={index}>
+                {unverified
+                  ? t`${name}, ${block}, ${date}: closed by the office, unverified.`
+                  : t`${name}, ${block}, ${date}: not handed in.`}
+              </List.Item>
+            );
+          })}
+        {more > 0 && (
+          <List.Item>{t`Earlier check-outs: ${more}. An Excel export lists them all.`}</List.Item>
+        )}
         {heldBags > 0 && (
           <List.Item>{t`${plural(heldBags, { one: '# bag waits in Review.', other: '# bags wait in Review.' })}`}</List.Item>
         )}
@@ -114,7 +129,7 @@ function Report({
   const charted =
     by === 'worker' ? rows.toSorted((a, b) => b.kg - a.kg).slice(0, MAX_WORKER_BARS) : rows;
   const [kg, bags] = [format.decimal(total.kg), total.bags];
-  const chartTitle = by === 'worker' ? t`The heaviest pickers` : t`Picked`;
+  const chartTitle = by === 'worker' ? t`Top pickers` : t`Picked`;
   return (
     <>
       {rows.length > 0 && (
@@ -126,7 +141,7 @@ function Report({
             series={[{ name: 'kg', label: t`Picked`, color: tones.good.colour }]}
             valueFormatter={format.weight}
             maxBarWidth={56}
-            yAxisProps={{ width: by === 'worker' ? 84 : 60 }}
+            yAxisProps={{ width: 84, tickFormatter: (value: number) => `${formatCount(value)} kg` }}
             strokeDasharray="0"
             tickLine="none"
             textColor={colours.muted}

@@ -26,7 +26,7 @@ const HELD: Record<HeldReason, MessageDescriptor> = {
   worker_inactive: msg`The worker was inactive.`,
   weight_out_of_range: msg`The weight is not from 0.1 to 50 kg.`,
   already_replaced: msg`It corrects a bag that had already been corrected.`,
-  conflict: msg`Another bag has its id. Accepting it voids that one.`,
+  conflict: msg`Another bag has its id.`,
 };
 const REASONS: Partial<Record<string, MessageDescriptor>> = HELD;
 
@@ -80,13 +80,18 @@ function DecideDialog({
   );
 }
 
-function Why({ kind, reason, paperKg }: Matter): ReactNode {
+function Why({ kind, reason, paperKg, voids }: Matter): ReactNode {
   const { t } = useLingui();
-  const kg = useFormat().decimal(paperKg);
+  const format = useFormat();
+  const kg = format.decimal(paperKg);
+  const [name, voidedKg] = [voids?.name ?? '', format.decimal(voids?.kg ?? 0)];
   const words = kind === 'void' ? msg`The supervisor asks to void it.` : REASONS[reason ?? ''];
   return (
     <>
       {words ? t(words) : reason}
+      {voids && (
+        <Text inherit fw={600}>{t`Accepting it voids the ${voidedKg} kg bag of ${name}.`}</Text>
+      )}
       {kind !== 'void' && paperKg > 0 && (
         <Text
           inherit
@@ -140,7 +145,7 @@ export function MattersPanel({ matters, total }: { matters: Matter[]; total: num
             cell: (matter) => (
               <To
                 path={`/instructions/${matter.instructionId}`}
-              >{`${matter.blockName}, ${format.date(matter.date, 'D MMM')}`}</To>
+              >{`${matter.blockName}, ${format.date(matter.date, 'D\u00a0MMM')}`}</To>
             ),
           },
           { title: t`Time`, cell: ({ recordedAt }) => format.time(recordedAt) },
@@ -152,10 +157,13 @@ export function MattersPanel({ matters, total }: { matters: Matter[]; total: num
         actionsOf={(matter) => [
           matter.canAccept && [t`Accept`, decide([matter], true)],
           [t`Dismiss`, decide([matter], false)],
-          matter.kind === 'held' && [
-            t`Reassign bag`,
-            open((onClose) => <ReassignDialog bag={matter} onClose={onClose} />),
-          ],
+          matter.kind === 'held' &&
+            matter.voids === null && [
+              t`Reassign bag`,
+              open((onClose) => (
+                <ReassignDialog bag={matter} paperKg={matter.paperKg} onClose={onClose} />
+              )),
+            ],
         ]}
       />
       {dialog}

@@ -35,13 +35,23 @@ function BagFileDialog({ chosen, onClose }: Closable & { chosen: File }): ReactN
   );
 }
 
-function Oddities({ manual, twoPhones, repeatedBins, wrongClocks }: Oddness): ReactNode {
+function Oddities({
+  manual,
+  twoPhones,
+  afterPaper,
+  repeatedBins,
+  wrongClocks,
+}: Oddness): ReactNode {
   const { t } = useLingui();
-  if ([manual, twoPhones, repeatedBins, wrongClocks].every((list) => list.length === 0))
+  if ([manual, twoPhones, afterPaper, repeatedBins, wrongClocks].every((list) => list.length === 0))
     return <Empty>{t`Nothing on this date looks odd.`}</Empty>;
   const pairedBags = [...new Map(twoPhones.flat().map((bag) => [bag.id, bag])).values()];
   return (
     <>
+      {afterPaper.length > 0 && (
+        <Notice tone="bad">{t`A phone brought these bags after their workers' bags were entered from paper. Both count. Void any that are the same.`}</Notice>
+      )}
+      {afterPaper.length > 0 && <BagTable bags={afterPaper} empty="" />}
       {wrongClocks.map(({ supervisorName: name, blockName: block, bags }, index) => (
         <Notice
           key={index}

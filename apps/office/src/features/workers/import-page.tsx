@@ -113,6 +113,14 @@ export function ImportPage(): ReactNode {
             {...reading.preview}
             onChange={(mapping) => step.mutate(() => readAgain(reading, mapping, false))}
           />
+          {reading.preview.faults.some(
+            ({ code }) => code === 'row_count' || code === 'half_name',
+          ) && (
+            <Button
+              variant="default"
+              onClick={() => step.mutate(() => readAgain(reading, reading.preview.mapping, false))}
+            >{t`These columns are right`}</Button>
+          )}
           <ImportPreview {...reading.preview} />
         </>
       )}

@@ -15,6 +15,12 @@ const FAULTS: Record<RosterFault['code'], (value: string) => MessageDescriptor> 
   no_number_column: () => msg`Choose the column that has the worker numbers.`,
   two_columns: (value) => msg`Two columns mean the same: ${value}. Leave one out.`,
   several_sheets: () => msg`More than one sheet has a worker list. Put them on one sheet.`,
+  row_count: (value) =>
+    msg`The column “${value}” may only count the rows. Choose the one with the worker numbers, or confirm the columns.`,
+  half_name: () =>
+    msg`Only half of the name is recognised. Choose its other column, or confirm the columns.`,
+  extra_cells: () =>
+    msg`There are more cells than headings. A name with a comma needs quotation marks.`,
   no_number: (value) => msg`There is no worker number. ${value}`,
   no_name: (value) => msg`Worker ${value} has no name.`,
   mangled_number: (value) =>

@@ -16,6 +16,7 @@ import { FormDialog, type Closable } from '../../ui/dialogs.tsx';
 import { useLocale } from '../../ui/use-format.ts';
 import { numberOf, orNull } from '../../ui/use-submission.ts';
 import { WorkerSelect } from './worker-select.tsx';
+import { ReasonInput } from '../../ui/inputs.tsx';
 
 const { addWorker, editWorker, editWorkers, replaceTag, mergeWorker, addSpareTags, printTags } =
   officeRoutes;
@@ -145,14 +146,15 @@ export function MergeDialog({
       title={t`Merge with a worker`}
       submitLabel={t`Merge`}
       onClose={onClose}
-      initial={{ intoId: '' }}
+      initial={{ intoId: '', reason: '' }}
       schema={mergeWorker.body}
       send={(body) => call(mergeWorker, { params: { id }, body })}
     >
       {(form) => (
         <>
           <Text>{t`Every bag of spare tag ${name}, now and later, will count as this worker's. That cannot be undone, so do not give the tag to anybody else.`}</Text>
-          <WorkerSelect label={t`Worker`} {...form.getInputProps('intoId')} />
+          <WorkerSelect namedOnly label={t`Worker`} {...form.getInputProps('intoId')} />
+          <ReasonInput {...form.getInputProps('reason')} />
         </>
       )}
     </FormDialog>

@@ -1,4 +1,4 @@
-import { searchWorkers } from '@harvest/domain';
+import { normaliseCode, searchWorkers } from '@harvest/domain';
 import { officeRoutes, type FarmWorker, type StandingTeam } from '@harvest/domain/office';
 import { useLingui } from '@lingui/react/macro';
 import { Button, Grid, Group, NativeSelect, Text, TextInput } from '@mantine/core';
@@ -10,7 +10,7 @@ import { Link } from 'react-router';
 import { call, download } from '../../api/client.ts';
 import { useMay, useRead } from '../../api/hooks.ts';
 import { DataTable } from '../../ui/data-table.tsx';
-import { useDialog } from '../../ui/dialogs.tsx';
+import { ConfirmDialog, useDialog } from '../../ui/dialogs.tsx';
 import { Failure, Loaded, Page, Panel, Pill, To } from '../../ui/page.tsx';
 import { useLocale } from '../../ui/use-format.ts';
 import { TeamsPanel } from './teams-panel.tsx';
@@ -64,7 +64,19 @@ function BulkActions({ ids, teams }: { ids: string[]; teams: StandingTeam[] }): 
           <MoveDialog ids={ids} teams={teams} onClose={onClose} />
         ))}
       >{t`Move to a team`}</Button>
-      <Button variant="default" onClick={() => setActive.mutate(false)}>{t`Deactivate`}</Button>
+      <Button
+        variant="default"
+        onClick={open((onClose) => (
+          <ConfirmDialog
+            danger
+            title={t`Deactivate`}
+            text={t`Workers to deactivate: ${count}. Their tags stop working, and their earlier bags still count.`}
+            submitLabel={t`Deactivate`}
+            onClose={onClose}
+            send={() => setActive.mutateAsync(false)}
+          />
+        ))}
+      >{t`Deactivate`}</Button>
       <Button variant="default" onClick={() => setActive.mutate(true)}>{t`Activate`}</Button>
       <PrintButton ids={ids} label={t`Print their tags`} />
       <Failure error={setActive.error} />
@@ -92,9 +104,10 @@ function WorkerList({ workers, teams }: Workforce): ReactNode {
     active ? '' : 'inactive',
     spare ? 'spare' : '',
   ];
-  const shown = (text.trim() === '' ? workers : searchWorkers(workers, text)).filter((worker) =>
-    groupsOf(worker).includes(group),
-  );
+  const tagged = workers.filter(({ tagCode }) => normaliseCode(tagCode) === normaliseCode(text));
+  const found =
+    text.trim() === '' ? workers : [...new Set([...searchWorkers(workers, text), ...tagged])];
+  const shown = found.filter((worker) => groupsOf(worker).includes(group));
   // What a search hides is not acted on.
   const ticked = new Set(selection[0]);
   const chosen = shown.filter(({ id }) => ticked.has(id)).map(({ id }) => id);
@@ -111,7 +124,7 @@ function WorkerList({ workers, teams }: Workforce): ReactNode {
         <TextInput
           flex="1 1 200px"
           aria-label={t`Search`}
-          placeholder={t`Name or number`}
+          placeholder={t`Name, number or tag`}
           leftSection={<Search size={18} />}
           value={text}
           onChange={(event) => setText(event.currentTarget.value)}

@@ -1,4 +1,9 @@
-import { ROSTER_FIELDS, type ColumnMapping, type RosterField } from '@harvest/domain/office';
+import {
+  ROSTER_FIELDS,
+  type ColumnMapping,
+  type RosterFault,
+  type RosterField,
+} from '@harvest/domain/office';
 
 import type { Sheet } from './sheets.ts';
 
@@ -6,42 +11,51 @@ import type { Sheet } from './sheets.ts';
 export const TOP_ROWS = 20;
 
 const PERSON =
-  '(worker|employee|emp|staff|picker|payroll|clock|personnel|werkers?|werknemers?|plukkers?|personeel|klok)s?';
-const NUMBER = '(number|num|no|nr|nommer|code|kode|id|#)';
+  '(worker|employee|emp|staff|picker|payroll|pay|clock(card)?|pers(onnel)?|werkers?|werknemers?|plukkers?|personeel|klok(kaart)?|loon)s?';
+const OWNER = `(${PERSON}(se)?)?`;
+const NUMBER = '(number|num|no|nr|nommer|code|kode|id|ref|#)';
+const AND = '(and|en)?';
 
 /** Matched without case, accents, spaces or punctuation. An `ID number` is a national one, and no match. */
 const HEADINGS: Record<RosterField, string> = {
   workerNumber: `${PERSON}(se)?${NUMBER}`,
-  name: `(${PERSON}(se)?)?(full|volle)?(name|naam)|nameandsurname|namesurname|naamenvan|naamvan`,
-  firstName: 'firstnames?|givennames?|forenames?|voorna(am|me)|noemnaam',
-  surname: 'surname|lastname|familyname|van',
-  team: '(team|span|crew|gang|group|groep|ploeg|plukspan)(name|naam)?',
+  name: `${OWNER}(full|volle)?(names?|naam)|(name|naam)(of|van)${PERSON}|(names?|naam|initials|voorletters)${AND}(surname|van)|(surname|van)${AND}(names?|naam|initials|voorletters)`,
+  firstName: `${OWNER}((first|given|fore)names?|voorna(am|me)|eerstenaam|noemnaam|knownas)`,
+  surname: `${OWNER}(surname|lastname|familyname|van)`,
+  team: `(team|span|crew|gang|group|groep|ploeg|plukspan)(name|naam|${NUMBER})?`,
   tagCode: `(tag|card|badge|rfid|qr|kaart|kaartjie|etiket|plaatjie)${NUMBER}?|barcode|strepieskode`,
   active: '(is)?(active|aktief)|status|employed|indiens',
 };
 
-/** These can also head a mere count of rows or a column of names, and so yield to a plainer heading. */
+/** These can also head a mere count of rows or a lesser name, and so yield to a plainer heading. */
 const WEAK_HEADINGS: Partial<Record<RosterField, string>> = {
   workerNumber: '(number|num|no|nr|nommer|code|kode)',
   name: PERSON,
+  firstName: 'initials|voorletters',
 };
 
 function fieldOf(cell: string, headings: Partial<Record<RosterField, string>>): RosterField | null {
-  const key = cell
-    .normalize('NFD')
-    .toLowerCase()
-    .replace(/\(.*\)|[^a-z#]/g, '');
-  return (
+  // `Name / Naam` says one thing in two languages.
+  const keys = [cell, ...cell.split('/')].map((text) =>
+    text
+      .normalize('NFD')
+      .toLowerCase()
+      .replace(/\(.*\)|[^a-z#]/g, ''),
+  );
+  const fields = keys.map((key) =>
     ROSTER_FIELDS.find(
       (field) => headings[field] !== undefined && new RegExp(`^(${headings[field]})$`).test(key),
-    ) ?? null
+    ),
   );
+  return fields.find(Boolean) ?? null;
 }
 
 function columnsOf(row: string[]): ColumnMapping['columns'] {
   const plain = row.map((cell) => fieldOf(cell, HEADINGS));
   const has = (field: RosterField | null): boolean =>
-    plain.includes(field) || (field === 'name' && plain.includes('firstName'));
+    plain.includes(field) ||
+    (field === 'name' && plain.includes('firstName')) ||
+    (field === 'firstName' && plain.includes('name'));
   const columns = row.map(
     (cell, index) =>
       plain[index] ?? [fieldOf(cell, WEAK_HEADINGS)].find((field) => !has(field)) ?? null,
@@ -67,6 +81,30 @@ export function recogniseColumns(sheet: Sheet): ColumnMapping {
     .map((row, index) => ({ headingRow: index + 1, columns: columnsOf(row) }));
   const [best] = tried.sort((a, b) => recognised(b) - recognised(a));
   return best === undefined || recognised(best) === 0 ? { headingRow: 0, columns: [] } : best;
+}
+
+/** What the headings leave in doubt, while some column that may hold the answer is not understood. */
+export function doubtsAbout(sheet: Sheet, { headingRow, columns }: ColumnMapping): RosterFault[] {
+  const headings = sheet[headingRow - 1] ?? [];
+  if (!headings.some((heading, index) => heading !== '' && !columns[index])) return [];
+  const place = columns.indexOf('workerNumber');
+  const numbers = sheet
+    .slice(headingRow)
+    .map((row) => row[place])
+    .filter(Boolean);
+  const isRowCount =
+    fieldOf(headings[place] ?? '', HEADINGS) === null &&
+    numbers
+      .slice(0, TOP_ROWS)
+      .every((number, index) => number?.replace(/\.$/, '') === String(index + 1));
+  const isHalfName =
+    !columns.includes('name') && columns.includes('firstName') !== columns.includes('surname');
+  return [
+    ...(isRowCount
+      ? [{ code: 'row_count', rows: [], value: headings[place] ?? '' } satisfies RosterFault]
+      : []),
+    ...(isHalfName ? [{ code: 'half_name', rows: [], value: '' } satisfies RosterFault] : []),
+  ];
 }
 
 /** How well a CSV has been split: by its known headings, and with none by the rows that have split at all. */

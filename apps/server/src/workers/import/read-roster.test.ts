@@ -167,7 +167,7 @@ test.each([
   ['file_too_large', () => alteredWorkbook((xml) => xml + ' '.repeat(50_000_000))],
   ['old_excel', () => Buffer.from('d0cf11e0a1b11ae1', 'hex')],
   ['unreadable_file', async () => (await workbook(CELLS)).subarray(0, 900)],
-  ['unreadable_file', () => text(['Number,Name', '1,"Dawid', '2,Anele'])],
+  ['stray_quote', () => text(['Number,Name', '1,"Dawid', '2,Anele'])],
   ['empty_file', () => text([CLEAN[0], ',,,'])],
   ['empty_file', () => Buffer.alloc(0)],
 ])('a file is refused as %s', async (code, make) => {
@@ -176,4 +176,58 @@ test.each([
 
 test('20,000 rows are read', async () => {
   expect((await read(listOf(20_000))).rows).toHaveLength(20_000);
+});
+
+test.each([
+  ['Nr;Loonnommer;Naam', '1;0043;Anna Smit'],
+  ['Clock Card No;Name / Naam', '0043;Anna Smit'],
+  ['Pers. Nr;Naam van werker', '0043;Anna Smit'],
+  ['Emp. Ref;Full Names;Surname', '0043;Anna;Smit'],
+  ['Pay No;Full name;Surname', '0043;Anna Smit;Smit'],
+  ['Nr;Voorletters;Van', '0043;Anna;Smit'],
+  ['Nr;Voorletters;Noemnaam;Van', '0043;A.;Anna;Smit'],
+  ['Nr;Employee Name;Employee Surname', '0043;Anna;Smit'],
+  ['Nr;Naam;Kaartjie', '0043;Anna Smit;N/A\n\nTotaal:;1;'],
+])('the headings %s give the whole name under the right number', async (headings, row) => {
+  const { rows, faults } = await readRoster(text([headings, row]));
+  expect({ rows, faults }).toMatchObject({
+    rows: [{ workerNumber: '0043', name: 'Anna Smit', tagCode: undefined }],
+    faults: [],
+  });
+});
+
+test.each([
+  ['row_count', ['Nr;ID;Naam', '1;0043;Anna', '2;0051;Jan']],
+  ['half_name', ['Werkernommer;Roepnaam;Van', '43;Anna;Smit']],
+  ['extra_cells', ['Number,Name,Team', '43,Smit, Jan,A']],
+  ['bad_text', ['Number,Name,Team', '43,#N/A,A']],
+  ['bad_text', ['Number,Name', '43,Zo‰']],
+])('a list that could be misread is stopped with %s', async (code, lines) => {
+  expect((await read(text(lines))).faults).toMatchObject([{ code }]);
+});
+
+test('a workbook is read as it is shown: merged teams, padded numbers, and no summary sheet', async () => {
+  const padded = (value) => ({ type: Number, value, format: '0000' });
+  const list = [
+    ['Span', 'Nommer', 'Naam'],
+    [{ value: 'Bo-span', rowSpan: 2 }, padded(43), 'Anna'],
+    [null, padded(51), 'Jan'],
+  ];
+  expect(
+    await read(
+      workbook(
+        [
+          ['Team', 'Number'],
+          ['Bo-span', 2],
+        ],
+        list,
+      ),
+    ),
+  ).toEqual({
+    rows: [
+      ['0043', 'Anna', 'Bo-span', undefined],
+      ['0051', 'Jan', 'Bo-span', undefined],
+    ],
+    faults: [],
+  });
 });

@@ -3,13 +3,19 @@ import { nameSchema, ROSTER_FIELDS } from '@harvest/domain/office';
 import type { ColumnMapping, RosterFault, RosterField } from '@harvest/domain/office';
 
 import { Problem } from '../../problem.ts';
-import { fitness, recogniseColumns, TOP_ROWS } from './headings.ts';
-import { checkRowCount, readSheets, type Sheet } from './sheets.ts';
+import { doubtsAbout, fitness, recogniseColumns, TOP_ROWS } from './headings.ts';
+import { checkRowCount } from './limits.ts';
+import { readSheets, type Sheet } from './sheets.ts';
 
 const YES = /^(y|yes|j|ja|true|waar|1|x|active|aktief)$/i;
 const NO = /^(n|no|nee|false|onwaar|vals|0|inactive|not active|onaktief|nie aktief( nie)?)$/i;
 /** What Excel makes of a long number, a fraction or something that looks like a date. */
 const MANGLED = /^(\d+([.,]\d+)?e[+-]\d+|\d+[.,]\d+|\d{4}[-/]\d\d[-/]\d\d|#.*[!?]|#N\/A)$/i;
+
+/** What a formula that has failed leaves, and what DOS or Mac accents become when read as Windows ones. */
+const BROKEN_TEXT = /^#(N\/A|[A-Z/0]+[!?])$|[\ufffd\u0080-\u009f‚ƒ„…†‡ˆ‰‹]/;
+const NOTHING = /^([-–—]+|n\/?a|n\.?v\.?t\.?|none|geen)?$/i;
+const FOOTER = /^((grand |sub-?)?total|(groot|sub)?totaal)\b/i;
 
 /** One row of a worker list. What the file does not say is undefined, and is left alone. */
 export interface RosterRow {
@@ -29,9 +35,25 @@ export interface Roster {
   faults: RosterFault[];
 }
 
-/** Without the marks by which a spreadsheet keeps a number's zeros, or the `.0` that it adds. */
+/** Without the marks by which a spreadsheet keeps a number's zeros, or the `.0` and thousands' space that it adds. */
 function codeText(cell: string): string {
-  return cell.replace(/^="(.*)"$|^'(.*)$/, '$1$2').replace(/^(\d+)[.,]00?$/, '$1');
+  return cell
+    .replace(/^="(.*)"$|^'(.*)$/, '$1$2')
+    .replace(/^(\d+)[.,]00?$/, '$1')
+    .replace(/^(\d{1,3}) (\d{3})$/, '$1$2');
+}
+
+/** A `Full name` beside a `Surname` may or may not have the surname in it. */
+function wholeName(
+  name: string | undefined,
+  surname: string | undefined,
+  mayBeWhole: boolean,
+): string | undefined {
+  if (name === undefined || surname === undefined) return name ?? surname;
+  const wordsOf = (text: string): string => ` ${text.toLowerCase().replaceAll(',', '')} `;
+  return mayBeWhole && wordsOf(name).includes(wordsOf(surname))
+    ? name
+    : `${name} ${surname}`.trim();
 }
 
 function readRow(
@@ -44,8 +66,11 @@ function readRow(
     void faults.push({ code, rows: [row], value: value.slice(0, 40) });
   const cell = (field: RosterField): string | undefined =>
     columns.includes(field) ? (cells[columns.indexOf(field)] ?? '') : undefined;
-  const parts = [cell('firstName'), cell('surname')].filter((part) => part !== undefined);
-  const name = cell('name') ?? (parts.length === 0 ? undefined : parts.join(' ').trim());
+  const name = wholeName(
+    cell('name') ?? cell('firstName'),
+    cell('surname'),
+    columns.includes('name'),
+  );
   const [workerNumber, tagCode] = [
     codeText(cell('workerNumber') ?? ''),
     codeText(cell('tagCode') ?? ''),
@@ -55,16 +80,17 @@ function readRow(
   else if (name === '') fault('no_name', workerNumber);
   for (const code of [workerNumber, tagCode]) if (MANGLED.test(code)) fault('mangled_number', code);
   for (const text of [workerNumber, name, team, tagCode]) {
-    if (text && (text.includes('\ufffd') || !nameSchema.safeParse(text).success))
+    if (text && (BROKEN_TEXT.test(text) || !nameSchema.safeParse(text).success))
       fault('bad_text', text);
   }
+  if (name?.startsWith('"') && !name.includes('"', 1)) fault('bad_text', name);
   if (active !== '' && !YES.test(active) && !NO.test(active)) fault('bad_active', active);
   return {
     row,
     workerNumber,
     name,
-    team: team === '' ? null : team,
-    tagCode: tagCode === '' ? undefined : tagCode,
+    team: team !== undefined && NOTHING.test(team) ? null : team,
+    tagCode: NOTHING.test(tagCode) ? undefined : tagCode,
     active: active === '' ? undefined : YES.test(active),
   };
 }
@@ -104,8 +130,14 @@ function readRows(
     .map((cells, index) => ({ cells, row: index + 1 }))
     // A printed list repeats its headings on each page.
     .filter(({ cells, row }) => row > headingRow && cells.join() !== headings)
-    .filter(({ cells }) => cells.some((cell, index) => cell !== '' && columns[index]));
+    .filter(({ cells }) => cells.some((cell, index) => cell !== '' && columns[index]))
+    .filter(({ cells }) => !FOOTER.test(cells.find(Boolean) ?? ''));
   checkRowCount(filled.length);
+  // An unquoted `Smit, Jan` pushes every later cell into the wrong column.
+  const width = sheet[headingRow - 1]?.length ?? Infinity;
+  for (const { cells, row } of filled)
+    if (cells.slice(width).some(Boolean))
+      faults.push({ code: 'extra_cells', rows: [row], value: '' });
   return filled.map(({ cells, row }) => readRow(cells, row, columns, faults));
 }
 
@@ -114,11 +146,15 @@ export async function readRoster(bytes: Buffer, given?: ColumnMapping): Promise<
   const sheets = (await readSheets(bytes, fitness)).filter((each) =>
     each.some((row) => row.some(Boolean)),
   );
-  const lists = sheets.filter((each) => recogniseColumns(each).columns.includes('workerNumber'));
-  const sheet = lists[0] ?? sheets[0];
+  const has = (each: Sheet, ...fields: RosterField[]): boolean =>
+    recogniseColumns(each).columns.some((field) => field !== null && fields.includes(field));
+  const named = sheets.filter((each) => has(each, 'name', 'firstName', 'surname'));
+  const lists = (named.length > 0 ? named : sheets).filter((each) => has(each, 'workerNumber'));
+  const sheet = lists[0] ?? named[0] ?? sheets.toSorted((a, b) => b.length - a.length)[0];
   if (sheet === undefined) throw new Problem('empty_file');
   const mapping = given ?? recogniseColumns(sheet);
   const faults = mappingFaults(mapping, sheet);
+  if (given === undefined && faults.length === 0) faults.push(...doubtsAbout(sheet, mapping));
   if (lists.length > 1) faults.push({ code: 'several_sheets', rows: [], value: '' });
   const rows = faults.length === 0 ? readRows(sheet, mapping, faults) : [];
   const repeats = [
