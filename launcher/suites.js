@@ -1,5 +1,5 @@
 import { run, say, Stop } from './processes.js';
-import { findChromium, findPostgres } from './programs.js';
+import { findChromium, findPostgres, findProgram } from './programs.js';
 
 /**
  * @typedef {object} Suite
@@ -26,8 +26,8 @@ export const TESTS = {
   browser: {
     command: ['npm', 'exec', '--', 'playwright', 'test'],
     needs: {
-      find: findChromium,
-      how: 'install Chromium (on Debian: apt-get install chromium), or set CHROMIUM_PATH',
+      find: () => findProgram('pdftoppm') && findChromium(),
+      how: 'install Chromium and Poppler (on Debian: apt-get install chromium poppler-utils)',
     },
     usesBuild: true,
   },

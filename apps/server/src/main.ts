@@ -14,6 +14,11 @@ function parsePort(text: string): number {
   throw new InvalidArgumentError('A port is a number from 0 to 65535.');
 }
 
+function parseCount(text: string): number {
+  if (/^\d+$/.test(text)) return Number(text);
+  throw new InvalidArgumentError('It takes a whole number.');
+}
+
 const program = new Command('field-harvest')
   .description('The Field Harvest server.')
   .version(manifest.version);
@@ -38,6 +43,7 @@ command('serve', 'Serve the API, the phone app and the office console.')
     'believe the forwarding headers of these proxies, such as loopback',
   )
   .option('--map-tiles <url>', "tiles for the console's map, with {z}, {x} and {y}")
+  .option('--keep-backups <count>', 'daily backups of the embedded database', parseCount, 7)
   .addOption(
     new Option('--log-level <level>', 'debug adds successful reads')
       .choices(['debug', 'info', 'error'])
@@ -70,6 +76,24 @@ command(
   .argument('<email>')
   .action(async (email: string, flags: StorageFlags) =>
     (await import('./commands/reset-password.ts')).resetPassword(email, flags),
+  );
+
+command('backup', 'Copy the embedded database to one file, also while the server runs.')
+  .argument('<file>')
+  .action(async (file: string, flags: StorageFlags) =>
+    (await import('./commands/backup.ts')).backUpTo(file, flags),
+  );
+
+command('restore', 'Go back to a backup, with the server stopped. The database is set aside.')
+  .argument('<file>')
+  .action(async (file: string, flags: StorageFlags) =>
+    (await import('./commands/backup.ts')).restoreFrom(file, flags),
+  );
+
+command('note-restore', 'Have the console say that PostgreSQL was restored to a moment.')
+  .argument('<moment>')
+  .action(async (moment: string, flags: StorageFlags) =>
+    (await import('./commands/backup.ts')).noteRestoreTo(moment, flags),
   );
 
 await program.parseAsync().catch((error: unknown) => {

@@ -15,6 +15,7 @@ import { colours, tones } from '../theme.ts';
 import { useDialog } from '../ui/dialogs.tsx';
 import { Failure, Loaded, Pill } from '../ui/page.tsx';
 import { pagesFor } from './pages.ts';
+import { RestoreNotice } from './restore-notice.tsx';
 
 const ITEM = { root: { borderRadius: 10, fontWeight: 600 }, label: { fontSize: 15 } };
 
@@ -122,6 +123,7 @@ function Shell(): ReactNode {
         <OwnAccount />
       </AppShell.Navbar>
       <AppShell.Main bg={colours.page}>
+        <RestoreNotice />
         <Outlet />
       </AppShell.Main>
     </AppShell>

@@ -2,7 +2,8 @@ import { farmDate, may, userSchema } from '@harvest/domain';
 import { officeRoutes, type Who } from '@harvest/domain/office';
 import type { FastifyReply } from 'fastify';
 
-import type { Context } from '../context.ts';
+import { momentOf, type Context } from '../context.ts';
+import { acknowledgeRestore, unseenRestoreMs } from '../database/restore-notice.ts';
 import type { UserRow } from '../database/tables.ts';
 import { cookieClaims, SESSION_COOKIE, type OfficeApi } from '../http/office-api.ts';
 import { Problem } from '../problem.ts';
@@ -37,6 +38,11 @@ async function progressOf({ db }: Context, { orgId }: Caller): Promise<Who['prog
   };
 }
 
+async function restoredTo(context: Context, { orgId }: Caller): Promise<string | null> {
+  const toMs = await unseenRestoreMs(context, orgId);
+  return toMs === null ? null : momentOf(toMs);
+}
+
 /** Getting into the console, and out of it. */
 export function serveConsoleSessions(
   api: OfficeApi,
@@ -64,8 +70,13 @@ export function serveConsoleSessions(
     today: farmDate(context.nowMs(), caller.organisation.timeZone),
     mapTiles,
     reviewCount: may(caller, 'harvest.correct') ? await countMatters(context, caller.orgId) : 0,
+    restoredTo: await restoredTo(context, caller),
     progress: await progressOf(context, caller),
   }));
+
+  api.serve(officeRoutes.acknowledgeRestore, (_input, { orgId }) =>
+    acknowledgeRestore(context, orgId),
+  );
 
   api.serve(officeRoutes.changePassword, async ({ body }, caller, { request }) => {
     await checkCredentials(context, request, { email: caller.email, password: body.present }).catch(

@@ -1,7 +1,7 @@
 import { resolve } from 'node:path';
 
 import type { Context } from '../context.ts';
-import { openContext } from '../database/open.ts';
+import { openContext, type Storage } from '../database/open.ts';
 
 export interface StorageFlags {
   data?: string;
@@ -14,14 +14,17 @@ export function messageOf(error: unknown): string {
   return error.message === '' && 'code' in error ? String(error.code) : error.message;
 }
 
-/** Opens PostgreSQL if `DATABASE_URL` is set, and otherwise the embedded database. */
-async function openStorage({ data, demo }: StorageFlags): Promise<Context> {
+/** PostgreSQL if `DATABASE_URL` is set, and otherwise the embedded database. */
+export function storageOf({ data, demo }: StorageFlags): Storage {
   const url = process.env.DATABASE_URL;
-  const folder = resolve(data ?? (demo ? '.data/demo' : '.data/farm'));
+  return url ? { url } : { folder: resolve(data ?? (demo ? '.data/demo' : '.data/farm')) };
+}
+
+async function openStorage(storage: Storage): Promise<Context> {
   try {
-    return await openContext(url ? { url } : { folder });
+    return await openContext(storage);
   } catch (cause) {
-    const where = url ? 'at DATABASE_URL' : `in ${folder}`;
+    const where = 'url' in storage ? 'at DATABASE_URL' : `in ${storage.folder}`;
     throw new Error(`Cannot open the database ${where}: ${messageOf(cause)}`, { cause });
   }
 }
@@ -31,6 +34,6 @@ export async function withStorage(
   flags: StorageFlags,
   run: (context: Context) => Promise<void>,
 ): Promise<void> {
-  const context = await openStorage(flags);
+  const context = await openStorage(storageOf(flags));
   await run(context).finally(() => context.db.destroy());
 }

@@ -9,6 +9,12 @@ const MIGRATIONS = [firstSchema];
 /** Any number that no other program on the same PostgreSQL locks. */
 const MIGRATION_LOCK = 4_827_301;
 
+/** Throws if a database's format is newer than this program's. */
+export function checkVersion(version: number): void {
+  if (version > MIGRATIONS.length)
+    throw new Error('The database was written by a newer Field Harvest. Upgrade this program.');
+}
+
 /** Brings the database up to date, all or nothing. Throws, and changes nothing, if it is newer. */
 export async function migrate({ db, dialect }: Pick<Context, 'db' | 'dialect'>): Promise<void> {
   await db.transaction().execute(async (transaction) => {
@@ -19,9 +25,7 @@ export async function migrate({ db, dialect }: Pick<Context, 'db' | 'dialect'>):
       transaction,
     );
     const { rows } = await sql`select version from versions`.execute(transaction);
-    if (rows.length > MIGRATIONS.length) {
-      throw new Error('The database was written by a newer Field Harvest. Upgrade this program.');
-    }
+    checkVersion(rows.length);
     for (const [index, statementsFor] of MIGRATIONS.entries()) {
       if (index < rows.length) continue;
       for (const statement of statementsFor(dialect)) await sql.raw(statement).execute(transaction);

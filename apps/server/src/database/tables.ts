@@ -141,7 +141,7 @@ export interface AuditRow extends Owned {
 }
 
 export interface Tables {
-  server: { name: 'signingKey' | 'firstFarm'; value: string };
+  server: { name: string; value: string };
   signInFailures: { key: string; count: number; firstAtMs: number };
   organisations: OrganisationRow;
   users: UserRow;

@@ -43,6 +43,10 @@ const whoSchema = z.object({
   today: z.string(),
   mapTiles: z.string().nullable().describe("The server's optional tile address."),
   reviewCount: z.int(),
+  restoredTo: z
+    .string()
+    .nullable()
+    .describe('The moment of a restore that is not yet acknowledged.'),
   /** What a new farm has done so far. */
   progress: z.object({
     workers: z.boolean(),
@@ -99,6 +103,14 @@ export const peopleRoutes = {
     summary: 'Says who is signed in, on which farm.',
     access: 'signed_in',
     reply: whoSchema,
+    problems: [],
+  },
+  acknowledgeRestore: {
+    method: 'POST',
+    path: '/office/api/restore-seen',
+    summary: 'Ends the notice that the database was restored.',
+    access: ADMIN,
+    reply: done,
     problems: [],
   },
   changePassword: {

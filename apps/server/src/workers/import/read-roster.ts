@@ -13,7 +13,7 @@ const NO = /^(n|no|nee|false|onwaar|vals|0|inactive|not active|onaktief|nie akti
 const MANGLED = /^(\d+([.,]\d+)?e[+-]\d+|\d+[.,]\d+|\d{4}[-/]\d\d[-/]\d\d|#.*[!?]|#N\/A)$/i;
 
 /** What a formula that has failed leaves, and what DOS or Mac accents become when read as Windows ones. */
-const BROKEN_TEXT = /^#(N\/A|[A-Z/0]+[!?])$|[\ufffd\u0080-\u009f‚ƒ„…†‡ˆ‰‹]/;
+const BROKEN_TEXT = /^#(N\/A|[A-Z/0]+[!?])$|[\ufffd\p{Cc}‚ƒ„…†‡ˆ‰‹]/u;
 const NOTHING = /^([-–—]+|n\/?a|n\.?v\.?t\.?|none|geen)?$/i;
 const FOOTER = /^((grand |sub-?)?total|(groot|sub)?totaal)\b/i;
 
