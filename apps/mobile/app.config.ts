@@ -16,7 +16,7 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'light',
   icon: './assets/icon.png',
   locales: { en: englishPrompts, af: afrikaansPrompts },
-  experiments: { baseUrl: '/app' },
+  experiments: { baseUrl: '/app', reactCompiler: true },
   web: { output: 'single', favicon: './assets/favicon.png' },
   ios: {
     bundleIdentifier: APP_ID,

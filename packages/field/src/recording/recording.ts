@@ -70,6 +70,15 @@ export interface RecordingOptions {
   isHandingIn: ReadonlySignal<boolean>;
 }
 
+/** Drawing the form for the moment in which it saves itself would take longer than the save. */
+function stillWhile<Value>(
+  isStill: ReadonlySignal<boolean>,
+  source: ReadonlySignal<Value>,
+): ReadonlySignal<Value> {
+  let shown = source.peek();
+  return computed(() => (isStill.value ? shown : (shown = source.value)));
+}
+
 /** Puts tag, scale, bin and position together into bags. */
 export function createRecording(options: RecordingOptions): Recording {
   const { ports, user, activeDay, scale, handsFree } = options;
@@ -123,9 +132,12 @@ export function createRecording(options: RecordingOptions): Recording {
 
   function save(): Promise<SaveOutcome | SaveBlocker> {
     if (!form.value.ok) return Promise.resolve(form.value.code);
-    pickers.pin();
     const moment = { recordedAtMs: ports.clock.nowMs(), position: positions.now() };
-    return saving.begin(draftBag(form.value.value, { ...moment, load: loads.current() }));
+    const draft = draftBag(form.value.value, { ...moment, load: loads.current() });
+    return batch(() => {
+      pickers.pin();
+      return saving.begin(draft);
+    });
   }
 
   /** Only a tag that was just shown, over a load that nobody else has had, is sure enough to save itself. */
@@ -146,6 +158,9 @@ export function createRecording(options: RecordingOptions): Recording {
     const isFree = !needsTap.value && isAttended.value && saving.stage.value.stage === 'idle';
     return isFree && form.value.ok && !loads.isUsed.value;
   });
+  const isSavingItself = computed(
+    () => savesItself.value || (handsFree.value && saving.stage.value.stage === 'writing'),
+  );
   const waitsForTap = computed(
     () => handsFree.value && needsTap.value && form.value.ok && pickers.isHeld.value,
   );
@@ -182,7 +197,7 @@ export function createRecording(options: RecordingOptions): Recording {
   ];
 
   return {
-    picker: pickers.current,
+    picker: stillWhile(isSavingItself, pickers.current),
     standing: computed(() => {
       const [day, picker] = [activeDay.value, pickers.current.value];
       if (day === null || picker?.kind !== 'worker') return null;
@@ -190,12 +205,15 @@ export function createRecording(options: RecordingOptions): Recording {
       return { team: day.roster.value.teamOf(picker.worker), total };
     }),
     weighing,
-    blocker: computed(() => (form.value.ok ? null : form.value.code)),
+    blocker: stillWhile(
+      isSavingItself,
+      computed(() => (form.value.ok ? null : form.value.code)),
+    ),
     isWeightTyped: computed(() => typed.value !== null),
     needsTap,
     isLoadUsed: loads.isUsed,
     stage: saving.stage,
-    last: savedBags.last,
+    last: stillWhile(isSavingItself, savedBags.last),
     undoable: savedBags.undoable,
     locationAccess: positions.access,
     save,

@@ -1,7 +1,7 @@
 import type { UndoRefusal } from '@harvest/field';
 import { useLingui } from '@lingui/react/macro';
 import { Redirect, useIsFocused } from 'expo-router';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { useDay, useEngine, useSnapshot, useWhileShown, useWorkspace } from '@/engine/hooks.ts';
@@ -46,7 +46,13 @@ function Cards({ isHandsFree, camera, onManual }: CardsProps): ReactNode {
   const { run, refusal, reset } = useAction<UndoRefusal>();
   const saved = last?.kind === 'saved' && (isHandsFree || last.undoEndsAtMs !== null) ? last : null;
   const undone = last?.kind === 'undone' ? last : null;
-  const earlier = useSnapshot(recording.undoable).filter(({ bagId }) => bagId !== saved?.bagId);
+  const undoable = useSnapshot(recording.undoable);
+  const isEarlier = ({ bagId }: { bagId: string }): boolean => bagId !== saved?.bagId;
+  // The picker's confirmation is drawn first, and the earlier bags' buttons a frame later.
+  const onCard = useDeferredValue(saved?.bagId);
+  const earlier = useDeferredValue(undoable).filter(
+    (bag) => isEarlier(bag) && bag.bagId !== onCard,
+  );
   const undo = (bagId: string): Promise<boolean> => run(() => recording.undo(bagId));
   return (
     // It scrolls only where large type and several notices leave no other way to keep Save in sight.
@@ -57,7 +63,7 @@ function Cards({ isHandsFree, camera, onManual }: CardsProps): ReactNode {
         <SavedCard
           saved={saved}
           onUndo={undo}
-          isLow={Boolean(camera) || earlier.length > 0}
+          isLow={Boolean(camera) || undoable.some(isEarlier)}
           fills={!camera}
         />
       )}

@@ -14,17 +14,17 @@ void prepareZXingModule({ overrides: { locateFile: () => decoderUrl }, fireImmed
 const canvas = new OffscreenCanvas(0, 0);
 const context = canvas.getContext('2d', { willReadFrequently: true });
 
-async function decode(frame: ImageBitmap): Promise<string[]> {
+async function decode(frame: VideoFrame): Promise<string[]> {
   if (context === null) throw new Error('This browser cannot draw in a worker.');
-  canvas.width = frame.width;
-  canvas.height = frame.height;
+  canvas.width = frame.displayWidth;
+  canvas.height = frame.displayHeight;
   context.drawImage(frame, 0, 0);
   frame.close();
   const codes = await readBarcodes(context.getImageData(0, 0, canvas.width, canvas.height), TAGS);
   return codes.map(({ text }) => text);
 }
 
-self.onmessage = async ({ data }: MessageEvent<ImageBitmap>): Promise<void> => {
+self.onmessage = async ({ data }: MessageEvent<VideoFrame>): Promise<void> => {
   const codes = await decode(data).catch((error: unknown) => {
     console.error(error);
     return [];

@@ -3,7 +3,16 @@ import { pause } from '../clock.ts';
 /** Between frames, to spare a battery that has to last the day. */
 const REST_MS = 50;
 
-function decode(decoder: Worker, frame: ImageBitmap): Promise<string[]> {
+/** Unlike a bitmap, it goes to the worker unconverted. A camera that is starting or stopping has none. */
+function frameOf(video: HTMLVideoElement): VideoFrame | null {
+  try {
+    return new VideoFrame(video);
+  } catch {
+    return null;
+  }
+}
+
+function decode(decoder: Worker, frame: VideoFrame): Promise<string[]> {
   return new Promise((resolve) => {
     decoder.onmessage = ({ data }: MessageEvent<string[]>) => {
       resolve(data);
@@ -26,7 +35,7 @@ export async function readCodes(
   while (!signal.aborted) {
     // Only a new frame counts, or a camera that froze would go on showing the last picker's tag.
     await new Promise((resolve) => video.requestVideoFrameCallback(resolve));
-    const frame = await createImageBitmap(video).catch(() => null);
+    const frame = frameOf(video);
     if (frame !== null) for (const code of await decode(decoder, frame)) onCode(code);
     await pause(REST_MS, signal);
   }
