@@ -46,6 +46,7 @@ export interface WorkspaceOptions {
   foreground: ReadonlySignal<boolean>;
   store: Store;
   call: Call;
+  renewSession: () => Promise<unknown>;
   account: ReadonlySignal<StoredAccount>;
   isUnlocked: ReadonlySignal<boolean>;
 }

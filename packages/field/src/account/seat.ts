@@ -45,8 +45,15 @@ export async function openSeat(
     const store = await openStore(ports.databases, storeFileName(services.address, userId));
     if (!store.ok) return store.code;
     try {
-      const { call } = tokens;
-      return await openWorkspace({ ...options, store: store.value, call, account, isUnlocked });
+      const { call, renew: renewSession } = tokens;
+      return await openWorkspace({
+        ...options,
+        store: store.value,
+        call,
+        renewSession,
+        account,
+        isUnlocked,
+      });
     } catch (error) {
       await store.value.close();
       throw error;

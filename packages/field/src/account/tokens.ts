@@ -17,6 +17,8 @@ const RENEW_AFTER_MS = ACCESS_TOKEN_LIFETIME_MS - 60_000;
 /** One user's way to the server. */
 export interface Tokens {
   call: Call;
+  /** Asks for a new token now, and so learns what the user may do. */
+  renew: () => Promise<unknown>;
   /** Takes the access token of a password sign-in. */
   adopt: (accessToken: string) => void;
 }
@@ -83,5 +85,9 @@ export function createTokens({ ports, services, vault, userId }: TokensOptions):
       return callsForRefresh(reply) ? callOnce(name, input) : reply;
     },
     adopt,
+    renew() {
+      accessToken = null;
+      return currentToken();
+    },
   };
 }

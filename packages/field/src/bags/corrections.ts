@@ -51,7 +51,14 @@ function standingOf(day: Day, bag: LocalBag): BagView['standing'] {
 
 function isCorrectable(day: Day, bag: LocalBag): boolean {
   const isStanding = ['counted', 'with_office'].includes(standingOf(day, bag));
-  return isStanding && bag.voiding === 'none' && bag.checkoutId === day.openCheckout.value?.id;
+  // Only a bag's newest form is corrected, or the office would be left with two rival wishes.
+  const isNewest = !day.ledger.value.inQuestion.has(bag.id);
+  return (
+    isStanding &&
+    isNewest &&
+    bag.voiding === 'none' &&
+    bag.checkoutId === day.openCheckout.value?.id
+  );
 }
 
 /** Describes one of this phone's bags. */

@@ -20,6 +20,8 @@ export interface Ledger {
   unseen: Map<string, LocalBag>;
   /** The id of the correction that stands, by the id of the bag that it corrects. */
   replacedBy: Map<string, string>;
+  /** The same for this phone's corrections that the office has yet to decide. */
+  inQuestion: Map<string, string>;
 }
 
 /** Whether the bag was recorded under one of this phone's check-outs. */
@@ -55,6 +57,8 @@ export function removeBag(ledger: Ledger, id: string): void {
   ledger.failed.delete(id);
   ledger.unseen.delete(id);
   recount(ledger, id);
+  if (replaces !== null && ledger.inQuestion.get(replaces) === id)
+    ledger.inQuestion.delete(replaces);
   if (replaces === null || ledger.replacedBy.get(replaces) !== id) return;
   ledger.replacedBy.delete(replaces);
   recount(ledger, replaces);
@@ -70,6 +74,8 @@ export function putBag(ledger: Ledger, bag: LocalBag): void {
   keepIf(syncState === 'failed', ledger.failed, bag);
   keepIf(isOwn && !isSeenInFeed(bag), ledger.unseen, bag);
   recount(ledger, bag.id);
+  if (isOwn && bag.replaces !== null && bag.status === 'held')
+    ledger.inQuestion.set(bag.replaces, bag.id);
   // The feed says for itself what others have corrected. A held correction changes nothing.
   if (!isOwn || bag.replaces === null || (bag.status ?? 'counted') !== 'counted') return;
   ledger.replacedBy.set(bag.replaces, bag.id);
@@ -87,6 +93,7 @@ export function createLedger(bags: Iterable<LocalBag>, ownCheckoutIds: string[])
     failed: new Map(),
     unseen: new Map(),
     replacedBy: new Map(),
+    inQuestion: new Map(),
   };
   for (const bag of bags) putBag(ledger, bag);
   return ledger;

@@ -39,6 +39,7 @@ export interface SyncOptions extends RoundsContext {
   ports: Pick<Ports, 'surroundings' | 'reportError'>;
   foreground: ReadonlySignal<boolean>;
   isReachable: () => Promise<boolean>;
+  renewSession: () => Promise<unknown>;
 }
 
 /** Uploads and pulls whenever it can, until it is stopped. */
@@ -88,6 +89,8 @@ export function startSync(options: SyncOptions): Sync {
     repeat(clock, PROBE_INTERVAL_MS, () => void probe()),
     repeat(clock, POLL_INTERVAL_MS, () => {
       if (foreground.value) rounds.poll();
+      // Nothing else would tell a phone that may not pull that its account has been enabled again.
+      if (foreground.value && !options.mayPull()) void options.renewSession();
       loop.wake();
     }),
   ];

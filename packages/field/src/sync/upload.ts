@@ -1,5 +1,6 @@
 import {
   accept,
+  ancestorsOf,
   bagToWire,
   isPassingFailure,
   MAX_BATCH_BAGS,
@@ -36,6 +37,25 @@ export function leavesBagsPending(code: ApiFailure): boolean {
   return isPassingFailure(code) || code === 'invalid_token' || code === 'session_expired';
 }
 
+/**
+ * A correction of a correction goes with the ones between. A restored server may have lost those,
+ * and would count it beside the first form of its bag.
+ */
+function packBags(day: Day, due: LocalBag[]): LocalBag[][] {
+  const batches: Set<LocalBag>[] = [];
+  for (const bag of due) {
+    const between = ancestorsOf(day.ledger.value.bags, bag).filter(
+      (each) => each.replaces !== null,
+    );
+    const together = [...between.reverse(), bag].slice(-MAX_BATCH_BAGS);
+    const last = batches.at(-1);
+    if (last === undefined || last.size + together.length > MAX_BATCH_BAGS)
+      batches.push(new Set(together));
+    else for (const each of together) last.add(each);
+  }
+  return batches.map((batch) => [...batch]);
+}
+
 function bagBatches(context: SyncContext, day: Day): Batch[] {
   const due = [...day.ledger.value.waiting.values()]
     .filter((bag) => syncStateOf(bag) === 'pending' && !context.isUndoable(bag.id))
@@ -43,7 +63,7 @@ function bagBatches(context: SyncContext, day: Day): Batch[] {
   const unconfirmed = [...day.bins.value.values()].filter(isUnconfirmed);
   return day.checkouts.value.flatMap((checkout) => {
     const own = due.filter((bag) => bag.checkoutId === checkout.id);
-    return chunks(own, MAX_BATCH_BAGS).map((bags) => {
+    return packBags(day, own).map((bags) => {
       const binIds = new Set(bags.map((bag) => bag.binId));
       return { checkout, bags, bins: unconfirmed.filter((bin) => binIds.has(bin.id)) };
     });

@@ -17,6 +17,7 @@ export interface Hardware {
   errors: unknown[];
   savedFiles: Map<string, string>;
   secrets: Map<string, string>;
+  preferences: Map<string, string>;
   /** Null while the GPS is not running. */
   gps: { onFix: (fix: Fix) => void; onAccess: Parameters<Locator['watch']>[1] } | null;
   reportNetwork: (connected: boolean) => void;
@@ -53,7 +54,6 @@ const newRun = (): Run => ({ connections: [], network: new Set(), foreground: ne
 /** Makes a phone with real SQLite files, and everything else in memory. */
 export function createHardware(options: HardwareOptions): Hardware {
   const { timers } = options;
-  const preferences = new Map<string, string>();
   const databases = createNodeDatabases(options.folder);
   let run = newRun();
   let isForeground = true;
@@ -101,7 +101,7 @@ export function createHardware(options: HardwareOptions): Hardware {
           };
         },
       },
-      preferences: textStore(preferences),
+      preferences: textStore(hardware.preferences),
       secrets: { ...textStore(hardware.secrets), passwordHashCost: 2 },
       biometrics: {
         isAvailable: () => Promise.resolve(true),
@@ -143,6 +143,7 @@ export function createHardware(options: HardwareOptions): Hardware {
     errors: [],
     savedFiles: new Map(),
     secrets: new Map(),
+    preferences: new Map(),
     gps: null,
     boot,
     reportNetwork(connected) {
