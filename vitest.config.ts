@@ -24,7 +24,7 @@ export default defineConfig({
         test: {
           ...shared,
           name: 'postgres',
-          include: ['tests/api/*.test.ts'],
+          include: ['tests/api/*.test.ts', 'tests/processes/*.postgres.ts'],
           globalSetup: 'tests/support/postgres.ts',
         },
       },

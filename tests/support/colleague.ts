@@ -10,6 +10,8 @@ export const DEMO_PASSWORD = 'harvest-demo';
 export interface Colleague {
   instructionId: string;
   workers: Worker[];
+  /** The ids of the bags that the server has said that it has. */
+  acknowledged: string[];
   /** Uploads so many new bags, spread over the instruction's teams, a batch at a time. */
   upload: (count: number) => Promise<void>;
 }
@@ -39,6 +41,7 @@ export async function joinAsColleague(origin: string): Promise<Colleague> {
   );
   const workers = roster.filter(({ active }) => active);
   const pickers = workers.filter(({ teamId }) => teamId !== null);
+  const acknowledged: string[] = [];
   let sent = 0;
 
   async function uploadBatch(length: number): Promise<void> {
@@ -54,12 +57,14 @@ export async function joinAsColleague(origin: string): Promise<Colleague> {
       recordedAt: now,
     }));
     const batch = { checkoutId: checkout.id, bags, bins: [{ ...bin, status: 'full' as const }] };
-    valueOrThrow(await callRoute(send, routes.uploadBags, { body: batch }, accessToken));
+    const reply = await callRoute(send, routes.uploadBags, { body: batch }, accessToken);
+    acknowledged.push(...valueOrThrow(reply).results.map(({ id }) => id));
   }
 
   return {
     instructionId,
     workers,
+    acknowledged,
     async upload(count) {
       for (let left = count; left > 0; left -= MAX_BATCH_BAGS)
         await uploadBatch(Math.min(left, MAX_BATCH_BAGS));

@@ -1,9 +1,10 @@
-import { execFileSync } from 'node:child_process';
+import { execFile } from 'node:child_process';
 import { once } from 'node:events';
 import { chmodSync, mkdtempSync, rmSync } from 'node:fs';
 import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { promisify } from 'node:util';
 
 import { findPostgres } from '../../launcher/programs.js';
 
@@ -15,8 +16,8 @@ async function freePort() {
   return port;
 }
 
-/** Starts a PostgreSQL of its own for a vitest project, and gives the function that removes it. */
-export default async function startPostgres() {
+/** A PostgreSQL of a test's own. Like some hosts', it does not wait for the disk unless it is asked to. */
+export async function startPostgres() {
   const folder = mkdtempSync(join(tmpdir(), 'harvest-postgres-'));
   const data = join(folder, 'data');
   const port = await freePort();
@@ -25,21 +26,23 @@ export default async function startPostgres() {
   chmodSync(folder, 0o777);
   function run(name, ...args) {
     const [program, ...rest] = [...asUser, join(findPostgres(), name), '-D', data, ...args];
-    execFileSync(program, rest, { cwd: folder, stdio: ['ignore', 'ignore', 'inherit'] });
+    return promisify(execFile)(program, rest, { cwd: folder });
   }
-  run('initdb', '--auth=trust', '--username=harvest', '--encoding=UTF8', '--no-sync');
-  run(
-    'pg_ctl',
-    'start',
-    '--wait',
-    '-l',
-    join(folder, 'log'),
-    '-o',
-    `-h 127.0.0.1 -p ${port} -k ${folder}`,
-  );
-  process.env.TEST_DATABASE_URL = `postgres://harvest@127.0.0.1:${port}/postgres`;
-  return () => {
-    run('pg_ctl', 'stop', '--wait', '-m', 'immediate');
-    rmSync(folder, { recursive: true });
+  const options = `-h 127.0.0.1 -p ${port} -k ${folder} -c synchronous_commit=off`;
+  const start = () => run('pg_ctl', 'start', '--wait', '-l', join(folder, 'log'), '-o', options);
+  const crash = () => run('pg_ctl', 'stop', '--wait', '-m', 'immediate');
+  await run('initdb', '--auth=trust', '--username=harvest', '--encoding=UTF8', '--no-sync');
+  await start();
+  return {
+    url: `postgres://harvest@127.0.0.1:${port}/postgres`,
+    crashAndRestart: () => crash().then(start),
+    remove: () => crash().then(() => rmSync(folder, { recursive: true })),
   };
+}
+
+/** Gives a vitest project's servers a PostgreSQL. */
+export async function setup() {
+  const { url, remove } = await startPostgres();
+  process.env.TEST_DATABASE_URL = url;
+  return remove;
 }

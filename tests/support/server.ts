@@ -11,13 +11,16 @@ export interface RunningServer {
   stop: (signal?: NodeJS.Signals) => Promise<void>;
 }
 
-/** The real command on a free port, with what it printed. */
-export async function startServer(dataFolder: string, ...flags: string[]): Promise<RunningServer> {
-  const server = spawn(
-    process.execPath,
-    [COMMAND, 'serve', '--port', '0', '--data', dataFolder, ...flags],
-    { stdio: ['ignore', 'pipe', 'ignore'], env: { ...process.env, DATABASE_URL: undefined } },
-  );
+/** The real command on a free port, with a data folder or a PostgreSQL. */
+export async function startServer(
+  storage: string | { url: string },
+  ...flags: string[]
+): Promise<RunningServer> {
+  const [data, url] = typeof storage === 'string' ? [['--data', storage]] : [[], storage.url];
+  const server = spawn(process.execPath, [COMMAND, 'serve', '--port', '0', ...data, ...flags], {
+    stdio: ['ignore', 'pipe', 'ignore'],
+    env: { ...process.env, DATABASE_URL: url },
+  });
   const ended = once(server, 'exit');
   // WebAuthn refuses a bare IP address.
   const printed = String(await Promise.race([once(server.stdout, 'data'), ended])).replaceAll(

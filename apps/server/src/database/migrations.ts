@@ -5,13 +5,14 @@ import { firstSchema } from './first-schema.ts';
 
 /** The statements that lead from each format version to the next. A released one never changes. */
 const MIGRATIONS = [firstSchema];
+export const DATABASE_VERSION = MIGRATIONS.length;
 
 /** Any number that no other program on the same PostgreSQL locks. */
 const MIGRATION_LOCK = 4_827_301;
 
 /** Throws if a database's format is newer than this program's. */
 export function checkVersion(version: number): void {
-  if (version > MIGRATIONS.length)
+  if (version > DATABASE_VERSION)
     throw new Error('The database was written by a newer Field Harvest. Upgrade this program.');
 }
 

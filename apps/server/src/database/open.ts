@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { closeSync, mkdirSync, openSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { Kysely, PostgresDialect, type Dialect } from 'kysely';
+import { CompiledQuery, Kysely, PostgresDialect, type Dialect } from 'kysely';
 import pg from 'pg';
 
 import type { Context, Nature } from '../context.ts';
@@ -30,7 +30,15 @@ function postgresDialect(url: string): Dialect {
   // A connection that breaks is dropped from the pool, and fails the query that is using it, if any.
   pool.on('error', () => undefined);
   pool.on('connect', (client) => client.on('error', () => undefined));
-  return new PostgresDialect({ pool });
+  return new PostgresDialect({
+    pool,
+    // A host may have turned this off, but a reply promises that the bags are on disk.
+    async onCreateConnection(connection) {
+      const durable = `select set_config('synchronous_commit', 'on', false)
+        where current_setting('synchronous_commit') = 'off'`;
+      await connection.executeQuery(CompiledQuery.raw(durable));
+    },
+  });
 }
 
 function sqliteDialect(folder: string): Dialect {

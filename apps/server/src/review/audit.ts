@@ -58,9 +58,9 @@ export async function auditBags(
 }
 
 /** Reading the audit trail. */
-export function serveAudit(api: OfficeApi, { db }: Context): void {
+export function serveAudit(api: OfficeApi, context: Context): void {
   api.serve(officeRoutes.listAudit, async ({ query }, { orgId }) => {
-    const trail = db.selectFrom('audit').where('audit.orgId', '=', orgId);
+    const trail = context.db.selectFrom('audit').where('audit.orgId', '=', orgId);
     const { total } = await trail
       .select(({ fn }) => fn.countAll<number>().as('total'))
       .executeTakeFirstOrThrow();

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { copyFileSync, mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -12,12 +12,17 @@ import type { Context, Nature } from '../context.ts';
 import { DATABASE_FILE, openContext, type Storage } from '../database/open.ts';
 import { keepDemoFarm, type DemoSize } from '../demo/demo-farm.ts';
 
+export { DATABASE_VERSION } from '../database/migrations.ts';
+
 /** The real server in this process, on PostgreSQL if `TEST_DATABASE_URL` is set. */
 export interface TestServer {
-  readonly app: FastifyInstance;
-  readonly context: Context;
+  app: FastifyInstance;
+  context: Context;
   inject: (request: InjectOptions) => Promise<LightMyRequestResponse>;
-  /** Copies the embedded database, and gives the function that takes the server back to that copy. */
+  /** A copy of the embedded database, and the way back to one. */
+  dump: () => Promise<Buffer>;
+  load: (dumped: Buffer) => Promise<void>;
+  /** Gives the function that takes the server back to this moment. */
   backUp: () => Promise<() => Promise<void>>;
   close: () => Promise<void>;
 }
@@ -46,36 +51,34 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
   };
   const folder = mkdtempSync(join(tmpdir(), 'harvest-server-'));
   const storage = await newStorage(folder);
-  let context = await openContext(storage, nature);
+  const context = await openContext(storage, nature);
   if (demo !== null) await keepDemoFarm(context, demo);
-  let app = await buildApp(context);
-  let copies = 0;
+  const app = await buildApp(context);
 
-  async function stop(): Promise<void> {
-    await app.close();
+  async function dump(): Promise<Buffer> {
+    const copy = join(folder, 'copy');
+    rmSync(copy, { force: true });
+    await sql`vacuum into ${copy}`.execute(context.db);
+    return readFileSync(copy);
+  }
+
+  async function load(dumped: Buffer): Promise<void> {
     await context.db.destroy();
+    writeFileSync(join(folder, DATABASE_FILE), dumped);
+    // The app keeps nothing between requests, so this is as good as a restart.
+    Object.assign(context, await openContext(storage, nature));
   }
 
   return {
-    get app() {
-      return app;
-    },
-    get context() {
-      return context;
-    },
+    app,
+    context,
+    dump,
+    load,
     inject: (request) => app.inject(request),
-    async backUp() {
-      const copy = join(folder, `copy-${String((copies += 1))}`);
-      await sql`vacuum into ${copy}`.execute(context.db);
-      return async () => {
-        await stop();
-        copyFileSync(copy, join(folder, DATABASE_FILE));
-        context = await openContext(storage, nature);
-        app = await buildApp(context);
-      };
-    },
+    backUp: () => dump().then((dumped) => () => load(dumped)),
     async close() {
-      await stop();
+      await app.close();
+      await context.db.destroy();
       rmSync(folder, { recursive: true });
     },
   };

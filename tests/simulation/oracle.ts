@@ -1,0 +1,99 @@
+/**
+ * What each supervisor was told, and what must follow from it. It uses none of the product's code,
+ * and knows a bag by its weight, which is another for every bag of a seed.
+ */
+export function createOracle({ check }) {
+  const bags = new Map();
+  let voidedRows = new Set();
+  const counts = (row) => row.status === 'counted' && row.deleted === 0;
+
+  return {
+    bags,
+    hasBeenRestored: false,
+
+    /** `saved` and `gone` are `maybe` while a phone that was killed has given no answer. */
+    newBag(owner, org, workerNumber) {
+      const grams = 5000 + 10 * bags.size;
+      const bag = { grams, owner, org, workers: [workerNumber], saved: 'maybe', gone: 'no' };
+      bags.set(grams, bag);
+      return bag;
+    },
+
+    leftPhone(sent) {
+      for (const { weightKg } of sent) {
+        const bag = bags.get(Math.round(weightKg * 1000));
+        bag.hasLeft = true;
+        check(!bag.isUndone, `An undone bag of ${bag.grams} g was sent.`);
+        check(bag.saved !== 'no', `A bag of ${bag.grams} g that failed to save was sent.`);
+      }
+    },
+
+    undone(bag) {
+      Object.assign(bag, { gone: 'yes', isUndone: true });
+      check(!bag.hasLeft, `An undone bag of ${bag.grams} g had been sent.`);
+    },
+
+    restored() {
+      this.hasBeenRestored = true;
+      voidedRows = new Set();
+    },
+
+    /** What holds of the server's rows at every moment. */
+    checkServer(rows) {
+      const counted = new Set();
+      for (const row of rows) {
+        check(bags.get(row.grams)?.org === row.org, `${row.grams} g is with another organisation.`);
+        check(row.deleted === 1 || !voidedRows.has(row.id), `The void of ${row.grams} g reverted.`);
+        if (row.deleted === 1) voidedRows.add(row.id);
+        if (!counts(row)) continue;
+        check(!counted.has(row.grams), `The bag of ${row.grams} g counts twice.`);
+        counted.add(row.grams);
+      }
+    },
+
+    /** What holds of a phone's store at every moment. */
+    checkPhone({ name, org }, storedGrams, rows) {
+      const known = new Set([...storedGrams, ...rows.map((row) => row.grams)]);
+      for (const grams of storedGrams)
+        check(bags.get(grams)?.org === org, `${name} holds another organisation's ${grams} g.`);
+      for (const { grams, owner, saved, gone } of bags.values()) {
+        if (owner === name && saved === 'yes' && gone === 'no')
+          check(known.has(grams), `The bag of ${grams} g is neither on ${name} nor on the server.`);
+      }
+    },
+
+    checkUploaded(name, shownIds, rows) {
+      if (this.hasBeenRestored) return;
+      const ids = new Set(rows.map((row) => row.id));
+      check(
+        shownIds.every((id) => ids.has(id)),
+        `${name} shows as uploaded a bag that the server lacks.`,
+      );
+    },
+
+    checkHandIn(name, phoneIds, serverIds) {
+      check(
+        phoneIds.toSorted().join() === serverIds.toSorted().join(),
+        `${name} handed in with other bags than the server has.`,
+      );
+    },
+
+    /** Once the office has accepted all that waits. Gives each organisation's bags and grams. */
+    checkEnd(rows) {
+      const totals = new Map();
+      const counted = new Map(rows.filter(counts).map((row) => [row.grams, row]));
+      for (const { grams, org, workers, saved, gone } of bags.values()) {
+        const row = counted.get(grams);
+        if (row === undefined) {
+          check(saved !== 'yes' || gone !== 'no', `The bag of ${grams} g was lost.`);
+          continue;
+        }
+        check(saved !== 'no' && gone !== 'yes', `The bag of ${grams} g counts, and should not.`);
+        check(workers.includes(Number(row.workerNumber)), `${grams} g went to the wrong worker.`);
+        const [count, sum] = totals.get(org) ?? [0, 0];
+        totals.set(org, [count + 1, sum + grams]);
+      }
+      return totals;
+    },
+  };
+}

@@ -1,0 +1,78 @@
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
+
+import { FAULTS, simulate } from './day.ts';
+import { startSimulatedServer } from './farm.ts';
+
+const SEEDS = Array.from({ length: 50 }, (_, index) => index + 1);
+
+const sabotage = vi.hoisted(() => ({ ignoresUndo: false }));
+vi.mock('../../packages/field/src/sync/upload.ts', async (original) => {
+  const real = await original();
+  const createUpload = (context) =>
+    real.createUpload(sabotage.ignoresUndo ? { ...context, isUndoable: () => false } : context);
+  return { ...real, createUpload };
+});
+
+let server;
+beforeAll(async () => {
+  server = await startSimulatedServer();
+});
+afterAll(() => server.server.close());
+
+/** The complaints of the first seed that has any. */
+async function firstComplaints(tamper) {
+  for (const seed of SEEDS) {
+    const { complaints } = await simulate(server, seed, tamper);
+    if (complaints.length > 0) return complaints.join('\n');
+  }
+  return '';
+}
+
+const replacing = (route, edit) => (services) => ({
+  ...services,
+  sync: {
+    ...services.sync,
+    [route]: async (input, token) => edit(await services.sync[route](input, token), input),
+  },
+});
+
+test('no bag is lost, doubled or leaked in fifty days of faults of every kind', async () => {
+  const [unfired, complaints] = [new Set(FAULTS), []];
+  for (const seed of SEEDS) {
+    const day = await simulate(server, seed);
+    complaints.push(...day.complaints);
+    for (const fault of day.fired) unfired.delete(fault);
+  }
+  expect({ complaints, unfired: [...unfired] }).toEqual({ complaints: [], unfired: [] });
+}, 400_000);
+
+test('a seed plays the same day every time', async () => {
+  const [first, second] = [await simulate(server, 7), await simulate(server, 7)];
+  expect(second.trace).toEqual(first.trace);
+});
+
+test('it fails if bags are uploaded while they can be undone', async ({ onTestFinished }) => {
+  sabotage.ignoresUndo = true;
+  onTestFinished(() => void (sabotage.ignoresUndo = false));
+  expect(await firstComplaints()).toMatch(/^Seed \d+: An undone bag/m);
+}, 200_000);
+
+test('it fails if any answer is taken to confirm an upload', async () => {
+  const trusting = replacing('uploadBags', (reply, { body }) => {
+    const results = body.bags.map(({ id, deleted }) => ({
+      id,
+      status: 'counted',
+      deleted: !!deleted,
+    }));
+    return reply.ok ? reply : { ok: true, value: { results } };
+  });
+  expect(await firstComplaints(trusting)).toMatch(/shows as uploaded a bag that the server lacks/);
+}, 200_000);
+
+test('it fails if phones do not notice a restore', async () => {
+  const deaf = replacing('pullBags', (reply, { query: { cursor } }) => {
+    const page = { bags: [], bins: [], cursor, more: false, detailsVersion: '' };
+    return reply.value?.reset ? { ok: true, value: page } : reply;
+  });
+  expect(await firstComplaints(deaf)).toMatch(/was lost|could not hand in|shows \d+ bags/);
+}, 200_000);

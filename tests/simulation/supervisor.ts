@@ -1,0 +1,141 @@
+import { PASSWORD } from './farm.ts';
+import { createHandset, KILLED } from './handset.ts';
+
+const WORKERS = 12;
+
+export const SUPERVISOR_FAULTS = [
+  'undo at 9.9 s',
+  'undo at 10.1 s',
+  'double tap on Save',
+  'double void',
+  'bag moved',
+];
+
+/** Does only what the screens offer, and tells the oracle what they answered. */
+export function createSupervisor(world, { name, email, org }) {
+  const { stage, farm, oracle } = world;
+  const { dice } = stage;
+  const handset = createHandset(world, name);
+  const { attempt } = handset;
+  const instructionId = farm.instructionIds[org];
+  const holding = () => handset.app?.instructions.active.value?.holding;
+  let hasCheckedOut = false;
+
+  /** Gets past whatever stands before the instruction. True once there is nothing. */
+  async function getIn() {
+    if (handset.account === undefined) await handset.launch();
+    const { account } = handset;
+    if (account === undefined) return false;
+    if (account.state.value.stage === 'store_problem') await attempt(account.reopenStore);
+    else if (handset.app === undefined || handset.app.isSessionExpired.value)
+      await attempt(() => account.signIn({ email, password: PASSWORD }));
+    if (handset.app !== undefined && holding() === undefined) {
+      const { checkOut, open } = handset.app.instructions;
+      await attempt(() => (hasCheckedOut ? open : checkOut)(instructionId));
+    }
+    hasCheckedOut ||= holding() !== undefined;
+    return holding() !== undefined;
+  }
+
+  async function undoLater(bag, bagId, { recording }) {
+    const delayMs = dice.pick([2000, 9900, 10_100]);
+    await stage.sleep(delayMs);
+    if (handset.app?.recording !== recording || bag.gone !== 'no') return;
+    if (delayMs > 2000) stage.fire(`undo at ${delayMs / 1000} s`, name);
+    bag.gone = 'maybe';
+    const outcome = await attempt(() => recording.undo(bagId));
+    if (outcome === KILLED) return;
+    stage.check(!outcome.ok || delayMs < 10_000, `${name} could undo after 10 s.`);
+    if (outcome.ok) oracle.undone(bag);
+    else bag.gone = 'no';
+    stage.note(`${name} undo ${bag.grams} ${outcome.code ?? 'ok'}`);
+  }
+
+  async function save({ recording }) {
+    const isDouble = dice.chance(0.1);
+    if (isDouble) stage.fire('double tap on Save', name);
+    const [first] = await Promise.all([recording.save(), isDouble && recording.save()]);
+    return first === 'asking' ? recording.confirm() : first;
+  }
+
+  async function record(app) {
+    if (app.bins.current.value === null) return attempt(() => app.bins.change());
+    const bag = oracle.newBag(name, org, 1 + dice.below(WORKERS));
+    app.recording.clear();
+    app.recording.enterNumber(String(bag.workers[0]));
+    app.recording.enterWeight((bag.grams / 1000).toFixed(2));
+    const outcome = await attempt(() => save(app));
+    stage.note(`${name} save ${bag.grams} ${String(outcome)}`);
+    if (outcome !== KILLED) bag.saved = outcome === 'saved' ? 'yes' : 'no';
+    if (outcome === 'saved' && dice.chance(0.15))
+      void undoLater(bag, app.recording.undoable.value[0].bagId, app);
+  }
+
+  async function correct({ ownBags, instructions }) {
+    // Mostly a recent one, so that a bag is often corrected more than once.
+    const view = dice.pick(ownBags.all.value.filter((each) => each.canCorrect).slice(0, 4));
+    if (view === undefined) return;
+    const bag = oracle.bags.get(view.bag.weightGrams);
+    if (dice.chance(0.5)) {
+      stage.fire('double void', name);
+      const before = bag.gone;
+      bag.gone = 'maybe';
+      const taps = await attempt(() => Promise.all([1, 2].map(() => ownBags.voidBag(view.bag.id))));
+      if (taps !== KILLED) bag.gone = taps.some(({ ok }) => ok) ? 'yes' : before;
+      return stage.note(`${name} void ${bag.grams} ${view.bag.id} ${bag.gone}`);
+    }
+    const workers = [...instructions.active.value.roster.byId.values()];
+    const { id, workerNumber } = dice.pick(workers.filter(({ active }) => active));
+    bag.workers.push(Number(workerNumber));
+    const outcome = await attempt(() => ownBags.move(view.bag.id, id));
+    if (outcome !== KILLED)
+      bag.workers = outcome.ok ? bag.workers.slice(-1) : bag.workers.slice(0, -1);
+    if (outcome.ok) stage.fire('bag moved', `${name} ${bag.grams} ${view.bag.id}`);
+  }
+
+  async function handIn({ handIn: end, queue, ownBags }) {
+    if (queue.hasFailed.value) await attempt(queue.leaveWithOffice);
+    const restores = world.restores;
+    const outcome = handset.app && (await attempt(end.confirm));
+    stage.note(`${name} hand-in ${outcome?.code ?? String(outcome?.ok)}`);
+    if (outcome?.ok !== true || restores > 0 || world.restores > 0) return;
+    const own = ownBags.all.value.map(({ bag }) => bag);
+    const onServer = farm.rows.filter((row) =>
+      own.some((bag) => bag.checkoutId === row.checkoutId),
+    );
+    oracle.checkHandIn(
+      name,
+      own.map(({ id }) => id),
+      onServer.map(({ id }) => id),
+    );
+  }
+
+  function audit() {
+    const uploaded = handset.app?.ownBags.all.value.filter((each) => each.syncState === 'uploaded');
+    oracle.checkUploaded(
+      name,
+      (uploaded ?? []).map(({ bag }) => bag.id),
+      farm.rows,
+    );
+  }
+
+  return {
+    name,
+    org,
+    handset,
+    getIn,
+    isOut: () => ['open', 'closed_by_office'].includes(holding()),
+    async handIn() {
+      if ((await getIn()) && this.isOut()) await handIn(handset.app);
+    },
+    async work() {
+      if (!(await getIn()) || !this.isOut()) return;
+      audit();
+      await (dice.chance(0.2) ? correct : record)(handset.app);
+    },
+    checkStore() {
+      const storedGrams = handset.stored().map((bag) => bag.weightGrams);
+      oracle.checkPhone({ name, org }, storedGrams, farm.rows);
+    },
+  };
+}
