@@ -1,0 +1,50 @@
+import { expect, test } from 'vitest';
+
+import { createWorld } from './world.ts';
+
+async function withOneBag() {
+  const world = await createWorld();
+  const phone = await world.phoneAtScale();
+  await phone.record('1', 10);
+  await world.advance(40_000);
+  const { ownBags, instructions } = phone.app;
+  const workers = [...instructions.active.value.roster.byId.values()].filter(
+    ({ active, workerNumber }) => active && workerNumber !== '0001',
+  );
+  const correctable = () => ownBags.all.value.filter(({ canCorrect }) => canCorrect);
+  const move = (place) => ownBags.move(correctable()[0].bag.id, workers[place].id);
+  return { world, phone, correctable, move, office: await world.rig.office() };
+}
+
+test('a phone finds out by itself that its account has been enabled again', async () => {
+  const { world, phone, office } = await withOneBag();
+  const isRecording = () => phone.app.instructions.active.value.isRecording;
+  await office.editAccount('supervisor', { disabled: true });
+  await world.advance(30_000);
+  expect(isRecording()).toBe(false);
+  await office.editAccount('supervisor', { disabled: false });
+  await world.advance(30_000);
+  expect(isRecording()).toBe(true);
+});
+
+test('while a correction is held, only that newest form of the bag can be corrected', async () => {
+  const { world, phone, office, correctable, move } = await withOneBag();
+  const [{ id }] = phone.app.instructions.active.value.checkouts;
+  await office.post(`/checkouts/${id}/close`, { reason: 'Thought to be lost' });
+  await move(0);
+  await world.advance(1000);
+  expect(correctable().map(({ bag }) => bag.status)).toEqual(['held']);
+});
+
+test('a second correction takes the first along to a server that has lost it', async () => {
+  const { world, phone, move } = await withOneBag();
+  const restore = await world.rig.server.backUp();
+  await move(0);
+  await world.advance(1000);
+  await restore();
+  phone.link.carry = (request) => (request.body ? request.deliver() : Promise.reject(new Error()));
+  await move(1);
+  await world.advance(1000);
+  expect(phone.uploads().at(-1).body.bags).toHaveLength(2);
+  expect((await world.serverView(phone)).totals).toMatchObject({ bags: 1, kg: 10 });
+});
