@@ -13,6 +13,7 @@ export type { ManualWeightFault } from './recording/manual-weight.ts';
 export type { Picker } from './recording/pickers.ts';
 export type { LastOutcome, SavedBag, UndoRefusal } from './recording/saved-bags.ts';
 export type { Doubt } from './recording/saving.ts';
+export { UNDO_WINDOW_MS } from './recording/undo-windows.ts';
 export type { Weighed, Weighing } from './recording/weighing.ts';
 export { createBackend } from './services/backend.ts';
 export type { Fetch } from './services/http.ts';

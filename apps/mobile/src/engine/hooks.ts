@@ -1,7 +1,14 @@
 import type { Account, DayView, Workspace } from '@harvest/field';
 import type { ReadonlySignal } from '@preact/signals-core';
 import { useIsFocused } from 'expo-router';
-import { createContext, use, useCallback, useEffect, useSyncExternalStore } from 'react';
+import {
+  createContext,
+  use,
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useSyncExternalStore,
+} from 'react';
 import type { Context } from 'react';
 
 import type { Engine } from './running-device.ts';
@@ -26,6 +33,11 @@ export const useDay = (): DayView => useProvided(DayContext);
 export function useSnapshot<Value>(signal: ReadonlySignal<Value>): Value {
   const subscribe = useCallback((onChange: () => void) => signal.subscribe(onChange), [signal]);
   return useSyncExternalStore(subscribe, () => signal.value);
+}
+
+/** The same a frame later, for what changes with a save and must not delay the picker's confirmation. */
+export function useLaterSnapshot<Value>(signal: ReadonlySignal<Value>): Value {
+  return useDeferredValue(useSnapshot(signal));
 }
 
 /** Keeps one of the engine's watches going while the screen is the one in front. */

@@ -8,6 +8,8 @@ export function createCue(): (cue: Cue) => void {
   const players = loadSounds((asset) => new Audio(Asset.fromModule(asset).uri));
 
   async function signal(cue: Cue): Promise<void> {
+    // Starting a sound holds this thread up, so the frame that says the same is drawn first.
+    await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
     if ('vibrate' in navigator) navigator.vibrate(BUZZES_MS[cue]);
     players[cue].currentTime = 0;
     await players[cue].play();

@@ -2,7 +2,7 @@ import { signal, type ReadonlySignal } from '@preact/signals-core';
 
 import type { Clock } from '../ports.ts';
 
-const UNDO_WINDOW_MS = 10_000;
+export const UNDO_WINDOW_MS = 10_000;
 
 /** The bags that are kept from the upload so that Undo can delete them. A restart ends them all. */
 export interface UndoWindows {

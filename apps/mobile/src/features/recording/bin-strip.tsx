@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useSnapshot, useWorkspace } from '@/engine/hooks.ts';
+import { useLaterSnapshot, useWorkspace } from '@/engine/hooks.ts';
 import { useAction } from '@/engine/use-action.ts';
 import { Bar } from '@/ui/bar.tsx';
 import { Button } from '@/ui/button.tsx';
@@ -42,7 +42,7 @@ export function BinStrip(): ReactNode {
   const { t } = useLingui();
   const format = useFormat();
   const { bins } = useWorkspace();
-  const bin = useSnapshot(bins.current);
+  const bin = useLaterSnapshot(bins.current);
   const { run, refusal } = useAction<BinRefusal>();
   const refusalText = useWords(BIN_REFUSALS, refusal);
   const number = bin?.binNumber ?? '';

@@ -1,4 +1,4 @@
-import type { SavedBag } from '@harvest/field';
+import { UNDO_WINDOW_MS, type SavedBag } from '@harvest/field';
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { useEffect, useState, type ReactNode } from 'react';
@@ -46,12 +46,14 @@ function useSecondsLeft(endsAtMs: number): number {
   const [nowMs, setNowMs] = useState(() => clock.elapsedMs());
   useEffect(
     () =>
-      clock.after(Math.max((endsAtMs - nowMs) % 1000, 50), () => {
+      clock.after(Math.max((endsAtMs - clock.elapsedMs()) % 1000, 50), () => {
         setNowMs(clock.elapsedMs());
       }),
     [clock, endsAtMs, nowMs],
   );
-  return Math.max(Math.ceil((endsAtMs - nowMs) / 1000), 0);
+  // The next bag's window can begin between two ticks.
+  const leftMs = Math.min(endsAtMs - nowMs, UNDO_WINDOW_MS);
+  return Math.max(Math.ceil(leftMs / 1000), 0);
 }
 
 interface UndoProps {
@@ -105,13 +107,13 @@ interface CardProps {
 export function SavedCard({ saved, onUndo, isLow, fills }: CardProps): ReactNode {
   const { t } = useLingui();
   const format = useFormat();
-  const { bagId, worker, undoEndsAtMs } = saved;
+  const { worker, undoEndsAtMs } = saved;
   const [total, bags] = [format.kg(saved.total.grams), saved.total.bags];
   const weight = (
     <BigWeight kg={format.kg(saved.weightGrams)} size={isLow ? 44 : 60} colour={colours.card} />
   );
   const undo = undoEndsAtMs !== null && (
-    <UndoButton key={bagId} saved={saved} endsAtMs={undoEndsAtMs} onUndo={onUndo} />
+    <UndoButton saved={saved} endsAtMs={undoEndsAtMs} onUndo={onUndo} />
   );
   const today = <Text variant="heading" colour={colours.card}>{t`Today ${total} kg`}</Text>;
   const count = (

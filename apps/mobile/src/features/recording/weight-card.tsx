@@ -4,7 +4,7 @@ import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useSnapshot, useWorkspace } from '@/engine/hooks.ts';
+import { useLaterSnapshot, useSnapshot, useWorkspace } from '@/engine/hooks.ts';
 import { Button } from '@/ui/button.tsx';
 import { ArrowUpFromLineIcon, BluetoothIcon, PencilIcon } from '@/ui/icons.ts';
 import { Pill } from '@/ui/pill.tsx';
@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
 
 function StatePill({ weighing, large }: { weighing: Weighing; large?: boolean }): ReactNode {
   const { t } = useLingui();
-  const isLoadUsed = useSnapshot(useWorkspace().recording.isLoadUsed);
+  const isLoadUsed = useLaterSnapshot(useWorkspace().recording.isLoadUsed);
   if (weighing.state === 'ready' && weighing.source === 'manual') {
     return <Pill large={large} tone="waiting" icon={PencilIcon} label={t`Typed by hand`} />;
   }
@@ -118,7 +118,7 @@ interface Props {
 export function WeightCard({ isSlim, onManual }: Props): ReactNode {
   const { t } = useLingui();
   const { recording, user } = useWorkspace();
-  const canSave = useSnapshot(recording.blocker) === null;
+  const canSave = useLaterSnapshot(recording.blocker) === null;
   const isTyped = useSnapshot(recording.isWeightTyped);
   const mayType = may(useSnapshot(user), 'harvest.manual_weight');
   const [height, setHeight] = useState(0);

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useSnapshot, useWorkspace } from '@/engine/hooks.ts';
+import { useLaterSnapshot, useSnapshot, useWorkspace } from '@/engine/hooks.ts';
 import {
   ArrowLeftIcon,
   CheckIcon,
@@ -28,7 +28,7 @@ const styles = StyleSheet.create({
 function WaitingCount(): ReactNode {
   const { t } = useLingui();
   const { queue, syncStatus, user } = useWorkspace();
-  const waiting = useSnapshot(queue.count);
+  const waiting = useLaterSnapshot(queue.count);
   const hasFailed = useSnapshot(queue.hasFailed);
   const isOffline = useSnapshot(syncStatus).failure !== null;
   const isSupervisor = may(useSnapshot(user), 'harvest.record');
