@@ -99,7 +99,9 @@ export function serve(flags: ServeFlags): Promise<void> {
     console.log([...lines, ...demoLines].join('\n'));
     const report = (error: unknown): void => app.log.error(messageOf(error));
     let upkeep = keepUp(context, flags).catch(report);
-    const hourly = setInterval(() => (upkeep = keepUp(context, flags).catch(report)), UPKEEP_MS);
+    const hourly = setInterval(() => {
+      upkeep = keepUp(context, flags).catch(report);
+    }, UPKEEP_MS);
     await stopped;
     clearInterval(hourly);
     setTimeout(() => app.server.closeAllConnections(), DRAIN_MS).unref();

@@ -7,7 +7,7 @@ import { updateOwned } from '../database/owned.ts';
 import type { BagRow, ConflictRow } from '../database/tables.ts';
 import { transact } from '../database/writing.ts';
 import type { OfficeApi } from '../http/office-api.ts';
-import { lockInstruction, type Locked } from '../instructions/writing.ts';
+import { lockInstruction } from '../instructions/writing.ts';
 import { Problem } from '../problem.ts';
 import { readPeople } from '../workers/worker-rows.ts';
 import { auditBags } from './audit.ts';
@@ -52,7 +52,7 @@ async function decide(
   waiting: Waiting,
   { accept, people }: { accept: boolean; people: People },
 ): Promise<BagRow[]> {
-  const { kind, bag, conflict } = waiting;
+  const { bag, conflict } = waiting;
   return lockBag(within, bag.orgId, bag.id, async (locked, before) => {
     if (conflict !== undefined) {
       await updateOwned(within, 'conflicts', conflict, { decided: 1 });
