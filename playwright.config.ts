@@ -1,5 +1,3 @@
-import { availableParallelism } from 'node:os';
-
 import { defineConfig } from '@playwright/test';
 
 export default defineConfig({
@@ -8,7 +6,7 @@ export default defineConfig({
   fullyParallel: true,
   forbidOnly: process.env.CI === 'true',
   // Much of each test is spent waiting for a scale to settle or an undo window to end.
-  workers: Math.min(availableParallelism(), 3),
+  workers: 3,
   timeout: 150_000,
   expect: { timeout: 15_000 },
   use: { actionTimeout: 20_000 },

@@ -88,9 +88,7 @@ function UndoChip({ saved, endsAtMs, onUndo }: UndoProps): ReactNode {
         <Undo2Icon size={16} color={tones.good.colour} />
         <Text variant="tiny" colour={tones.good.colour}>{t`Undo ${seconds}`}</Text>
       </Row>
-      <Text variant="label" numberOfLines={1}>
-        {name}
-      </Text>
+      <Text variant="tiny">{name}</Text>
     </Tap>
   );
 }
