@@ -48,3 +48,17 @@ test('a second correction takes the first along to a server that has lost it', a
   expect(phone.uploads().at(-1).body.bags).toHaveLength(2);
   expect((await world.serverView(phone)).totals).toMatchObject({ bags: 1, kg: 10 });
 });
+
+test('an ended session is shown although the disk is too full to note it', async () => {
+  const { world, phone, office } = await withOneBag();
+  phone.hardware.beforeWrite = () => {
+    throw Object.assign(new Error('The disk is full.'), { isPlanned: true });
+  };
+  const [{ userId, deviceId }] = (await office.read('/phones')).phones;
+  await office.post('/phones/revoke', { userId, deviceId });
+  await world.advance(30_000);
+  expect(phone.app.isSessionExpired.value).toBe(true);
+  phone.hardware.beforeWrite = () => undefined;
+  await phone.signIn();
+  expect(phone.app.isSessionExpired.value).toBe(false);
+});

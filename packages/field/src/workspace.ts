@@ -46,6 +46,7 @@ export interface WorkspaceOptions {
   foreground: ReadonlySignal<boolean>;
   store: Store;
   call: Call;
+  isSessionExpired: ReadonlySignal<boolean>;
   renewSession: () => Promise<unknown>;
   account: ReadonlySignal<StoredAccount>;
   isUnlocked: ReadonlySignal<boolean>;
@@ -94,7 +95,7 @@ export async function openWorkspace(options: WorkspaceOptions): Promise<Workspac
   return {
     user,
     organisation,
-    isSessionExpired: computed(() => account.value.refreshToken === null),
+    isSessionExpired: options.isSessionExpired,
     today: calendar.today,
     syncStatus: sync.status,
     list: createInstructionList(parts),

@@ -45,12 +45,13 @@ export async function openSeat(
     const store = await openStore(ports.databases, storeFileName(services.address, userId));
     if (!store.ok) return store.code;
     try {
-      const { call, renew: renewSession } = tokens;
+      const { call, renew: renewSession, isExpired: isSessionExpired } = tokens;
       return await openWorkspace({
         ...options,
         store: store.value,
         call,
         renewSession,
+        isSessionExpired,
         account,
         isUnlocked,
       });

@@ -5,6 +5,7 @@ import {
   refuse,
   type ApiResult,
 } from '@harvest/domain';
+import { computed, signal, type ReadonlySignal } from '@preact/signals-core';
 
 import type { Ports } from '../ports.ts';
 import type { Services } from '../services/services.ts';
@@ -17,6 +18,8 @@ const RENEW_AFTER_MS = ACCESS_TOKEN_LIFETIME_MS - 60_000;
 /** One user's way to the server. */
 export interface Tokens {
   call: Call;
+  /** The server has ended the session. It holds also where a full disk could not note that. */
+  isExpired: ReadonlySignal<boolean>;
   /** Asks for a new token now, and so learns what the user may do. */
   renew: () => Promise<unknown>;
   /** Takes the access token of a password sign-in. */
@@ -39,10 +42,12 @@ function callsForRefresh(reply: ApiResult<unknown>): boolean {
 export function createTokens({ ports, services, vault, userId }: TokensOptions): Tokens {
   let accessToken: string | null = null;
   let renewAtMs = 0;
+  const refusedToken = signal<string | null>(null);
   let refreshing: Promise<ApiResult<string>> | null = null;
 
   function adopt(token: string): void {
     accessToken = token;
+    refusedToken.value = null;
     renewAtMs = ports.clock.elapsedMs() + RENEW_AFTER_MS;
   }
 
@@ -54,6 +59,7 @@ export function createTokens({ ports, services, vault, userId }: TokensOptions):
     if (!reply.ok && reply.code !== 'session_expired') {
       return refuse(isPassingFailure(reply.code) ? reply.code : 'server_busy');
     }
+    if (!reply.ok) refusedToken.value = used;
     const fields = reply.ok ? sessionFields(reply.value) : { refreshToken: null };
     // A new token that cannot be stored is never used, so the stored one goes on working.
     await vault
@@ -84,6 +90,9 @@ export function createTokens({ ports, services, vault, userId }: TokensOptions):
       const reply = await callOnce(name, input);
       return callsForRefresh(reply) ? callOnce(name, input) : reply;
     },
+    isExpired: computed(() =>
+      [null, refusedToken.value].some((ended) => ended === vault.account.value?.refreshToken),
+    ),
     adopt,
     renew() {
       accessToken = null;
