@@ -33,4 +33,8 @@ function project(platform) {
   };
 }
 
-module.exports = { projects: [project('android'), project('ios')], testTimeout: 60_000 };
+module.exports = {
+  projects: [project('android'), project('ios')],
+  maxWorkers: 2,
+  testTimeout: 60_000,
+};
