@@ -69,8 +69,13 @@ export default defineConfig(
       'lingui/no-unlocalized-strings': [
         'error',
         {
-          // Codes, routes, colours and units have no space in them and start with no capital.
-          ignore: ['^[^A-Z\\s]\\S*$', '^[^\\p{L}]*(kg|t|ha)?[^\\p{L}]*$', '^(Inter_|rgba\\()'],
+          // Codes, routes, colours and units have no space and no capital. The last is a date's pattern.
+          ignore: [
+            '^[^A-Z\\s]\\S*$',
+            '^[^A-Za-z]*(kg|t|ha)?[^A-Za-z]*$',
+            '^(Inter_|rgba\\()',
+            '^[dDMY\\s]+$',
+          ],
           ignoreFunctions: ['Error', 'StyleSheet.create', '*.format'],
           ignoreNames: ['flex', 'fontFamily', 'valueFormat'],
         },

@@ -49,7 +49,7 @@ export function AuditPage(): ReactNode {
                     on && (
                       <To
                         path={`/instructions/${on.id}`}
-                      >{`${on.blockName}, ${format.date(on.date, 'D MMM')}`}</To>
+                      >{`${on.blockName}, ${format.date(on.date, 'D\u00a0MMM')}`}</To>
                     ),
                 },
                 { title: t`Concerns`, cell: ({ subject }) => subject },
