@@ -10,6 +10,7 @@ export default defineConfig({
         test: {
           ...shared,
           name: 'unit',
+          env: { TEST_DATABASE_URL: '' },
           include: ['{packages,apps}/*/src/**/*.test.ts', '{launcher,tests}/**/*.test.{js,ts}'],
         },
       },

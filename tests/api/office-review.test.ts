@@ -103,6 +103,20 @@ describe('guards', () => {
     ]);
   });
 
+  test("a team's bags leave and join the report by team as it leaves and joins the instruction", async () => {
+    const { phone, office, url } = await inTheOffice();
+    const [picker] = phone.pickers;
+    await phone.upload([phone.bag()]);
+    const [planned] = await office.read(`/instructions?date=${TODAY}`);
+    const teamsInReport = async () =>
+      (await office.read(`/report?${PERIOD}&by=team`)).rows.map(({ id }) => id);
+    expect(await teamsInReport()).toEqual([picker.teamId]);
+    await office.put(url, { ...planned, teamIds: [] });
+    expect(await teamsInReport()).toEqual(['']);
+    await office.put(url, { ...planned, teamIds: [picker.teamId] });
+    expect(await teamsInReport()).toEqual([picker.teamId]);
+  });
+
   test('a day that has been handed in is not edited until it is reopened', async () => {
     const { phone, office, url } = await inTheOffice();
     await phone.handIn([]);

@@ -10,6 +10,7 @@ import {
 import type { BagRow, Tables } from '../database/tables.ts';
 import { chunks, insertRows } from '../database/writing.ts';
 import { raiseRevision, type Locked } from '../instructions/writing.ts';
+import { noteTeams } from './team-totals.ts';
 
 /** A bag to store. `before` is how it is stored now, if it is. */
 export interface BagWrite {
@@ -48,9 +49,17 @@ async function keepTotals(locked: Locked, writes: BagWrite[]): Promise<void> {
   }
   const { orgId, id: instructionId } = locked.instruction;
   const rowsOf = (kind: 'worker' | 'bin', loads: Map<string, Load>): Tables['totals'][] =>
-    Array.from(loads, ([subjectId, load]) => ({ orgId, instructionId, kind, subjectId, ...load }));
+    Array.from(loads, ([subjectId, load]) => ({
+      orgId,
+      instructionId,
+      kind,
+      subjectId,
+      teamId: null,
+      ...load,
+    }));
   const rows = [...rowsOf('worker', difference.byWorker), ...rowsOf('bin', difference.byBin)];
   await insertRows(locked, 'totals', rows, ADD_TO_TOTALS);
+  await noteTeams(locked, orgId, { instructionId, teamId: null });
 }
 
 /** The one way in which bags are written, which keeps the feed and the totals true. */

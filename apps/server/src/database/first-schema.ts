@@ -83,7 +83,7 @@ const CLUSTERED_TABLES = [
     primary key (orgId, instructionId, id))`,
   `totals (
     orgId text not null, instructionId text not null, kind text not null, subjectId text not null,
-    bags integer not null, grams bigint not null,
+    bags integer not null, grams bigint not null, teamId text,
     primary key (orgId, instructionId, kind, subjectId))`,
 ];
 

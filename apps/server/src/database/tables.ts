@@ -160,6 +160,9 @@ export interface Tables {
   /** The sums of the counted bags, kept in the same transaction as the bags. */
   totals: OfInstruction & {
     kind: 'worker' | 'bin';
+
+    /** A worker's team on the instruction, or empty for none. Null for a bin. */
+    teamId: string | null;
     subjectId: string;
     bags: number;
     grams: number;

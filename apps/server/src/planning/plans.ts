@@ -27,6 +27,7 @@ import {
 import type { InstructionKey, Locked, NewInstruction } from '../instructions/writing.ts';
 import { Problem } from '../problem.ts';
 import { readTeams } from '../workers/teams.ts';
+import { noteTeams } from '../bags/team-totals.ts';
 
 type Terms = Pick<
   InstructionRow,
@@ -118,6 +119,7 @@ async function edit(locked: Locked, fields: InstructionFields): Promise<undefine
     instruction,
     fields.teamIds.filter((id) => !kept.includes(id)),
   );
+  await noteTeams(locked, instruction.orgId, { instructionId: instruction.id });
   // Once the office has seen to a recovered instruction, its new bags count again.
   await changeDetails(locked, {
     ...termsOf(fields),

@@ -98,14 +98,7 @@ async function byWorker(context: Context, scope: Scope): Promise<ReportRow[]> {
 }
 
 async function byTeam(context: Context, scope: Scope): Promise<ReportRow[]> {
-  const workerId = await workerIdOf(context, scope.orgId);
   const sums = await workerTotals(context, scope)
-    .leftJoin('members', (join) =>
-      join
-        .onRef('members.orgId', '=', 'totals.orgId')
-        .onRef('members.instructionId', '=', 'totals.instructionId')
-        .on('workerId', '=', workerId),
-    )
     .select(['teamId', 'date', ...SUMS])
     .groupBy(['date', 'teamId'])
     .orderBy('date')

@@ -34,7 +34,7 @@ export interface TestServerOptions extends Partial<Nature> {
 
 async function newStorage(folder: string): Promise<Storage> {
   const url = process.env.TEST_DATABASE_URL;
-  if (url === undefined) return { folder };
+  if (!url) return { folder };
   const schema = `test_${randomBytes(8).toString('hex')}`;
   const client = new pg.Client(url);
   await client.connect();

@@ -11,6 +11,7 @@ import { audit } from '../review/audit.ts';
 import { newTagCode, newWorker, readWorkers, tagFields } from './worker-rows.ts';
 import { getWorker } from './workers.ts';
 import { countedBags } from '../watching/counted-bags.ts';
+import { noteTeams } from '../bags/team-totals.ts';
 
 /** Spare tags are numbered S1, S2 and so on, around any such numbers that workers have. */
 function newSpares(
@@ -86,11 +87,13 @@ export function serveTags(api: OfficeApi, context: Context): void {
         subject: `${spare.name} → ${worker.name}`,
         bags: await bagsOfWorker(within, spare),
       });
-      return updateOwned(within, 'workers', spare, {
+      await updateOwned(within, 'workers', spare, {
         mergedInto: worker.id,
         teamId: null,
         active: 1,
       });
+      await noteTeams(within, caller.orgId, { subjectId: spare.id });
+      return undefined;
     }),
   );
 
