@@ -12,7 +12,7 @@ import { createSupervisor, SUPERVISOR_FAULTS } from './supervisor.ts';
 const PICKING_MS = 200_000;
 const HANDING_IN_MS = 40_000;
 const SETTLING_MS = 60_000;
-const ACTIONS = 190;
+const ACTIONS = 200;
 const DEMO_SUPERVISORS = ['supervisor@demo.example', 'supervisor2@demo.example'];
 
 export const FAULTS = [
@@ -104,6 +104,7 @@ async function endFaults(world, supervisors) {
 
 async function checkAgreement({ stage, farm, oracle }, supervisors) {
   const totals = oracle.checkEnd(farm.rows);
+  const standing = oracle.checkMarksAtEnd(await farm.readMarkRows());
   for (const { name, org, handset } of supervisors) {
     const expected = (totals.get(org) ?? [0, 0]).join(' bags, ');
     const kept = await farm.totalsOf(org);
@@ -113,6 +114,11 @@ async function checkAgreement({ stage, farm, oracle }, supervisors) {
     if (shown === undefined) continue;
     const onPhone = [shown.bags, Math.round(shown.kg * 1000)].join(' bags, ');
     stage.check(onPhone === expected, `${name} shows ${onPhone} g, not ${expected} g.`);
+    const attendees = handset.app.rollCall.view.value.teams.flatMap((team) => team.attendees);
+    for (const { worker, startTime } of attendees) {
+      const time = standing.get(org)?.[Number(worker.workerNumber)] ?? null;
+      stage.check(startTime === time, `${name} has ${worker.name} from ${startTime}, not ${time}.`);
+    }
   }
 }
 
@@ -130,6 +136,10 @@ async function play(world) {
   await spend(world, 'settling', SETTLING_MS);
   for (const { name, handset } of supervisors) {
     const pending = handset.app?.queue.bags.value.filter((bag) => bag.syncState === 'pending');
+    stage.check(
+      handset.app?.queue.rollCalls.value.length === 0,
+      `${name} has a roll call pending after 60 s.`,
+    );
     stage.check(pending?.length === 0, `${name} has ${pending?.length} pending after 60 s.`);
   }
 

@@ -18,6 +18,7 @@ export async function startSimulatedServer() {
     .set({ permissions: 'harvest.view harvest.record harvest.manual_weight harvest.void_bag' })
     .where('email', '=', 'supervisor2@demo.example')
     .execute();
+  await server.context.db.updateTable('organisations').set({ usesPay: 1 }).execute();
   return { server, nature, first: await server.backUp() };
 }
 
@@ -30,6 +31,24 @@ function readRows({ context }) {
     )
     .select(['bags.id', 'organisations.name as org', 'weightGrams as grams', 'workerNumber'])
     .select(['status', 'deleted', 'checkoutId'])
+    .execute();
+}
+
+function readMarkRows({ context }) {
+  return context.db
+    .selectFrom('marks')
+    .innerJoin('organisations', 'organisations.id', 'marks.orgId')
+    .innerJoin('workers', (join) =>
+      join.onRef('workers.orgId', '=', 'marks.orgId').onRef('workers.id', '=', 'workerId'),
+    )
+    .select([
+      'marks.id',
+      'organisations.name as org',
+      'workerNumber',
+      'startTime',
+      'markedAtMs',
+      'status',
+    ])
     .execute();
 }
 
@@ -93,6 +112,7 @@ export async function openFarm({ server, nature, first }, stage, oracle) {
     get rows() {
       return rows;
     },
+    readMarkRows: () => stage.inTurn(() => readMarkRows(server)),
     instructionIds: { 'Neighbour Farm': neighbours.id },
     answer: (request, crashAtQuery) =>
       stage.inTurn(async () => {
@@ -131,7 +151,11 @@ export async function openFarm({ server, nature, first }, stage, oracle) {
     review: () =>
       stage.inTurn(async () => {
         for (;;) {
-          const { matters } = await office('GET', '/review');
+          const { matters, rollCalls } = await office('GET', '/review');
+          for (const { instructionId, marks } of rollCalls) {
+            const decision = { markIds: marks.map(({ id }) => id), accept: true, reason: 'Seen' };
+            await office('POST', `/instructions/${instructionId}/marks`, decision);
+          }
           const matter = stage.dice.pick(matters);
           if (matter === undefined) return;
           const { matterId, canAccept: accept } = matter;

@@ -105,13 +105,13 @@ export function createHandset(world, name) {
       const device = await handset.attempt(() => opening.catch(ports.reportError));
       if (device !== KILLED) own.device = device;
     },
-    /** The bags in the store's file, whatever the app makes of them. */
-    stored() {
+    /** The bags or marks in the store's file, whatever the app makes of them. */
+    stored(table) {
       const file = readdirSync(folder).find((each) => each.endsWith('.db'));
       if (file === undefined) return [];
       using database = new DatabaseSync(join(folder, file), { readOnly: true });
       const hasBags = database.prepare("select 1 from sqlite_schema where name = 'bags'").get();
-      return hasBags ? database.prepare('select id, weightGrams, checkoutId from bags').all() : [];
+      return hasBags ? database.prepare(`select * from ${table}`).all() : [];
     },
   };
   return handset;

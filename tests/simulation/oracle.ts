@@ -4,6 +4,7 @@
  */
 export function createOracle({ check }) {
   const bags = new Map();
+  const marks = new Map();
   let voidedRows = new Set();
   const counts = (row) => row.status === 'counted' && row.deleted === 0;
 
@@ -17,6 +18,56 @@ export function createOracle({ check }) {
       const bag = { grams, owner, org, workers: [workerNumber], saved: 'maybe', gone: 'no' };
       bags.set(grams, bag);
       return bag;
+    },
+
+    /** A mark is known by its time of arrival, which is another for every mark of a seed. */
+    newMark(owner, org, workerNumber) {
+      const startTime = new Date((421 + marks.size) * 60_000).toISOString().slice(11, 16);
+      const earlier = [...marks.values()].filter((each) => each.owner === owner);
+      const mark = { startTime, owner, org, workerNumber, saved: 'maybe', earlier };
+      marks.set(startTime, mark);
+      return mark;
+    },
+
+    checkMarksKept({ name }, storedTimes) {
+      const known = new Set(storedTimes);
+      for (const { startTime, owner, saved } of marks.values()) {
+        if (owner === name && saved === 'yes')
+          check(known.has(startTime), `The mark of ${startTime} is gone from ${name}.`);
+      }
+    },
+
+    /** Every confirmed mark counts once. Gives each organisation's standing times, by worker. */
+    checkMarksAtEnd(rows) {
+      for (const { startTime, org, workerNumber, saved } of marks.values()) {
+        const found = rows.filter((row) => row.startTime === startTime);
+        const least = Number(saved === 'yes');
+        check(
+          found.length >= least && found.length <= Number(saved !== 'no'),
+          `The mark of ${startTime} is there ${found.length} times.`,
+        );
+        for (const row of found)
+          check(
+            row.org === org &&
+              Number(row.workerNumber) === workerNumber &&
+              row.status === 'counted',
+            `The mark of ${startTime} went astray.`,
+          );
+      }
+      const standing = new Map();
+      const inOrder = rows.toSorted(
+        (a, b) => a.markedAtMs - b.markedAtMs || (a.id < b.id ? -1 : 1),
+      );
+      for (const [place, { org, workerNumber, startTime }] of inOrder.entries()) {
+        standing.set(org, { ...standing.get(org), [Number(workerNumber)]: startTime });
+        const isLater = (mark) =>
+          inOrder.slice(place).some((row) => row.startTime === mark.startTime);
+        check(
+          !marks.get(startTime)?.earlier.some(isLater),
+          `The mark of ${startTime} lost to an earlier one of its phone.`,
+        );
+      }
+      return standing;
     },
 
     leftPhone(sent) {

@@ -9,6 +9,7 @@ export const SUPERVISOR_FAULTS = [
   'double tap on Save',
   'double void',
   'bag moved',
+  'roll call',
 ];
 
 /** Does only what the screens offer, and tells the oracle what they answered. */
@@ -93,6 +94,16 @@ export function createSupervisor(world, { name, email, org }) {
     if (outcome.ok) stage.fire('bag moved', `${name} ${bag.grams} ${view.bag.id}`);
   }
 
+  async function callRoll({ rollCall, instructions }) {
+    if (dice.chance(0.2)) return attempt(() => rollCall.markRestPresent());
+    const mark = oracle.newMark(name, org, 1 + dice.below(WORKERS / 2));
+    const { id } = instructions.active.value.roster.find('number', String(mark.workerNumber));
+    const marking = { present: true, startTime: mark.startTime, endTime: null };
+    const outcome = await attempt(() => rollCall.mark(id, marking));
+    if (outcome !== KILLED) mark.saved = outcome.ok ? 'yes' : 'no';
+    if (outcome.ok) stage.fire('roll call', `${name} ${mark.startTime}`);
+  }
+
   async function handIn({ handIn: end, queue, ownBags }) {
     if (queue.hasFailed.value) await attempt(queue.leaveWithOffice);
     const restores = world.restores;
@@ -131,11 +142,14 @@ export function createSupervisor(world, { name, email, org }) {
     async work() {
       if (!(await getIn()) || !this.isOut()) return;
       audit();
-      await (dice.chance(0.2) ? correct : record)(handset.app);
+      if (dice.chance(0.08)) await callRoll(handset.app);
+      else await (dice.chance(0.2) ? correct : record)(handset.app);
     },
     checkStore() {
-      const storedGrams = handset.stored().map((bag) => bag.weightGrams);
+      const storedGrams = handset.stored('bags').map((bag) => bag.weightGrams);
       oracle.checkPhone({ name, org }, storedGrams, farm.rows);
+      const storedTimes = handset.stored('marks').map((mark) => mark.startTime);
+      oracle.checkMarksKept({ name }, storedTimes);
     },
   };
 }

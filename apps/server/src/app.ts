@@ -17,6 +17,7 @@ import { createPhoneApi } from './http/phone-api.ts';
 import { serveInstructions } from './instructions/routes.ts';
 import { serveOffice } from './office.ts';
 import { servePages } from './pages/pages.ts';
+import { servePay } from './pay/routes.ts';
 import { Problem } from './problem.ts';
 
 /** Unpacked. A full batch is under a tenth of this. */
@@ -92,6 +93,7 @@ export async function buildApp(
     serveUpload,
     serveFeed,
     serveHandIn,
+    servePay,
   ]) {
     serve(api, context);
   }

@@ -6,6 +6,8 @@ import { serveConsoleSessions } from './accounts/console-sessions.ts';
 import { servePhones } from './accounts/phones.ts';
 import type { Context } from './context.ts';
 import { createOfficeApi } from './http/office-api.ts';
+import { serveRates } from './pay/rates.ts';
+import { servePaySheets } from './pay/routes.ts';
 import { serveBlocks } from './planning/blocks.ts';
 import { servePlans } from './planning/plans.ts';
 import { serveReports } from './reports/routes.ts';
@@ -15,6 +17,7 @@ import { serveDecisions } from './review/decisions.ts';
 import { serveMatters } from './review/matters.ts';
 import { serveOddness } from './review/oddness.ts';
 import { serveOutsideBags } from './review/outside-bags.ts';
+import { serveHours } from './roll-call/routes.ts';
 import { serveBins } from './watching/bins.ts';
 import { serveProgress } from './watching/progress.ts';
 import { serveToday } from './watching/today.ts';
@@ -43,6 +46,8 @@ const PUTTING_RIGHT = [
   serveAudit,
 ];
 
+const PAYING = [serveHours, serveRates, servePaySheets];
+
 /** The console's routes, in a scope of their own so that no other route reads cookies. */
 export async function serveOffice(
   app: FastifyInstance,
@@ -52,5 +57,6 @@ export async function serveOffice(
   await app.register(cookie);
   const api = createOfficeApi(app, context);
   serveConsoleSessions(api, context, mapTiles);
-  for (const serve of [...SETTING_UP, ...WATCHING, ...PUTTING_RIGHT]) serve(api, context);
+  for (const serve of [...SETTING_UP, ...WATCHING, ...PUTTING_RIGHT, ...PAYING])
+    serve(api, context);
 }

@@ -1,6 +1,13 @@
 import { z } from 'zod';
 
-import { idSchema, MAX_ID_LENGTH, sentBagSchema, sentBinSchema, textSchema } from './wire/model.ts';
+import {
+  idSchema,
+  MAX_ID_LENGTH,
+  sentBagSchema,
+  sentBinSchema,
+  sentMarkSchema,
+  textSchema,
+} from './wire/model.ts';
 
 /** A phone's bags, for the office to take in when no server will take them from the phone. */
 export const bagFileSchema = z.object({
@@ -17,6 +24,7 @@ export const bagFileSchema = z.object({
       receipt: z.string(),
       bags: z.array(sentBagSchema),
       bins: z.array(sentBinSchema),
+      marks: z.array(sentMarkSchema),
     }),
   ),
 });

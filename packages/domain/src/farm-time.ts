@@ -39,3 +39,13 @@ export function farmMomentMs(date: string, time: string, timeZone: string): numb
 export function addDays(date: string, days: number): string {
   return new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);
 }
+
+/** The minutes from midnight to an `hh:mm`. */
+export function minutesOf(time: string): number {
+  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+}
+
+/** The `hh:mm` so many minutes after midnight. */
+export function timeOf(minutes: number): string {
+  return new Date(minutes * 60_000).toISOString().slice(11, 16);
+}

@@ -23,6 +23,11 @@ export function formatKg(grams: number, locale: Locale): string {
   return sign + formatCount(Math.floor(hundredths / 100)) + DECIMAL_MARKS[locale] + decimals;
 }
 
+/** Writes any number in the same way, with two decimals. */
+export function formatDecimal(value: number, locale: Locale): string {
+  return formatKg(Math.round(value * 1000), locale);
+}
+
 /** Writes grams as whole kilograms, rounded down so that nothing looks reached before it is. */
 export function formatWholeKg(grams: number): string {
   return formatCount(Math.floor(grams / 1000));

@@ -1,10 +1,11 @@
 import { farmMomentMs } from './farm-time.ts';
+import { callRoll, type Mark, type RollCall } from './roll-call.ts';
 import { NO_LOAD, type Load } from './tally.ts';
 import { gramsFromKg } from './weight.ts';
 import type { Instruction, Team, Worker } from './wire/model.ts';
 import { sortByWorkerNumber } from './worker-code.ts';
 
-/** What pace is measured against. It changes only with the instruction, so callers keep it. */
+/** What pace is measured against. It changes only with the instruction and its roll call, so callers keep it. */
 export interface DayPlan {
   targetGrams: number;
   startMs: number;
@@ -14,6 +15,7 @@ export interface DayPlan {
   teams: readonly Team[];
   /** The spare tags that have been merged into a worker, by that worker's id. */
   aliases: ReadonlyMap<string, string[]>;
+  roll: RollCall;
 }
 
 export interface Standing extends Load {
@@ -45,14 +47,18 @@ export function planDay(details: {
   instruction: Instruction;
   roster: readonly Worker[];
   teams: readonly Team[];
+  /** The counted ones. */
+  marks?: Mark[];
 }): DayPlan {
   const { date, workdayStart, workdayEnd, timeZone, targetKgPerWorker } = details.instruction;
   const aliases = new Map<string, string[]>();
   for (const { id, mergedInto } of details.roster) {
     if (mergedInto !== undefined) aliases.set(mergedInto, [...(aliases.get(mergedInto) ?? []), id]);
   }
+  const owners = new Map(details.roster.map(({ id, mergedInto }) => [id, mergedInto]));
   return {
     aliases,
+    roll: callRoll(details.marks ?? [], (id) => owners.get(id) ?? id),
     targetGrams: gramsFromKg(targetKgPerWorker),
     startMs: farmMomentMs(date, workdayStart, timeZone),
     endMs: farmMomentMs(date, workdayEnd, timeZone),
@@ -71,12 +77,22 @@ export function loadOf(plan: DayPlan, byWorker: ReadonlyMap<string, Load>, worke
   return load;
 }
 
-/** Ranks the teams' active workers, and anyone else who has a bag, heaviest first. */
+/** Whether the worker is one of the instruction's teams, and so is expected to pick. */
+export function isInTeam(worker: Pick<Worker, 'active' | 'teamId'>): boolean {
+  return worker.active && worker.teamId !== null;
+}
+
+/** Whether the roll call has the worker absent. A bag of theirs overrules it. */
+export function isMarkedAbsent(plan: DayPlan, workerId: string): boolean {
+  return plan.roll.byWorker.get(workerId)?.present === false;
+}
+
+/** Ranks the teams' active workers who are not absent, and anyone else who has a bag, heaviest first. */
 export function rankWorkers(plan: DayPlan, byWorker: ReadonlyMap<string, Load>): Standing[] {
   const standings: Standing[] = [];
   for (const worker of plan.roster) {
     const { bags, grams } = loadOf(plan, byWorker, worker.id);
-    const isExpected = worker.active && worker.teamId !== null;
+    const isExpected = isInTeam(worker) && !isMarkedAbsent(plan, worker.id);
     if (isExpected || bags > 0) standings.push({ worker, bags, grams, rank: 0 });
   }
   standings.sort((a, b) => b.grams - a.grams);

@@ -7,7 +7,7 @@ export { openDevice, type Device } from './device.ts';
 export type { HandInRefusal, HandInStage, HandInView } from './hand-in/hand-in.ts';
 export type { OpenRefusal } from './instructions/instructions.ts';
 export type * from './ports.ts';
-export type { ConfirmFile, QueuedBag } from './queue/queue.ts';
+export type { ConfirmFile, QueuedBag, QueuedRollCall } from './queue/queue.ts';
 export type { SaveBlocker } from './recording/draft.ts';
 export type { ManualWeightFault } from './recording/manual-weight.ts';
 export type { Picker } from './recording/pickers.ts';
@@ -15,6 +15,7 @@ export type { LastOutcome, SavedBag, UndoRefusal } from './recording/saved-bags.
 export type { Doubt } from './recording/saving.ts';
 export { UNDO_WINDOW_MS } from './recording/undo-windows.ts';
 export type { Weighed, Weighing } from './recording/weighing.ts';
+export type { Attendee, Marking, MarkRefusal, RollCallView } from './roll-call/roll-call.ts';
 export { createBackend } from './services/backend.ts';
 export type { Fetch } from './services/http.ts';
 export { parseServerAddress, type AddressFault } from './services/server-address.ts';

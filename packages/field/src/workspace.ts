@@ -14,6 +14,7 @@ import type { Preferences } from './preferences.ts';
 import { createQueue, type Queue } from './queue/queue.ts';
 import { createRecording, type Recording } from './recording/recording.ts';
 import { createUndoWindows } from './recording/undo-windows.ts';
+import { createRollCall, type RollCall } from './roll-call/roll-call.ts';
 import { startScales, type Scales } from './scales.ts';
 import type { Services } from './services/services.ts';
 import type { Store } from './store/store.ts';
@@ -34,6 +35,7 @@ export interface Workspace {
   recording: Recording;
   bins: Bins;
   ownBags: OwnBags;
+  rollCall: RollCall;
   queue: Queue;
   handIn: HandIn;
   close: () => Promise<void>;
@@ -104,6 +106,7 @@ export async function openWorkspace(options: WorkspaceOptions): Promise<Workspac
     recording,
     bins: createBins(ports, days.active, wakeSync),
     ownBags: createOwnBags(parts),
+    rollCall: createRollCall({ ...parts, onMarked: wakeSync }),
     queue: createQueue({ ...parts, sync }),
     handIn: createHandIn({ ...parts, sync, recording }),
     async close() {

@@ -7,7 +7,7 @@ import { acknowledgeRestore, unseenRestoreMs } from '../database/restore-notice.
 import type { UserRow } from '../database/tables.ts';
 import { cookieClaims, SESSION_COOKIE, type OfficeApi } from '../http/office-api.ts';
 import { Problem } from '../problem.ts';
-import { countMatters } from '../review/matters.ts';
+import { countReview } from '../review/matters.ts';
 import { setPassword } from './accounts.ts';
 import { checkCredentials } from './credentials.ts';
 import { startSession, updateSession, type Caller } from './sessions.ts';
@@ -69,7 +69,8 @@ export function serveConsoleSessions(
     organisation: caller.organisation,
     today: farmDate(context.nowMs(), caller.organisation.timeZone),
     mapTiles,
-    reviewCount: may(caller, 'harvest.correct') ? await countMatters(context, caller.orgId) : 0,
+    usesPay: caller.usesPay,
+    reviewCount: may(caller, 'harvest.correct') ? await countReview(context, caller.orgId) : 0,
     restoredTo: await restoredTo(context, caller),
     progress: await progressOf(context, caller),
   }));

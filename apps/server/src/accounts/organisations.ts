@@ -45,6 +45,7 @@ export async function createFarm(context: Context, farm: NewFarm): Promise<UserR
     name: farmName,
     timeZone,
     demo: 0,
+    usesPay: 0,
     rosterVersion: newToken(context),
   };
   await transact(context, async (within) => {
@@ -55,18 +56,24 @@ export async function createFarm(context: Context, farm: NewFarm): Promise<UserR
   return administrator;
 }
 
-/** Runs a change to the farm's own records, one at a time, and tells phones to fetch its roster again. */
+/** Runs a change to the farm's own records, one at a time. */
+export function lockFarm<Value>(
+  context: Context,
+  orgId: string,
+  work: (within: Context) => Promise<Value>,
+  fields: Partial<OrganisationRow> = { id: orgId },
+): Promise<Value> {
+  return transact(context, async (within) => {
+    await within.db.updateTable('organisations').set(fields).where('id', '=', orgId).execute();
+    return work(within);
+  });
+}
+
+/** The same for a change that phones must fetch the farm's roster again to see. */
 export function changeFarm<Value>(
   context: Context,
   orgId: string,
   work: (within: Context) => Promise<Value>,
 ): Promise<Value> {
-  return transact(context, async (within) => {
-    await within.db
-      .updateTable('organisations')
-      .set({ rosterVersion: newToken(within) })
-      .where('id', '=', orgId)
-      .execute();
-    return work(within);
-  });
+  return lockFarm(context, orgId, work, { rosterVersion: newToken(context) });
 }

@@ -16,6 +16,7 @@ export type SessionClaims = z.infer<typeof sessionClaimsSchema>;
 export interface Caller extends User {
   organisation: Organisation;
   rosterVersion: string;
+  usesPay: boolean;
   session: Pick<SessionRow, 'id' | 'deviceId' | 'generation'>;
 }
 
@@ -101,6 +102,7 @@ export async function findCaller(context: Context, claims: SessionClaims): Promi
       'timeZone',
       'demo',
       'rosterVersion',
+      'usesPay',
     ])
     .executeTakeFirst();
   if (row === undefined || row.ended === 1) return null;
@@ -120,6 +122,7 @@ export async function findCaller(context: Context, claims: SessionClaims): Promi
     disabled: row.disabled === 1,
     organisation: { id: orgId, name: row.farmName, timeZone: row.timeZone, demo: row.demo === 1 },
     rosterVersion: row.rosterVersion,
+    usesPay: row.usesPay === 1,
     session: { id: sid, deviceId: row.deviceId, generation: row.generation },
   };
 }

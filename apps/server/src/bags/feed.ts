@@ -1,4 +1,11 @@
-import { feedBagToWire, routes, type Bin, type FeedBag, type FeedPage } from '@harvest/domain';
+import {
+  feedBagToWire,
+  feedMarkToWire,
+  routes,
+  type Bin,
+  type FeedBag,
+  type FeedPage,
+} from '@harvest/domain';
 
 import type { Context } from '../context.ts';
 import type { InstructionRow } from '../database/tables.ts';
@@ -10,10 +17,11 @@ import {
   readBins,
   readTally,
 } from '../instructions/reading.ts';
+import { marksOf, readMarks } from '../roll-call/marks.ts';
 import { keptBagOf } from './bag-rows.ts';
 
 /** With the rest of its last revision, a page is about 120 kB before gzip: 10 s at 100 kbit/s. */
-const PAGE_ROWS = { bags: 150, bins: 50 };
+const PAGE_ROWS = { bags: 150, bins: 50, marks: 100 };
 
 /** The revisions after `from`, up to and with `to`. */
 interface Span {
@@ -52,7 +60,7 @@ async function pageEnd(
   from: number,
 ): Promise<number> {
   let to = instruction.revision;
-  for (const table of ['bags', 'bins'] as const) {
+  for (const table of ['bags', 'bins', 'marks'] as const) {
     const last = await db
       .selectFrom(table)
       .where('orgId', '=', instruction.orgId)
@@ -121,10 +129,14 @@ export function serveFeed(api: PhoneApi, context: Context): void {
       const span = { from, to: await pageEnd(context, instruction, from) };
       const bags = await bagsIn(context, instruction, span);
       const bins = await binsIn(context, instruction, span, bags);
+      const marks = await readMarks(
+        marksOf(context, instruction).where('revision', '>', from).where('revision', '<=', span.to),
+      );
+      const roll = marks.length > 0 && { marks: marks.map(feedMarkToWire) };
       const cursor = await cursorAt(context, instruction, span.to);
       return cursor === null
         ? { reset: true }
-        : { bags, bins, cursor, more: span.to < instruction.revision, detailsVersion };
+        : { bags, bins, ...roll, cursor, more: span.to < instruction.revision, detailsVersion };
     },
   );
 }

@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 
-import { admitBags, may, relatedBagIds, routes } from '@harvest/domain';
-import type { Admission, Bag, BagResult, Circumstances, SentBag } from '@harvest/domain';
+import { admitBags, markFromWire, markStatusOf, may, relatedBagIds, routes } from '@harvest/domain';
+import type { Admission, Bag, Circumstances, SentBag } from '@harvest/domain';
 
 import { findCheckout, lockCheckout } from '../checkouts/checkouts.ts';
 import type { Context } from '../context.ts';
@@ -10,6 +10,7 @@ import { insertRows } from '../database/writing.ts';
 import { notPermitted, type PhoneApi } from '../http/phone-api.ts';
 import type { Locked } from '../instructions/writing.ts';
 import { orNotFound, Problem } from '../problem.ts';
+import { writeMarks } from '../roll-call/marks.ts';
 import { keptBagOf, newBagRow, writeBags, type BagWrite } from './bag-rows.ts';
 import { writeBins } from './bins.ts';
 import { readLineages } from './lineages.ts';
@@ -105,17 +106,15 @@ export function serveUpload(api: PhoneApi, context: Context): void {
     const mayDeliver = isOwn && !(caller.disabled && found.handedInAtMs !== null);
     if (!may(caller, 'harvest.record') && !mayDeliver) throw notPermitted(caller);
     if (found === undefined || !isOwn) throw new Problem(found ? 'forbidden' : 'not_found');
-    const results = await lockCheckout(
-      context,
-      found,
-      async (locked, checkout): Promise<BagResult[]> => {
-        const heldFor = locked.instruction.recovered === 1 ? 'instruction_recovered' : null;
-        await writeBins(locked, caller.id, body.bins ?? []);
-        return (
-          await takeBags(locked, checkout, { permissions: caller.permissions, heldFor }, body.bags)
-        ).results;
-      },
-    );
-    return { results };
+    return lockCheckout(context, found, async (locked, checkout) => {
+      const heldFor = locked.instruction.recovered === 1 ? 'instruction_recovered' : null;
+      await writeBins(locked, caller.id, body.bins ?? []);
+      const sender = { permissions: caller.permissions, heldFor } as const;
+      const { results } = await takeBags(locked, checkout, sender, body.bags);
+      if (body.marks === undefined) return { results };
+      const status = markStatusOf(caller, checkout.handedInAtMs === null);
+      const marks = body.marks.map((mark) => markFromWire(mark, checkout.id));
+      return { results, marks: await writeMarks(locked, { markedBy: caller.id, status }, marks) };
+    });
   });
 }

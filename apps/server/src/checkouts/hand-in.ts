@@ -6,6 +6,7 @@ import type { PhoneApi } from '../http/phone-api.ts';
 import { readDay, summariseDay } from '../instructions/reading.ts';
 import type { Locked } from '../instructions/writing.ts';
 import { orNotFound, Problem } from '../problem.ts';
+import { marksOf } from '../roll-call/marks.ts';
 import { closeCheckout, findCheckout, lockCheckout } from './checkouts.ts';
 
 function textOf({ bagCount, bagDigest }: BagProof): string {
@@ -30,6 +31,11 @@ export async function proofOnServer(
   return textOf(proveBags(sent.map((bag) => bag.id)));
 }
 
+async function countMarks(locked: Locked, checkout: CheckoutRow): Promise<number> {
+  const marks = marksOf(locked, locked.instruction).where('checkoutId', '=', checkout.id);
+  return (await marks.select('id').execute()).length;
+}
+
 /** Handing in, which succeeds only when the phone and the server hold the same bags. */
 export function serveHandIn(api: PhoneApi, context: Context): void {
   api.serve(routes.handIn, async ({ params, body }, caller) => {
@@ -41,6 +47,8 @@ export function serveHandIn(api: PhoneApi, context: Context): void {
       const isRepeat = proof === checkout.proof;
       if (!isRepeat && proof !== (await proofOnServer(locked, checkout)))
         throw new Problem('bags_mismatch');
+      if ((body.markCount ?? 0) > (await countMarks(locked, checkout)))
+        throw new Problem('bags_mismatch', 'The server lacks some of the roll call.');
       if (checkout.proof === null) await closeCheckout(locked, checkout, proof);
       return readDay(locked, caller, locked.instruction);
     });

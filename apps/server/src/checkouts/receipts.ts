@@ -4,7 +4,7 @@ import { sign, verify } from '../accounts/signing.ts';
 import type { Context } from '../context.ts';
 import type { CheckoutRow, InstructionRow } from '../database/tables.ts';
 import { transact } from '../database/writing.ts';
-import { createInstruction, lockInstruction } from '../instructions/writing.ts';
+import { createInstruction, lockInstruction, NO_RATE } from '../instructions/writing.ts';
 import { addCheckout, findCheckout } from './checkouts.ts';
 
 const receiptSchema = z.object({
@@ -25,6 +25,8 @@ const receiptSchema = z.object({
     targetGrams: z.number(),
     workdayStart: z.string(),
     workdayEnd: z.string(),
+    breakStart: z.string().nullable(),
+    breakEnd: z.string().nullable(),
     binCapacityGrams: z.number(),
     tareGrams: z.number(),
   }),
@@ -58,7 +60,7 @@ export function honourReceipt(
       .where('orgId', '=', key.orgId)
       .where('id', '=', key.id);
     if (!(await instructions.select('id').executeTakeFirst())) {
-      await createInstruction(within, { ...key, ...instruction, recovered: 1 }, []);
+      await createInstruction(within, { ...key, ...instruction, ...NO_RATE, recovered: 1 }, []);
     }
     return lockInstruction(within, key, async (locked) => {
       const known = await findCheckout(locked, checkout.orgId, checkout.id);

@@ -10,7 +10,7 @@ const TABLES = [
   `signInFailures (key text primary key, count integer not null, firstAtMs bigint not null)`,
   `organisations (
     id text primary key, name text not null, timeZone text not null, demo integer not null,
-    rosterVersion text not null)`,
+    rosterVersion text not null, usesPay integer not null)`,
   `users (
     orgId text not null, id text not null, email text not null unique, name text not null,
     role text not null, permissions text not null, locale text not null,
@@ -35,7 +35,8 @@ const TABLES = [
   `instructions (
     orgId text not null, id text not null, date text not null, blockId text not null,
     blockName text not null, crop text not null, targetGrams integer not null,
-    workdayStart text not null, workdayEnd text not null, binCapacityGrams integer not null,
+    workdayStart text not null, workdayEnd text not null, breakStart text, breakEnd text,
+    hourlyCents integer, perKgCents integer, paidRevision integer, binCapacityGrams integer not null,
     tareGrams integer not null, status text not null, recovered integer not null,
     revision integer not null, detailsVersion text not null,
     primary key (orgId, id))`,
@@ -62,9 +63,16 @@ const TABLES = [
     action text not null, reason text not null, instructionId text, subject text not null,
     bagIds text not null, grams bigint not null,
     primary key (orgId, id))`,
+  `minimumWages (
+    orgId text not null, fromDate text not null, hourlyCents integer not null,
+    primary key (orgId, fromDate))`,
+  `payPeriods (
+    orgId text not null, fromDate text not null, toDate text not null, closedAtMs bigint not null,
+    closedBy text not null,
+    primary key (orgId, fromDate))`,
 ];
 
-/** Read by instruction, so SQLite keeps them in the order of their keys. */
+/** Read by instruction or by date, so SQLite keeps them in the order of their keys. */
 const CLUSTERED_TABLES = [
   `instructionTeams (
     orgId text not null, instructionId text not null, id text not null, name text not null,
@@ -85,6 +93,18 @@ const CLUSTERED_TABLES = [
     orgId text not null, instructionId text not null, kind text not null, subjectId text not null,
     bags integer not null, grams bigint not null, teamId text,
     primary key (orgId, instructionId, kind, subjectId))`,
+  `marks (
+    orgId text not null, instructionId text not null, id text not null, checkoutId text,
+    markedBy text not null, workerId text, present integer not null, startTime text, endTime text,
+    markedAtMs bigint not null, status text not null, revision integer not null,
+    primary key (orgId, instructionId, id))`,
+  `payLines (
+    orgId text not null, sheetDate text not null, date text not null, workerId text not null,
+    workerNumber text not null, name text not null, minutes integer not null,
+    overtimeMinutes integer not null, sundayMinutes integer not null, grams bigint not null,
+    earnedCents bigint not null, bonusCents bigint not null, topUpCents bigint not null,
+    working text not null,
+    primary key (orgId, sheetDate, date, workerId))`,
 ];
 
 const INDEXES = [
@@ -97,6 +117,9 @@ const INDEXES = [
   `bagsThatReplace on bags (orgId, replaces) where replaces is not null`,
   `bagsForReview on bags (orgId, receivedAtMs)
     where deleted = 0 and (status = 'held' or voidWish = 'open')`,
+  `marksInFeed on marks (orgId, instructionId, revision)`,
+  `marksForReview on marks (orgId, instructionId) where status = 'held'`,
+  `adjustmentsOfDate on payLines (orgId, date) where sheetDate <> date`,
   `auditInOrder on audit (orgId, atMs)`,
 ];
 

@@ -1,5 +1,5 @@
-import type { Bin, Instruction, KeptBag, Locale, Role } from '@harvest/domain';
-import type { AuditEntry } from '@harvest/domain/office';
+import type { Bin, Instruction, KeptBag, KeptMark, Locale, Role } from '@harvest/domain';
+import type { AuditEntry, Wage } from '@harvest/domain/office';
 import type { Kysely } from 'kysely';
 
 /** 0 or 1, since SQLite has no booleans. */
@@ -22,6 +22,8 @@ export interface OrganisationRow {
   demo: Flag;
   /** A new token whenever a worker changes. */
   rosterVersion: string;
+  /** It has a minimum wage. Kept here, since every request reads this row. */
+  usesPay: Flag;
 }
 
 export interface UserRow extends Owned {
@@ -77,6 +79,13 @@ export interface InstructionRow extends Owned {
   targetGrams: number;
   workdayStart: string;
   workdayEnd: string;
+  breakStart: string | null;
+  breakEnd: string | null;
+  /** With an hourly rate, `perKgCents` is the bonus. With none it is the piece rate, if there is one. */
+  hourlyCents: number | null;
+  perKgCents: number | null;
+  /** The revision up to which closed pay sheets have taken it in. */
+  paidRevision: number | null;
   binCapacityGrams: number;
   tareGrams: number;
   status: Instruction['status'];
@@ -140,6 +149,25 @@ export interface AuditRow extends Owned {
   grams: number;
 }
 
+export interface MarkRow extends Omit<KeptMark, 'present'>, OfInstruction {
+  present: Flag;
+  markedBy: string;
+  revision: number;
+}
+
+/** A worker's day, or an adjustment to it, as it was closed. */
+export interface PayLineRow extends Wage {
+  orgId: string;
+  /** The date under which sheets show it: its own, or for an adjustment the last of its period. */
+  sheetDate: string;
+  date: string;
+  workerId: string;
+  workerNumber: string;
+  name: string;
+  /** A `Working`, as JSON. */
+  working: string;
+}
+
 export interface Tables {
   server: { name: string; value: string };
   signInFailures: { key: string; count: number; firstAtMs: number };
@@ -160,7 +188,6 @@ export interface Tables {
   /** The sums of the counted bags, kept in the same transaction as the bags. */
   totals: OfInstruction & {
     kind: 'worker' | 'bin';
-
     /** A worker's team on the instruction, or empty for none. Null for a bin. */
     teamId: string | null;
     subjectId: string;
@@ -168,6 +195,16 @@ export interface Tables {
     grams: number;
   };
   audit: AuditRow;
+  marks: MarkRow;
+  minimumWages: { orgId: string; fromDate: string; hourlyCents: number };
+  payPeriods: {
+    orgId: string;
+    fromDate: string;
+    toDate: string;
+    closedAtMs: number;
+    closedBy: string;
+  };
+  payLines: PayLineRow;
 }
 
 export type Database = Kysely<Tables>;

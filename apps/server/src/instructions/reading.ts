@@ -6,12 +6,22 @@ import {
   NO_LOAD,
 } from '@harvest/domain';
 import { planDay, sortByWorkerNumber, summarise } from '@harvest/domain';
-import type { Bin, Checkout, Details, Instruction, Summary, Tally, Worker } from '@harvest/domain';
+import type {
+  Bin,
+  Checkout,
+  Details,
+  Instruction,
+  Mark,
+  Summary,
+  Tally,
+  Worker,
+} from '@harvest/domain';
 
 import type { Caller } from '../accounts/sessions.ts';
 import { momentOf, type Context } from '../context.ts';
 import { byName, getOwned } from '../database/owned.ts';
 import type { BinRow, InstructionRow } from '../database/tables.ts';
+import { readCountedMarks } from '../roll-call/marks.ts';
 import type { InstructionKey } from './writing.ts';
 
 /** One of the caller's organisation's instructions. Throws if there is no such one. */
@@ -81,9 +91,22 @@ export function presentInstruction(
   row: InstructionRow,
   checkouts: Checkout[],
 ): Instruction {
-  const { id, orgId, date, blockId, blockName, crop, workdayStart, workdayEnd } = row;
+  const { id, orgId, date, blockId, blockName, crop } = row;
+  const { workdayStart, workdayEnd, breakStart, breakEnd } = row;
   return {
-    ...{ id, orgId, date, blockId, blockName, crop, workdayStart, workdayEnd },
+    ...{
+      id,
+      orgId,
+      date,
+      blockId,
+      blockName,
+      crop,
+      workdayStart,
+      workdayEnd,
+      breakStart,
+      breakEnd,
+    },
+    takesRollCall: caller.usesPay,
     targetKgPerWorker: kgFromGrams(row.targetGrams),
     binCapacityKg: kgFromGrams(row.binCapacityGrams),
     tareKg: kgFromGrams(row.tareGrams),
@@ -148,6 +171,7 @@ async function readRoster({ db }: Context, { orgId, id }: InstructionKey): Promi
 
 export interface Day extends Omit<Details, 'bins' | 'detailsVersion'> {
   tally: Tally;
+  marks: Mark[];
 }
 
 /** What pace and totals are worked out from. */
@@ -163,6 +187,7 @@ export async function readDay(context: Context, caller: Caller, row: Instruction
     teams: await teams.select(['id', 'name', 'instructionId']).orderBy('name').execute(),
     checkouts,
     tally: await readTally(context, row),
+    marks: await readCountedMarks(context, row),
   };
 }
 
@@ -177,10 +202,12 @@ export async function readDetails(
   caller: Caller,
   row: InstructionRow,
 ): Promise<Details> {
-  const { tally, roster, ...day } = await readDay(context, caller, row);
+  const { tally, instruction, roster, teams, checkouts } = await readDay(context, caller, row);
   const bins = (await readBins(context, row)).map((bin) => presentBin(bin, tally));
   return {
-    ...day,
+    instruction,
+    teams,
+    checkouts,
     roster: sortByWorkerNumber(roster),
     bins,
     detailsVersion: detailsVersionOf(caller, row),

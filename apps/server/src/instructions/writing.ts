@@ -4,7 +4,12 @@ import { chunks, insertRows, transact } from '../database/writing.ts';
 import { orNotFound, Problem } from '../problem.ts';
 
 export type InstructionKey = Pick<InstructionRow, 'orgId' | 'id'>;
-export type NewInstruction = Omit<InstructionRow, 'status' | 'revision' | 'detailsVersion'>;
+export type NewInstruction = Omit<
+  InstructionRow,
+  'status' | 'revision' | 'paidRevision' | 'detailsVersion'
+>;
+
+export const NO_RATE = { hourlyCents: null, perKgCents: null };
 
 /** A transaction that has one instruction to itself. */
 export interface Locked extends Context {
@@ -118,6 +123,7 @@ export function createInstruction(
       ...fields,
       status: 'open',
       revision: 0,
+      paidRevision: null,
       detailsVersion: newToken(within),
     };
     await insertRows(within, 'instructions', [row]);

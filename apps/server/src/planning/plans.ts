@@ -7,6 +7,7 @@ import {
 
 import { changeFarm } from '../accounts/organisations.ts';
 import type { Caller } from '../accounts/sessions.ts';
+import { noteTeams } from '../bags/team-totals.ts';
 import { newId, type Context } from '../context.ts';
 import { getOwned } from '../database/owned.ts';
 import type { InstructionRow } from '../database/tables.ts';
@@ -23,15 +24,22 @@ import {
   changeDetails,
   createInstruction,
   lockInstruction,
+  NO_RATE,
 } from '../instructions/writing.ts';
 import type { InstructionKey, Locked, NewInstruction } from '../instructions/writing.ts';
 import { Problem } from '../problem.ts';
+import { marksOf } from '../roll-call/marks.ts';
 import { readTeams } from '../workers/teams.ts';
-import { noteTeams } from '../bags/team-totals.ts';
 
 type Terms = Pick<
   InstructionRow,
-  'targetGrams' | 'binCapacityGrams' | 'tareGrams' | 'workdayStart' | 'workdayEnd'
+  | 'targetGrams'
+  | 'binCapacityGrams'
+  | 'tareGrams'
+  | 'workdayStart'
+  | 'workdayEnd'
+  | 'breakStart'
+  | 'breakEnd'
 >;
 
 function termsOf({
@@ -40,20 +48,22 @@ function termsOf({
   tareKg,
   workdayStart,
   workdayEnd,
+  breakStart = null,
+  breakEnd = null,
 }: InstructionFields): Terms {
   const grams = {
     targetGrams: gramsFromKg(targetKgPerWorker),
     binCapacityGrams: gramsFromKg(binCapacityKg),
     tareGrams: gramsFromKg(tareKg),
   };
-  return { ...grams, workdayStart, workdayEnd };
+  return { ...grams, workdayStart, workdayEnd, breakStart, breakEnd };
 }
 
 async function placeOf(
   context: Context,
   orgId: string,
   { date, blockId }: Pick<InstructionRow, 'date' | 'blockId'>,
-): Promise<Omit<NewInstruction, keyof Terms | 'id'>> {
+): Promise<Omit<NewInstruction, keyof Terms | keyof typeof NO_RATE | 'id'>> {
   const { name, crop } = await getOwned(context, 'blocks', orgId, blockId);
   return { orgId, date, blockId, blockName: name, crop, recovered: 0 };
 }
@@ -88,13 +98,15 @@ async function dropTeams(
   }
 }
 
-/** Paper bags come with a bin, so an instruction with no check-out and no bin has nothing. */
+/** Paper bags come with a bin, so an instruction with no check-out, bin or mark has nothing. */
 async function isInUse(locked: Locked): Promise<boolean> {
-  return (
-    (await readCheckouts(locked, locked.instruction)).length +
-      (await readBins(locked, locked.instruction)).length >
-    0
-  );
+  const { instruction } = locked;
+  const found = [
+    await readCheckouts(locked, instruction),
+    await readBins(locked, instruction),
+    await marksOf(locked, instruction).select('id').limit(1).execute(),
+  ];
+  return found.some((rows) => rows.length > 0);
 }
 
 /** Until it is used, an instruction's teams are copied afresh. After that, those that stay keep their members. */
@@ -200,7 +212,7 @@ export function servePlans(api: OfficeApi, context: Context): void {
     const id = newId(context);
     await createInstruction(
       context,
-      { id, ...(await placeOf(context, orgId, body)), ...termsOf(body) },
+      { id, ...(await placeOf(context, orgId, body)), ...termsOf(body), ...NO_RATE },
       body.teamIds,
     );
     return { id };

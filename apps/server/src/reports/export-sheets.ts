@@ -5,16 +5,25 @@ import type { Outstanding, ReportGroup, ReportRow } from '@harvest/domain/office
 
 import { momentOf, type Context } from '../context.ts';
 import { chunks } from '../database/writing.ts';
-import { createBagLister } from '../watching/bag-lists.ts';
+import { instructionsIn, type Scope } from '../instructions/scope.ts';
+import type { BlockCost } from '../pay/block-costs.ts';
+import { createBagLister, LISTED_COLUMNS } from '../watching/bag-lists.ts';
 import type { ExportWords } from './export-words.ts';
-import type { Scope } from './report.ts';
-import type { Cell, Sheet } from './sheet-files.ts';
+import { tableOf, type Cell, type Column, type Table } from './sheets.ts';
 
-type Table = Pick<Sheet, 'headings' | 'pages'>;
+function randPerKg(costs: BlockCost[], blockId: string): Cell {
+  const cents = costs.find((cost) => cost.blockId === blockId)?.perKgCents ?? null;
+  return cents === null ? null : { rand: Math.round(cents) / 100 };
+}
 
 /** A report as rows, with what a payroll import wants first: the worker's number. */
-export function reportTable(rows: ReportRow[], by: ReportGroup, words: ExportWords): Table {
-  const columns: [string, (row: ReportRow) => Cell][] = [];
+export function reportTable(
+  rows: ReportRow[],
+  by: ReportGroup,
+  words: ExportWords,
+  costs?: BlockCost[],
+): Table {
+  const columns: Column<ReportRow>[] = [];
   if (by === 'worker') columns.push([words.workerNumber, (row) => row.workerNumber]);
   columns.push([
     words[by],
@@ -27,28 +36,21 @@ export function reportTable(rows: ReportRow[], by: ReportGroup, words: ExportWor
       [words.hectares, (row) => row.hectares],
       [words.tonsPerHectare, (row) => row.tonsPerHectare],
     );
-  return {
-    headings: columns.map(([heading]) => heading),
-    pages: [rows.map((row) => columns.map(([, cellOf]) => cellOf(row)))],
-  };
+  if (costs !== undefined) columns.push([words.costPerKg, (row) => randPerKg(costs, row.id)]);
+  return tableOf(rows, columns);
 }
 
 /** Every bag, a few hundred at a time, so that memory stays flat and uploads go on in between. */
 export function bagTable(
   context: Context,
-  { orgId, from, to }: Scope,
+  scope: Scope,
   timeZone: string,
   words: ExportWords,
 ): Table {
-  const { db } = context;
+  const [{ db }, { orgId }] = [context, scope];
   async function* pages(): AsyncGenerator<Cell[][]> {
     const lister = await createBagLister(context, orgId);
-    const instructions = db
-      .selectFrom('instructions')
-      .where('orgId', '=', orgId)
-      .where('date', '>=', from)
-      .where('date', '<=', to);
-    for (const { id, date } of await instructions
+    for (const { id, date } of await instructionsIn(context, scope)
       .select(['id', 'date'])
       .orderBy('date')
       .orderBy('blockName')
@@ -61,18 +63,7 @@ export function bagTable(
         .select('id')
         .orderBy('recordedAtMs')
         .execute();
-      const bags = ofFarm
-        .select([
-          'id',
-          'instructionId',
-          'checkoutId',
-          'supervisorId',
-          'workerId',
-          'binId',
-          'weightGrams',
-          'tareGrams',
-        ])
-        .select(['source', 'recordedAtMs', 'status', 'deleted', 'lat', 'lon']);
+      const bags = ofFarm.select([...LISTED_COLUMNS, 'tareGrams', 'lat', 'lon']);
       for (const some of chunks(ids.map((bag) => bag.id))) {
         await setImmediate();
         const rows = await bags.where('id', 'in', some).execute();

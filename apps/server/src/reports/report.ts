@@ -1,17 +1,13 @@
 import { kgFromGrams, sortByWorkerNumber, type Load } from '@harvest/domain';
-import type { Outstanding, Period, ReportGroup, ReportRow } from '@harvest/domain/office';
+import type { Outstanding, ReportGroup, ReportRow } from '@harvest/domain/office';
 import { sql, type SelectQueryBuilder } from 'kysely';
 
 import type { Context } from '../context.ts';
 import { byName } from '../database/owned.ts';
 import type { Tables } from '../database/tables.ts';
+import { instructionsIn, type Scope } from '../instructions/scope.ts';
 import { openConflicts, waitingBags } from '../review/matters.ts';
 import { readPeople } from '../workers/worker-rows.ts';
-
-/** One organisation's dates. */
-export interface Scope extends Period {
-  orgId: string;
-}
 
 /** What one group picked on one instruction. */
 interface Part extends Load {
@@ -22,18 +18,14 @@ interface Part extends Load {
 
 /** The kept totals of the scope's workers. Reports read nothing else, and so never scan the bags. */
 function workerTotals(
-  { db }: Context,
-  { orgId, from, to }: Scope,
+  context: Context,
+  scope: Scope,
 ): SelectQueryBuilder<Tables, 'instructions' | 'totals', object> {
   return (
-    db
-      .selectFrom('instructions')
+    instructionsIn(context, scope)
       // A cross join makes SQLite start from the dates, and not from every total that there is.
       .crossJoin('totals')
-      .where('instructions.orgId', '=', orgId)
-      .where('date', '>=', from)
-      .where('date', '<=', to)
-      .where('totals.orgId', '=', orgId)
+      .where('totals.orgId', '=', scope.orgId)
       .whereRef('totals.instructionId', '=', 'instructions.id')
       .where('kind', '=', 'worker')
       .where('bags', '>', 0)
@@ -103,16 +95,13 @@ async function byTeam(context: Context, scope: Scope): Promise<ReportRow[]> {
     .groupBy(['date', 'teamId'])
     .orderBy('date')
     .execute();
-  const names = await context.db
-    .selectFrom('instructions')
+  const names = await instructionsIn(context, scope)
     .innerJoin('instructionTeams as teams', (join) =>
       join
         .onRef('teams.orgId', '=', 'instructions.orgId')
         .onRef('instructionId', '=', 'instructions.id'),
     )
-    .where('instructions.orgId', '=', scope.orgId)
-    .where('date', '>=', scope.from)
-    .where('date', '<=', scope.to)
+
     .select(['teams.id', 'name'])
     .orderBy('date')
     .execute();
@@ -175,15 +164,9 @@ export function readReport(context: Context, scope: Scope, by: ReportGroup): Pro
 }
 
 /** Whatever could still change a report of those dates. With nothing, it is complete. */
-export async function readOutstanding(
-  context: Context,
-  { orgId, from, to }: Scope,
-): Promise<Outstanding> {
-  const instructions = context.db
-    .selectFrom('instructions')
-    .where('instructions.orgId', '=', orgId)
-    .where('date', '>=', from)
-    .where('date', '<=', to);
+export async function readOutstanding(context: Context, scope: Scope): Promise<Outstanding> {
+  const { orgId } = scope;
+  const instructions = instructionsIn(context, scope);
   const phones = await instructions
     .innerJoin('checkouts', (join) =>
       join

@@ -1,13 +1,13 @@
-import { kgFromGrams } from '@harvest/domain';
+import { kgFromGrams, may } from '@harvest/domain';
 import { officeRoutes } from '@harvest/domain/office';
 
 import type { Context } from '../context.ts';
-import { offerFile, type OfficeApi } from '../http/office-api.ts';
+import type { OfficeApi } from '../http/office-api.ts';
+import { readBlockCosts } from '../pay/block-costs.ts';
 import { bagTable, outstandingLines, reportTable } from './export-sheets.ts';
 import { EXPORT_WORDS } from './export-words.ts';
 import { readOutstanding, readReport } from './report.ts';
-
-const XLSX_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+import { offerSheet } from './sheets.ts';
 
 /** Reports of any dates, on screen and as files. Each says whether it is complete. */
 export function serveReports(api: OfficeApi, context: Context): void {
@@ -22,14 +22,17 @@ export function serveReports(api: OfficeApi, context: Context): void {
 
   api.serve(
     officeRoutes.exportReport,
-    async ({ query: { by, from, to, format, locale } }, { orgId, organisation }, reply) => {
+    async ({ query: { by, from, to, format, locale } }, caller, reply) => {
+      const { orgId, organisation } = caller;
       const [scope, words] = [{ orgId, from, to }, EXPORT_WORDS[locale]];
       const outstanding = outstandingLines(await readOutstanding(context, scope), words);
       const isComplete = outstanding.length === 0;
+      const showsCosts = by === 'block' && caller.usesPay && may(caller, 'harvest.pay');
+      const costs = showsCosts ? await readBlockCosts(context, scope) : undefined;
       const table =
         by === 'bag'
           ? bagTable(context, scope, organisation.timeZone, words)
-          : reportTable(await readReport(context, scope, by), by, words);
+          : reportTable(await readReport(context, scope, by), by, words, costs);
       const lines = [
         `${organisation.name}, ${from} – ${to}`,
         isComplete ? words.complete : words.incomplete,
@@ -44,10 +47,7 @@ export function serveReports(api: OfficeApi, context: Context): void {
         to,
         ...(isComplete ? [] : [words.incompleteFile]),
       ].join('-');
-      const { csvStream, xlsxFile } = await import('./sheet-files.ts');
-      if (format === 'xlsx') offerFile(reply, `${name}.xlsx`, XLSX_TYPE);
-      else offerFile(reply, `${name}.csv`, 'text/csv; charset=utf-8');
-      return format === 'xlsx' ? xlsxFile(sheet) : csvStream(sheet, format);
+      return offerSheet(reply, sheet, name, format);
     },
   );
 }

@@ -4,28 +4,21 @@ import Papa from 'papaparse';
 import writeWorkbook, { type Cell as WorkbookCell } from 'write-excel-file/node';
 
 import { Problem } from '../problem.ts';
+import type { Cell, Sheet } from './sheets.ts';
 
 /** A workbook is made in memory. A season's bags go out as CSV, which streams. */
 const MAX_XLSX_ROWS = 50_000;
 
-/** A moment is `YYYY-MM-DD`, with or without ` hh:mm:ss`, on the farm's clock. */
-export type Cell = string | number | null | { moment: string };
-
-export interface Sheet {
-  name: string;
-  headings: string[];
-  pages: AsyncIterable<Cell[][]> | Iterable<Cell[][]>;
-  notes: { name: string; lines: string[] };
-}
-
 /** Whatever a spreadsheet would run as a formula, which a negative number is not. */
-const FORMULA = /^(?!-\d+(,\d+)?$)[=+\-@\t\r]/;
+const FORMULA = /^(?!-\d+([,.]\d+)?$)[=+\-@\t\r]/;
 
 /** UTF-8 with a byte-order mark, by which Excel knows it. Semicolons go with decimal commas. */
 export function csvStream({ headings, pages }: Sheet, style: 'comma' | 'semicolon'): Readable {
-  function valueOf(cell: Cell): string | number | null {
-    if (typeof cell === 'number' && style === 'semicolon') return String(cell).replace('.', ',');
-    return typeof cell === 'object' && cell !== null ? cell.moment : cell;
+  function valueOf(cell: Cell): string | null {
+    if (cell === null || typeof cell === 'string') return cell;
+    if (typeof cell === 'object' && 'moment' in cell) return cell.moment;
+    const digits = typeof cell === 'number' ? String(cell) : cell.rand.toFixed(2);
+    return style === 'semicolon' ? digits.replace('.', ',') : digits;
   }
   const textOf = (rows: Cell[][]): string =>
     `${Papa.unparse(
@@ -43,6 +36,7 @@ function workbookCell(cell: Cell): WorkbookCell {
   // Typed as text, so that `0043` keeps its zeros and `=1+1` is not worked out, even after an edit.
   if (typeof cell === 'string') return { type: String, value: cell, format: '@' };
   if (cell === null || typeof cell === 'number') return cell;
+  if ('rand' in cell) return { type: Number, value: cell.rand, format: '0.00' };
   const hasTime = cell.moment.includes(' ');
   return {
     type: Date,

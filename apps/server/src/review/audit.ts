@@ -40,7 +40,12 @@ export async function audit(
   return undefined;
 }
 
-/** The same for a change to an instruction's bags, under their workers' names. */
+/** Some names as the trail lists them. */
+export function listNames(names: string[]): string {
+  return names.slice(0, MAX_NAMES).join(', ') + (names.length > MAX_NAMES ? ', …' : '');
+}
+
+/** Adds to the trail a change to an instruction's bags, under their workers' names. */
 export async function auditBags(
   locked: Locked,
   caller: Caller,
@@ -50,10 +55,7 @@ export async function auditBags(
   const people = await readPeople(locked, caller.orgId);
   const names = [...new Set(entry.bags.map(({ workerId }) => people.get(workerId)?.name ?? '?'))];
   const to = people.get(toWorkerId ?? '');
-  const subject =
-    names.slice(0, MAX_NAMES).join(', ') +
-    (names.length > MAX_NAMES ? ', …' : '') +
-    (to ? ` → ${to.name}` : '');
+  const subject = listNames(names) + (to ? ` → ${to.name}` : '');
   return audit(locked, caller, { ...entry, instructionId: locked.instruction.id, subject });
 }
 

@@ -2,15 +2,18 @@ import { ancestorsOf, kgFromGrams, MAX_BAG_GRAMS, type Bag } from '@harvest/doma
 import { MAX_MATTERS_LISTED, officeRoutes, type Matter } from '@harvest/domain/office';
 import { sql, type SelectQueryBuilder } from 'kysely';
 
+import { readLineages } from '../bags/lineages.ts';
 import { findCheckout } from '../checkouts/checkouts.ts';
 import { type Context } from '../context.ts';
 import { getOwned } from '../database/owned.ts';
 import type { BagRow, ConflictRow, Tables } from '../database/tables.ts';
 import type { OfficeApi } from '../http/office-api.ts';
+import { heldMarks } from '../roll-call/marks.ts';
+import { readHeldRollCalls } from '../roll-call/review.ts';
 import { createBagLister } from '../watching/bag-lists.ts';
 import { countedBags, type Bags } from '../watching/counted-bags.ts';
 import { readPeople } from '../workers/worker-rows.ts';
-import { readLineages } from '../bags/lineages.ts';
+import { readPaper } from './paper.ts';
 
 /** Something that waits for the office, with the bag that it is about. */
 export interface Waiting extends Pick<Matter, 'matterId' | 'kind'> {
@@ -34,8 +37,13 @@ export function openConflicts(
   return db.selectFrom('conflicts').where('orgId', '=', orgId).where('decided', '=', 0);
 }
 
-/** How many things wait in Review. */
-export async function countMatters(context: Context, orgId: string): Promise<number> {
+/** How many things wait in Review. An instruction's held marks are one. */
+export async function countReview(context: Context, orgId: string): Promise<number> {
+  const rollCalls = await heldMarks(context, orgId).select('instructionId').distinct().execute();
+  return rollCalls.length + (await countMatters(context, orgId));
+}
+
+async function countMatters(context: Context, orgId: string): Promise<number> {
   const count = sql<number>`count(*)`.as('count');
   const bags = await waitingBags(context, orgId).select(count).executeTakeFirstOrThrow();
   return (
@@ -100,22 +108,11 @@ export function canAccept(
   return kind === 'void' || (isPayable && !isSuperseded);
 }
 
-/** The bags that were entered from paper, also after the office has moved them. */
-export function fromPaper(counted: Bags): Bags {
-  return counted.where('checkoutId', 'is', null).where('source', '=', 'manual');
-}
-
 async function listMatters(context: Context, orgId: string): Promise<Matter[]> {
   const waiting = await readWaiting(context, orgId);
   const people = await readPeople(context, orgId);
-  const keyOf = (bag: Pick<BagRow, 'instructionId' | 'workerId'>): string =>
-    `${bag.instructionId} ${people.get(bag.workerId)?.id ?? ''}`;
-  const paper = await fromPaper(
-    countedBags(context, orgId, [...new Set(waiting.map(({ bag }) => bag.instructionId))]),
-  )
-    .select(['instructionId', 'workerId', 'weightGrams'])
-    .execute();
-  const paperOf = Map.groupBy(paper, keyOf);
+  const instructionIds = [...new Set(waiting.map(({ bag }) => bag.instructionId))];
+  const paperOf = await readPaper(context, orgId, countedBags(context, orgId, instructionIds));
   const lister = await createBagLister(context, orgId);
   return Promise.all(
     waiting.map(async (each) => {
@@ -123,7 +120,7 @@ async function listMatters(context: Context, orgId: string): Promise<Matter[]> {
       const earlier = await earlierBags(context, each);
       const counting = earlier.find(({ status, deleted }) => status === 'counted' && deleted === 0);
       const paperKg = kgFromGrams(
-        (paperOf.get(keyOf(bag)) ?? []).reduce((sum, { weightGrams }) => sum + weightGrams, 0),
+        paperOf(bag).reduce((sum, { weightGrams }) => sum + weightGrams, 0),
       );
       return {
         ...(await lister.describe(bag)),
@@ -143,5 +140,6 @@ export function serveMatters(api: OfficeApi, context: Context): void {
   api.serve(officeRoutes.listMatters, async (_input, { orgId }) => ({
     total: await countMatters(context, orgId),
     matters: await listMatters(context, orgId),
+    rollCalls: await readHeldRollCalls(context, orgId),
   }));
 }

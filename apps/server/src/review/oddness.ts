@@ -10,10 +10,15 @@ import type { Context } from '../context.ts';
 import type { BagRow, InstructionRow } from '../database/tables.ts';
 import type { OfficeApi } from '../http/office-api.ts';
 import { instructionsOn, readBins, readCheckouts } from '../instructions/reading.ts';
-import { createBagLister, type BagLister, type ListedBag } from '../watching/bag-lists.ts';
+import { readDisputes } from '../roll-call/review.ts';
+import {
+  createBagLister,
+  LISTED_COLUMNS,
+  type BagLister,
+  type ListedBag,
+} from '../watching/bag-lists.ts';
 import { countedBags, type Bags } from '../watching/counted-bags.ts';
-import { fromPaper } from './matters.ts';
-import { readPeople } from '../workers/worker-rows.ts';
+import { readPaper } from './paper.ts';
 
 /** No phone's clock is exact, and this much changes nobody's day. */
 const CLOCK_TOLERANCE_MS = 10 * 60_000;
@@ -45,17 +50,10 @@ async function afterPaper(
   counted: Bags,
   bags: PhoneBag[],
 ): Promise<PhoneBag[]> {
-  const paper = await fromPaper(counted)
-    .select(['instructionId', 'workerId', 'receivedAtMs'])
-    .execute();
-  if (paper.length === 0) return [];
-  const people = await readPeople(context, orgId);
-  const keyOf = (bag: Pick<BagRow, 'instructionId' | 'workerId'>): string =>
-    `${bag.instructionId} ${people.get(bag.workerId)?.id ?? ''}`;
-  const paperOf = Map.groupBy(paper, keyOf);
+  const paperOf = await readPaper(context, orgId, counted);
   // Weighed before the paper was entered, and unknown to the office at the time.
   const overlaps = (bag: PhoneBag): boolean =>
-    (paperOf.get(keyOf(bag)) ?? []).some(
+    paperOf(bag).some(
       ({ receivedAtMs }) => bag.recordedAtMs <= receivedAtMs && receivedAtMs <= bag.receivedAtMs,
     );
   return bags.filter(overlaps).slice(0, MAX_MATTERS_LISTED);
@@ -106,17 +104,7 @@ export function serveOddness(api: OfficeApi, context: Context): void {
     );
     const bags = await counted
       .where('checkoutId', 'is not', null)
-      .select([
-        'id',
-        'instructionId',
-        'checkoutId',
-        'supervisorId',
-        'workerId',
-        'binId',
-        'weightGrams',
-        'source',
-      ])
-      .select(['recordedAtMs', 'receivedAtMs', 'status', 'deleted'])
+      .select([...LISTED_COLUMNS, 'receivedAtMs'])
       .orderBy('recordedAtMs')
       .execute();
     const lister = await createBagLister(context, orgId);
@@ -127,6 +115,7 @@ export function serveOddness(api: OfficeApi, context: Context): void {
       ),
       twoPhones: await twoPhonePairs(bags, lister),
       afterPaper: await lister.list(await afterPaper(context, orgId, counted, bags)),
+      disputes: await readDisputes(context, { orgId, from: query.date, to: query.date }),
       repeatedBins: await repeatedBins(context, instructions),
       wrongClocks: (
         await Promise.all(instructions.map((row) => wrongClocks(context, row, byCheckout)))

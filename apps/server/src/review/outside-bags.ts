@@ -2,6 +2,7 @@ import {
   farmMomentMs,
   gramsFromKg,
   kgFromGrams,
+  markFromWire,
   MAX_BATCH_BAGS,
   NO_POSITION,
   normaliseCode,
@@ -21,13 +22,14 @@ import type { OfficeApi } from '../http/office-api.ts';
 import { readBins } from '../instructions/reading.ts';
 import { lockInstruction, type Locked } from '../instructions/writing.ts';
 import { Problem } from '../problem.ts';
+import { writeMarks } from '../roll-call/marks.ts';
 import { readPeople } from '../workers/worker-rows.ts';
 import { auditBags } from './audit.ts';
 import { officeBag } from './corrections.ts';
 
 type Paper = RouteInput<OfficeRoutes['addPaperBags']>['body'];
 
-/** Anybody can edit a file, so its bags are held, and its voids are only wishes. */
+/** Anybody can edit a file, so its bags and marks are held, and its voids are only wishes. */
 const FILE_SENDER: Sender = {
   permissions: ['harvest.record', 'harvest.manual_weight'],
   heldFor: 'from_file',
@@ -47,6 +49,8 @@ async function takeFromFile(
     await writeBins(locked, checkout.supervisorId, part.bins);
     for (const batch of chunks(part.bags, MAX_BATCH_BAGS))
       bags.push(...(await takeBags(locked, checkout, FILE_SENDER, batch)).created);
+    const marks = part.marks.map((mark) => markFromWire(mark, checkout.id));
+    await writeMarks(locked, { markedBy: checkout.supervisorId, status: 'held' }, marks);
     if (bags.length > 0) await auditBags(locked, caller, { action: 'bag_file', reason, bags });
     return bags.length;
   });

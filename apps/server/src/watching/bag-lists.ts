@@ -5,22 +5,24 @@ import { momentOf, type Context } from '../context.ts';
 import { getOwned } from '../database/owned.ts';
 import type { BagRow } from '../database/tables.ts';
 import { readBins } from '../instructions/reading.ts';
-import { readPeople } from '../workers/worker-rows.ts';
+import { readPeople, readUserNames } from '../workers/worker-rows.ts';
 
-export type ListedBag = Pick<
-  BagRow,
-  | 'id'
-  | 'instructionId'
-  | 'checkoutId'
-  | 'supervisorId'
-  | 'workerId'
-  | 'binId'
-  | 'weightGrams'
-  | 'source'
-  | 'recordedAtMs'
-  | 'status'
-  | 'deleted'
->;
+/** What is read of a bag to list it. */
+export const LISTED_COLUMNS = [
+  'id',
+  'instructionId',
+  'checkoutId',
+  'supervisorId',
+  'workerId',
+  'binId',
+  'weightGrams',
+  'source',
+  'recordedAtMs',
+  'status',
+  'deleted',
+] as const;
+
+export type ListedBag = Pick<BagRow, (typeof LISTED_COLUMNS)[number]>;
 
 type Describe = (bag: ListedBag) => PlacedBag;
 
@@ -35,12 +37,7 @@ export interface BagLister {
 /** Reads the farm's names once, for any number of bags. */
 export async function createBagLister(context: Context, orgId: string): Promise<BagLister> {
   const people = await readPeople(context, orgId);
-  const users = await context.db
-    .selectFrom('users')
-    .where('orgId', '=', orgId)
-    .select(['id', 'name'])
-    .execute();
-  const userNames = new Map(users.map(({ id, name }) => [id, name]));
+  const userNames = await readUserNames(context, orgId);
 
   const of: BagLister['of'] = async (instructionId) => {
     const instruction = await getOwned(context, 'instructions', orgId, instructionId);

@@ -1,17 +1,18 @@
 import { officeRoutes } from '@harvest/domain/office';
 
 import { changeFarm } from '../accounts/organisations.ts';
+import { noteTeams } from '../bags/team-totals.ts';
 import type { Context } from '../context.ts';
 import { updateOwned } from '../database/owned.ts';
 import type { BagRow, WorkerRow } from '../database/tables.ts';
 import { insertRows } from '../database/writing.ts';
 import { offerFile, type OfficeApi } from '../http/office-api.ts';
+import { adjustForMerge } from '../pay/closing.ts';
 import { Problem } from '../problem.ts';
 import { audit } from '../review/audit.ts';
+import { countedBags } from '../watching/counted-bags.ts';
 import { newTagCode, newWorker, readWorkers, tagFields } from './worker-rows.ts';
 import { getWorker } from './workers.ts';
-import { countedBags } from '../watching/counted-bags.ts';
-import { noteTeams } from '../bags/team-totals.ts';
 
 /** Spare tags are numbered S1, S2 and so on, around any such numbers that workers have. */
 function newSpares(
@@ -93,6 +94,7 @@ export function serveTags(api: OfficeApi, context: Context): void {
         active: 1,
       });
       await noteTeams(within, caller.orgId, { subjectId: spare.id });
+      await adjustForMerge(within, spare);
       return undefined;
     }),
   );

@@ -25,6 +25,12 @@ export async function readPeople(context: Context, orgId: string): Promise<Map<s
   return new Map(rows.map((row) => [row.id, byId.get(row.mergedInto ?? '') ?? row]));
 }
 
+/** The names of a farm's accounts, by id. */
+export async function readUserNames({ db }: Context, orgId: string): Promise<Map<string, string>> {
+  const users = db.selectFrom('users').where('orgId', '=', orgId).select(['id', 'name']);
+  return new Map((await users.execute()).map(({ id, name }) => [id, name]));
+}
+
 /** A worker's id, and those of the spare tags that were merged into them. */
 export async function idsOfWorker({ db }: Context, orgId: string, id: string): Promise<string[]> {
   const merged = await db

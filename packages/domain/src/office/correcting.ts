@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { bagFileSchema } from '../bag-file.ts';
 import { kgFromGrams, MAX_BAG_GRAMS, MIN_BAG_GRAMS } from '../weight.ts';
 import { idSchema, sentBinSchema } from '../wire/model.ts';
+import { disputeSchema, heldRollCallSchema } from './attending.ts';
 import {
   byId,
   done,
@@ -28,6 +29,9 @@ export const AUDIT_ACTIONS = [
   'close_checkout',
   'reopen',
   'merge',
+  'hours',
+  'accept_marks',
+  'dismiss_marks',
 ] as const;
 
 const CORRECT = ['harvest.correct'] as const;
@@ -52,6 +56,7 @@ const oddnessSchema = z.object({
   twoPhones: z.array(z.tuple([placedBagSchema, placedBagSchema])),
   /** Bags that a phone brought after their worker's had been entered from paper. */
   afterPaper: z.array(placedBagSchema),
+  disputes: z.array(disputeSchema),
   repeatedBins: z.array(z.object({ binNumber: z.string(), count: z.int() })),
   wrongClocks: z.array(
     z.object({
@@ -86,9 +91,14 @@ export const correctingRoutes = {
   listMatters: {
     method: 'GET',
     path: '/office/api/review',
-    summary: 'Lists the held bags, voids and conflicts that wait for a decision, oldest first.',
+    summary:
+      'Lists the bags, voids, conflicts and roll calls that wait for a decision, oldest first.',
     access: CORRECT,
-    reply: z.object({ total: z.int(), matters: z.array(matterSchema) }),
+    reply: z.object({
+      total: z.int(),
+      matters: z.array(matterSchema),
+      rollCalls: z.array(heldRollCallSchema),
+    }),
     problems: [],
   },
   decideMatters: {

@@ -43,6 +43,7 @@ const whoSchema = z.object({
   today: z.string(),
   mapTiles: z.string().nullable().describe("The server's optional tile address."),
   reviewCount: z.int(),
+  usesPay: z.boolean().describe('The farm has set a minimum wage.'),
   restoredTo: z
     .string()
     .nullable()

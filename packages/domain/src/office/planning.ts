@@ -29,6 +29,8 @@ const instructionFieldsSchema = z
     targetKgPerWorker: z.number().min(MIN_KG).max(MAX_KG),
     workdayStart: instructionSchema.shape.workdayStart,
     workdayEnd: instructionSchema.shape.workdayEnd,
+    breakStart: instructionSchema.shape.breakStart.optional(),
+    breakEnd: instructionSchema.shape.breakEnd.optional(),
     binCapacityKg: z.number().min(MIN_KG).max(MAX_KG),
     tareKg: z.number().min(0).max(kgFromGrams(MAX_BAG_GRAMS)),
     teamIds: z
@@ -39,7 +41,14 @@ const instructionFieldsSchema = z
   .refine((fields) => fields.workdayStart < fields.workdayEnd, {
     path: ['workdayEnd'],
     error: 'is not after the start',
-  });
+  })
+  .refine(
+    ({ workdayStart, workdayEnd, breakStart, breakEnd }) =>
+      breakStart && breakEnd
+        ? workdayStart < breakStart && breakStart < breakEnd && breakEnd < workdayEnd
+        : !breakStart && !breakEnd,
+    { path: ['breakEnd'], error: 'does not end a break inside the workday' },
+  );
 
 const plannedSchema = instructionSchema.extend({
   teams: z.array(z.object({ id: z.string(), name: z.string(), workers: z.int() })),

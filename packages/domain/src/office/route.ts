@@ -20,6 +20,9 @@ export const OFFICE_PROBLEMS = {
   instruction_handed_in: { status: 409, message: 'Reopen the instruction to change it.' },
   paper_differs: { status: 409, message: 'These ids were entered before, as other bags.' },
   already_decided: { status: 409, message: 'This has been changed since it was shown.' },
+  has_bags: { status: 409, message: 'A worker who has a bag was present.' },
+  period_closed: { status: 409, message: 'The pay sheet of some of these dates is closed.' },
+  cannot_close: { status: 409, message: 'A date is still to come, or bags lack hours or a rate.' },
   file_too_large: { status: 413, message: 'The file is over 10 MB, or 50 MB unpacked.' },
   too_many_rows: { status: 413, message: 'There are more rows than the limit.' },
   unreadable_file: { status: 422, message: 'The file is not of a kind that can be read here.' },
@@ -38,6 +41,8 @@ export interface OfficeRoute extends Endpoint {
   problems: readonly (ProblemCode | OfficeProblemCode)[];
 }
 
+export { officeDateSchema } from '../wire/model.ts';
+
 export const MAX_REASON_LENGTH = 500;
 /** As many as the longest worker list has, so that anything can be done to all at once. */
 export const MAX_IDS = 20_000;
@@ -50,6 +55,4 @@ export const done = z.undefined();
 /** Marks a reply that is a file to download. */
 export const fileReply = z.unknown().describe('A file.');
 
-/** Years that no database or date library stumbles over. */
-export const officeDateSchema = z.iso.date().regex(/^2[01]\d\d-/);
 export const loadSchema = z.object({ bags: z.int(), kg: z.number() });

@@ -6,6 +6,8 @@ import {
   idSchema,
   instructionSchema,
   MAX_NAME_LENGTH,
+  namedSchema,
+  periodSchema,
   textSchema,
 } from '../wire/model.ts';
 import { byId, fileReply, loadSchema, officeDateSchema, type OfficeRoute } from './route.ts';
@@ -17,9 +19,8 @@ export const REPORT_GROUPS = ['worker', 'team', 'block', 'day'] as const;
 export const EXPORT_FORMATS = ['xlsx', 'comma', 'semicolon'] as const;
 
 const REPORT = ['harvest.report'] as const;
-const REPORT_OR_CORRECT = ['harvest.report', 'harvest.correct'] as const;
+export const READS_BAGS = ['harvest.report', 'harvest.correct', 'harvest.pay'] as const;
 
-const namedSchema = z.object({ workerId: z.string(), workerNumber: z.string(), name: z.string() });
 const heardCheckoutSchema = checkoutSchema.extend({ lastHeardAt: z.string() });
 
 const progressSchema = z.object({
@@ -84,8 +85,6 @@ const outstandingSchema = z.object({
   heldBags: z.int(),
 });
 
-const periodSchema = z.object({ from: officeDateSchema, to: officeDateSchema });
-
 const reportRowSchema = loadSchema.extend({
   id: z.string(),
   label: z.string().describe('Empty for those who were in no team.'),
@@ -121,7 +120,7 @@ export const watchingRoutes = {
     method: 'GET',
     path: '/office/api/instructions/:id',
     summary: 'Gives an instruction with its ranking and its bins.',
-    access: REPORT_OR_CORRECT,
+    access: READS_BAGS,
     params: byId,
     reply: progressSchema.extend({
       now: z.string(),
@@ -141,7 +140,7 @@ export const watchingRoutes = {
     method: 'GET',
     path: '/office/api/instructions/:id/bags',
     summary: "Lists a page of an instruction's bags, or of one worker's there, newest first.",
-    access: REPORT_OR_CORRECT,
+    access: READS_BAGS,
     params: byId,
     query: z.object({ workerId: idSchema.optional(), page: z.string().regex(/^[1-9]\d{0,5}$/) }),
     reply: z.object({ total: z.int(), bags: z.array(bagRowSchema) }),

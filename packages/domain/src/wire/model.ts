@@ -19,7 +19,10 @@ export function textSchema(maxLength: number): z.ZodString {
 
 export const idSchema = textSchema(MAX_ID_LENGTH).min(1);
 export const dateSchema = z.iso.date();
-const timeSchema = z.iso.time({ precision: -1 });
+/** Years that no database or date library stumbles over. */
+export const officeDateSchema = z.iso.date().regex(/^2[01]\d\d-/);
+export const periodSchema = z.object({ from: officeDateSchema, to: officeDateSchema });
+export const timeSchema = z.iso.time({ precision: -1 });
 const momentSchema = z.iso.datetime({ offset: true }).refine((moment) => {
   const epochMs = Date.parse(moment);
   return epochMs >= FIRST_MOMENT_MS && epochMs <= LAST_MOMENT_MS;
@@ -63,6 +66,9 @@ export const instructionSchema = z.object({
   targetKgPerWorker: z.number(),
   workdayStart: timeSchema,
   workdayEnd: timeSchema,
+  breakStart: timeSchema.nullable().describe('Of the unpaid break, if there is one.'),
+  breakEnd: timeSchema.nullable(),
+  takesRollCall: z.boolean().describe('The farm works out pay, and so needs hours.'),
   timeZone: z.string(),
   binCapacityKg: z.number(),
   tareKg: z.number().describe("The container's weight, or 0."),
@@ -150,6 +156,24 @@ export const bagResultSchema = z.object({
   reason: z.string().optional(),
 });
 
+export const sentMarkSchema = z.object({
+  id: z.guid(),
+  workerId: idSchema
+    .nullable()
+    .describe('Null for everybody: `endTime` is when rain stopped work.'),
+  present: z.boolean(),
+  startTime: timeSchema.nullish().describe('Of a worker who came late.'),
+  endTime: timeSchema.nullish().describe('Of a worker who left early.'),
+  markedAt: momentSchema.describe('The latest mark of a worker stands.'),
+});
+
+export const markResultSchema = z.object({ id: z.string(), status: bagStatusSchema });
+
+const feedMarkSchema = sentMarkSchema.extend({
+  checkoutId: z.string().nullable().describe('Null for a correction by the office.'),
+  status: bagStatusSchema,
+});
+
 const detailsVersionSchema = z
   .string()
   .describe('Changes whenever the instruction, its roster, teams or check-outs do.');
@@ -166,16 +190,22 @@ export const detailsSchema = z.object({
 export const feedPageSchema = z.object({
   bags: z.array(feedBagSchema),
   bins: z.array(binSchema),
+  marks: z.array(feedMarkSchema).optional().describe('Of the roll call.'),
   cursor: z.string(),
   more: z.boolean(),
   detailsVersion: detailsVersionSchema,
 });
 
+export const namedSchema = z.object({
+  workerId: z.string(),
+  workerNumber: z.string(),
+  name: z.string(),
+});
+
 export const summarySchema = z.object({
   totals: z.object({ bags: z.int(), kg: z.number(), bins: z.int(), workers: z.int() }),
-  belowTarget: z.array(
-    z.object({ workerId: z.string(), workerNumber: z.string(), name: z.string(), kg: z.number() }),
-  ),
+  belowTarget: z.array(namedSchema.extend({ kg: z.number() })),
+  absent: z.array(namedSchema).describe('By the roll call. They are not in `belowTarget`.'),
   provisional: z.boolean().describe('Some check-out is still open.'),
 });
 
@@ -195,3 +225,7 @@ export type BagResult = z.infer<typeof bagResultSchema>;
 export type Details = z.infer<typeof detailsSchema>;
 export type FeedPage = z.infer<typeof feedPageSchema>;
 export type Summary = z.infer<typeof summarySchema>;
+export type SentMark = z.infer<typeof sentMarkSchema>;
+export type FeedMark = z.infer<typeof feedMarkSchema>;
+export type MarkResult = z.infer<typeof markResultSchema>;
+export type Named = z.infer<typeof namedSchema>;

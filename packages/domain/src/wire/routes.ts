@@ -9,18 +9,23 @@ import {
   feedPageSchema,
   idSchema,
   instructionSchema,
+  markResultSchema,
   MAX_ID_LENGTH,
+  periodSchema,
+  sentMarkSchema,
   sentBagSchema,
   sentBinSchema,
   sessionSchema,
   summarySchema,
   textSchema,
 } from './model.ts';
+import { paySchema } from './pay.ts';
 import type { ProblemCode } from './problems.ts';
 
 export const ACCESS_TOKEN_LIFETIME_MS = 15 * 60_000;
 export const MAX_BATCH_BAGS = 50;
 export const MAX_BATCH_BINS = 100;
+export const MAX_BATCH_MARKS = 100;
 export const MAX_EMAIL_LENGTH = 254;
 export const MAX_PASSWORD_LENGTH = 1000;
 const MAX_TOKEN_LENGTH = 4000;
@@ -132,14 +137,18 @@ export const routes = {
   uploadBags: {
     method: 'PUT',
     path: '/bags/batch',
-    summary: 'Stores bags, voids and bins. Sending a batch again changes nothing.',
+    summary: 'Stores bags, voids, bins and roll call marks. Sending a batch again changes nothing.',
     access: 'delivery',
     body: z.object({
       checkoutId: idSchema,
       bags: z.array(sentBagSchema).max(MAX_BATCH_BAGS),
       bins: z.array(sentBinSchema).max(MAX_BATCH_BINS).optional(),
+      marks: z.array(sentMarkSchema).max(MAX_BATCH_MARKS).optional(),
     }),
-    reply: z.object({ results: z.array(bagResultSchema) }),
+    reply: z.object({
+      results: z.array(bagResultSchema),
+      marks: z.array(markResultSchema).optional(),
+    }),
     problems: ['not_found'],
   },
   pullBags: {
@@ -167,9 +176,22 @@ export const routes = {
     summary: 'Closes a check-out, if phone and server hold the same bags.',
     access: 'harvest.record',
     params: byId,
-    body: z.object({ bagCount: z.int().min(0), bagDigest: textSchema(MAX_ID_LENGTH) }),
+    body: z.object({
+      bagCount: z.int().min(0),
+      bagDigest: textSchema(MAX_ID_LENGTH),
+      markCount: z.int().min(0).optional().describe('The server must hold so many of its marks.'),
+    }),
     reply: summarySchema.extend({ checkout: checkoutSchema }),
     problems: ['not_found', 'bags_mismatch'],
+  },
+  getPay: {
+    method: 'GET',
+    path: '/pay',
+    summary: "Gives each worker's pay for each day, and what is still outstanding.",
+    access: 'harvest.pay',
+    query: periodSchema,
+    reply: paySchema,
+    problems: [],
   },
 } as const satisfies Record<string, Route>;
 

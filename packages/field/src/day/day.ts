@@ -1,5 +1,5 @@
 import { planDay, type DayPlan } from '@harvest/domain';
-import { batch, computed, signal, type ReadonlySignal } from '@preact/signals-core';
+import { batch, computed, signal, type ReadonlySignal, type Signal } from '@preact/signals-core';
 
 import type { Store } from '../store/store.ts';
 import { createLedger, putBag, removeBag, type Ledger } from './ledger.ts';
@@ -9,6 +9,7 @@ import type {
   DayRecords,
   DayState,
   LocalBin,
+  LocalMark,
   OwnCheckout,
 } from './records.ts';
 import { indexRoster, type Roster } from './roster.ts';
@@ -24,6 +25,10 @@ export interface Day {
   openCheckout: ReadonlySignal<OwnCheckout | null>;
   bins: ReadonlySignal<ReadonlyMap<string, LocalBin>>;
   ledger: ReadonlySignal<Ledger>;
+  marks: ReadonlySignal<ReadonlyMap<string, LocalMark>>;
+  /** Those made on this phone, and of them those that the server has yet to name. */
+  ownMarks: ReadonlySignal<LocalMark[]>;
+  unsentMarks: ReadonlySignal<LocalMark[]>;
   /**
    * Calls `decide` when no other write is under way, commits what it returns, and then shows it.
    * Rejects, with nothing changed, if the store fails.
@@ -35,6 +40,17 @@ function byId<Item extends { id: string }>(...lists: Iterable<Item>[]): Map<stri
   return new Map(lists.flatMap((list) => Array.from(list, (item) => [item.id, item] as const)));
 }
 
+function showChanged<Item extends { id: string }>(
+  items: Signal<Map<string, Item>>,
+  changed: Item[] = [],
+  removedIds: string[] = [],
+): void {
+  if (changed.length + removedIds.length === 0) return;
+  const next = byId(items.value.values(), changed);
+  for (const id of removedIds) next.delete(id);
+  items.value = next;
+}
+
 /** Brings an instruction's stored records to life. */
 export function createDay(store: Store, records: DayRecords): Day {
   const id = records.state.instructionId;
@@ -43,6 +59,14 @@ export function createDay(store: Store, records: DayRecords): Day {
   const checkouts = signal(records.checkouts);
   const bins = signal(byId(records.bins));
   const ownIds = (): string[] => checkouts.value.map((checkout) => checkout.id);
+  const marks = signal(byId(records.marks));
+  const ownMarks = computed(() =>
+    [...marks.value.values()].filter(({ checkoutId }) => ownIds().includes(checkoutId ?? '')),
+  );
+  // As with bags, what the server has not yet answered is taken as granted.
+  const countedMarks = computed(() =>
+    [...marks.value.values()].filter(({ status }) => (status ?? 'counted') === 'counted'),
+  );
   const ledger = signal(createLedger(records.bags, ownIds()));
 
   function showBags({ bags = [], removedBagIds = [] }: DayChange): void {
@@ -50,12 +74,6 @@ export function createDay(store: Store, records: DayRecords): Day {
     for (const bag of bags) putBag(ledger.value, bag);
     // The maps are changed in place, so only a new wrapper tells the screens.
     if (bags.length + removedBagIds.length > 0) ledger.value = { ...ledger.value };
-  }
-
-  function showBins({ bins: changed = [], removedBinIds = [] }: DayChange): void {
-    if (changed.length + removedBinIds.length === 0) return;
-    const kept = [...bins.value.values()].filter((bin) => !removedBinIds.includes(bin.id));
-    bins.value = byId(kept, changed);
   }
 
   function showCheckouts(changed: OwnCheckout[]): void {
@@ -69,7 +87,8 @@ export function createDay(store: Store, records: DayRecords): Day {
     if (change.state) state.value = change.state;
     if (change.details) details.value = change.details;
     if (change.checkouts) showCheckouts(change.checkouts);
-    showBins(change);
+    showChanged(bins, change.bins, change.removedBinIds);
+    showChanged(marks, change.marks, change.removedMarkIds);
     showBags(change);
   }
 
@@ -86,7 +105,10 @@ export function createDay(store: Store, records: DayRecords): Day {
     checkouts,
     bins,
     ledger,
-    plan: computed(() => planDay(details.value)),
+    marks,
+    ownMarks,
+    unsentMarks: computed(() => ownMarks.value.filter(({ status }) => status === null)),
+    plan: computed(() => planDay({ ...details.value, marks: countedMarks.value })),
     roster: computed(() => indexRoster(details.value)),
     openCheckout: computed(() => checkouts.value.find((own) => own.handedInAtMs === null) ?? null),
     change: (decide) =>

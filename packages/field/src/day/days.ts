@@ -24,6 +24,7 @@ function newRecords(details: DayDetails): DayRecords {
     checkouts: [],
     bins: [],
     bags: [],
+    marks: [],
     state: {
       instructionId: details.instruction.id,
       cursor: null,

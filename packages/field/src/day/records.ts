@@ -1,4 +1,4 @@
-import type { Bag, BagStatus, Bin, Details } from '@harvest/domain';
+import type { Bag, BagStatus, Bin, Details, Mark } from '@harvest/domain';
 
 /** A bag on this phone: one recorded here, or one that the feed brought. */
 export interface LocalBag extends Bag {
@@ -34,6 +34,12 @@ export interface LocalBin {
   inFeed: Bin['status'] | null;
 }
 
+/** A mark of the roll call: one made here, or one that the feed brought. */
+export interface LocalMark
+  extends Mark, Pick<LocalBag, 'instructionId' | 'status' | 'refusal' | 'savedToFile'> {
+  inFeed: boolean;
+}
+
 /** A check-out that this phone holds, or held. */
 export interface OwnCheckout {
   id: string;
@@ -67,10 +73,12 @@ export interface DayRecords {
   checkouts: OwnCheckout[];
   bins: LocalBin[];
   bags: LocalBag[];
+  marks: LocalMark[];
 }
 
 /** Records to put in place of those with the same id, all or nothing. */
 export interface DayChange extends Partial<DayRecords> {
   removedBagIds?: string[];
   removedBinIds?: string[];
+  removedMarkIds?: string[];
 }

@@ -5,7 +5,8 @@ import { computed, signal, type ReadonlySignal, type Signal } from '@preact/sign
 import { isUnsent, isVoided, syncStateOf } from '../day/bag-state.ts';
 import type { Day } from '../day/day.ts';
 import { ownBags } from '../day/ledger.ts';
-import type { LocalBag } from '../day/records.ts';
+import { pendingMarks } from '../day/mark-state.ts';
+import type { LocalBag, LocalMark } from '../day/records.ts';
 import type { Ports } from '../ports.ts';
 import type { Recording } from '../recording/recording.ts';
 import type { UndoWindows } from '../recording/undo-windows.ts';
@@ -22,7 +23,7 @@ export type HandInStage =
   /** Uploading, or comparing this phone's bags with the server's. */
   | { stage: 'checking'; pending: number }
   | { stage: 'blocked'; pending: number; failure: SyncFailure }
-  /** Bags that need Retry now or Leave with office. */
+  /** Bags that need Retry now or Leave with office. With none, it is the roll call that does. */
   | { stage: 'failed_bags'; failed: number }
   | { stage: 'ready' | 'confirming' | 'done' | 'viewing' };
 
@@ -62,6 +63,12 @@ function blockingBags(day: Day): LocalBag[] {
   return [...day.ledger.value.waiting.values()].filter((bag) => !isInFile(bag));
 }
 
+function blockingMarks(day: Day): LocalMark[] {
+  return day.unsentMarks.value.filter(
+    ({ refusal, savedToFile }) => refusal === null || !savedToFile,
+  );
+}
+
 /** Hand-in succeeds only when the server has been shown to hold exactly this phone's bags. */
 export function createHandIn(options: HandInOptions): HandIn {
   const { ports, activeDay, sync, undoWindows, isHandingIn } = options;
@@ -76,8 +83,9 @@ export function createHandIn(options: HandInOptions): HandIn {
     const pending = blocking.filter((bag) => syncStateOf(bag) === 'pending').length;
     const { failure } = sync.status.value;
     if (failure !== null) return { stage: 'blocked', pending, failure };
-    if (pending > 0 || checksUnderWay.value > 0) return { stage: 'checking', pending };
-    return blocking.length > 0
+    if (pending + pendingMarks(day).length + checksUnderWay.value > 0)
+      return { stage: 'checking', pending };
+    return blocking.length + blockingMarks(day).length > 0
       ? { stage: 'failed_bags', failed: blocking.length }
       : { stage: 'ready' };
   }
@@ -105,7 +113,7 @@ export function createHandIn(options: HandInOptions): HandIn {
     const checkout = day.openCheckout.value;
     if (checkout === null) return accept(undefined);
     if (!synced.ok) return synced;
-    if (blockingBags(day).length > 0) return refuse('bags_waiting');
+    if (blockingBags(day).length + blockingMarks(day).length > 0) return refuse('bags_waiting');
     return sendHandIn(options, day, checkout);
   }
 

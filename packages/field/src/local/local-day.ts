@@ -3,14 +3,25 @@ import {
   createTally,
   describeCheckouts,
   feedBagToWire,
+  feedMarkToWire,
   isCounted,
   isOpenCheckout,
   kgFromGrams,
+  markFromWire,
+  markStatusOf,
   NO_LOAD,
   tallyBag,
 } from '@harvest/domain';
 import type { BagResult, Bin, Checkout, Details, FeedPage, KeptBag } from '@harvest/domain';
-import type { SentBag, SentBin, Tally, User } from '@harvest/domain';
+import type {
+  KeptMark,
+  MarkResult,
+  SentBag,
+  SentBin,
+  SentMark,
+  Tally,
+  User,
+} from '@harvest/domain';
 
 import type { SampleInstruction } from './sample-farm.ts';
 
@@ -19,7 +30,8 @@ export interface LocalDay extends SampleInstruction {
   checkouts: Checkout[];
   bins: Map<string, SentBin & { openedBy: string }>;
   bags: Map<string, { bag: KeptBag; checkout: Checkout }>;
-  /** The id of each new or changed bag, in order. A cursor is a place in this list. */
+  marks: Map<string, KeptMark>;
+  /** The id of each new or changed bag or mark, in order. A cursor is a place in this list. */
   changes: string[];
 }
 
@@ -60,7 +72,8 @@ export function feedOf(day: LocalDay, from: number): Omit<FeedPage, 'cursor'> {
   const bags = [...day.bags.values()]
     .filter(({ bag }) => changed.has(bag.id))
     .map(({ bag, checkout }) => feedBagToWire(bag, checkout));
-  return { bags, bins, more: false, detailsVersion };
+  const marks = [...day.marks.values()].filter(({ id }) => changed.has(id)).map(feedMarkToWire);
+  return { bags, bins, marks, more: false, detailsVersion };
 }
 
 /** Stores a batch by the same rules as the server. */
@@ -92,4 +105,21 @@ export function takeBatch(
     day.changes.push(bag.id);
   }
   return results;
+}
+
+/** Stores the marks that are new. */
+export function takeMarks(
+  day: LocalDay,
+  checkout: Checkout,
+  user: User,
+  sent: SentMark[],
+): MarkResult[] {
+  const status = markStatusOf(user, isOpenCheckout(checkout));
+  return sent.map((each) => {
+    const mark = markFromWire(each, checkout.id);
+    const kept = day.marks.get(mark.id) ?? { ...mark, status };
+    day.marks.set(kept.id, kept);
+    day.changes.push(kept.id);
+    return { id: kept.id, status: kept.status };
+  });
 }

@@ -6,7 +6,7 @@ import { randomId } from '../ids.ts';
 import type { Ports } from '../ports.ts';
 import type { SyncRouteName, SyncService } from '../services/services.ts';
 import { userOfToken } from './local-auth.ts';
-import { detailsOf, feedOf, takeBatch, tallyOf, type LocalDay } from './local-day.ts';
+import { detailsOf, feedOf, takeBatch, takeMarks, tallyOf, type LocalDay } from './local-day.ts';
 import { SAMPLE_ORGANISATION, sampleInstructions } from './sample-farm.ts';
 
 type Answer<Name extends SyncRouteName> = (
@@ -34,7 +34,14 @@ export function createLocalSync(ports: Pick<Ports, 'clock' | 'randomBytes'>): Sy
     const days =
       byDate.get(date) ??
       sampleInstructions(date).map((sample) => {
-        return { ...sample, checkouts: [], bins: new Map(), bags: new Map(), changes: [] };
+        return {
+          ...sample,
+          checkouts: [],
+          bins: new Map(),
+          bags: new Map(),
+          marks: new Map(),
+          changes: [],
+        };
       });
     byDate.set(date, days);
     return days;
@@ -89,7 +96,9 @@ export function createLocalSync(ports: Pick<Ports, 'clock' | 'randomBytes'>): Sy
     uploadBags: guarded('uploadBags', ({ body }, user) => {
       const found = findCheckout(body.checkoutId, user);
       if (!found.ok) return found;
-      return accept({ results: takeBatch(found.value.day, found.value.checkout, user, body) });
+      const { day, checkout } = found.value;
+      const marks = takeMarks(day, checkout, user, body.marks ?? []);
+      return accept({ results: takeBatch(day, checkout, user, body), marks });
     }),
     pullBags: guarded('pullBags', ({ params, query: { cursor = cursorPrefix } }) => {
       const day = findDay(params.id);
@@ -107,7 +116,8 @@ export function createLocalSync(ports: Pick<Ports, 'clock' | 'randomBytes'>): Sy
       if (proof.bagDigest !== body.bagDigest) return refuse('bags_mismatch');
       const checkout = { ...open, handedInAt: open.handedInAt ?? now() };
       day.checkouts = day.checkouts.map((each) => (each === open ? checkout : each));
-      const summary = summarise(planDay(detailsOf(day)), tallyOf(day));
+      const marks = [...day.marks.values()].filter(({ status }) => status === 'counted');
+      const summary = summarise(planDay({ ...detailsOf(day), marks }), tallyOf(day));
       return accept({ ...summary, provisional: day.checkouts.some(isOpenCheckout), checkout });
     }),
   };

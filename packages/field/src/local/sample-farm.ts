@@ -67,9 +67,10 @@ export function sampleInstructions(date: string): SampleInstruction[] {
   return SAMPLE_BLOCKS.map((block) => {
     const id = `${date}-${block.blockId}`;
     const hours = { date, workdayStart: '07:00', workdayEnd: '15:00', timeZone };
+    const roll = { breakStart: null, breakEnd: null, takesRollCall: true };
     const amounts = { targetKgPerWorker: 304, binCapacityKg: 400 };
     return {
-      instruction: { id, orgId, ...block, ...hours, ...amounts, recovered: false },
+      instruction: { id, orgId, ...block, ...hours, ...roll, ...amounts, recovered: false },
       teams: ['North team', 'South team'].map((name) => ({ id: name, name, instructionId: id })),
       roster: SAMPLE_WORKERS.map(({ name, team, active }, index) => {
         const workerNumber = String(index + 1).padStart(4, '0');

@@ -1,10 +1,10 @@
-import { bagToWire, type BagFile, type User } from '@harvest/domain';
+import { bagToWire, markToWire, type BagFile, type User } from '@harvest/domain';
 
 import type { Day } from '../day/day.ts';
 import { ownBags } from '../day/ledger.ts';
 import { binToWire } from '../day/wire-bins.ts';
 
-/** All of this phone's bags of these days, uploaded or not, as they would be sent. */
+/** All of this phone's bags and marks of these days, uploaded or not, as they would be sent. */
 export function makeBagFile(days: Day[], user: User, deviceId: string, nowMs: number): BagFile {
   const checkouts = days.flatMap((day) =>
     day.checkouts.value.map(({ id, instructionId, receipt }) => {
@@ -16,6 +16,7 @@ export function makeBagFile(days: Day[], user: User, deviceId: string, nowMs: nu
         receipt,
         bags: bags.map((bag) => bagToWire(bag, bag.voiding !== 'none')),
         bins: [...day.bins.value.values()].filter((bin) => binIds.has(bin.id)).map(binToWire),
+        marks: day.ownMarks.value.filter((mark) => mark.checkoutId === id).map(markToWire),
       };
     }),
   );

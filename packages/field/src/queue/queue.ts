@@ -6,7 +6,7 @@ import { newestFirst, presentBag, type BagView } from '../bags/corrections.ts';
 import { officeMatter } from '../day/bag-state.ts';
 import type { Day } from '../day/day.ts';
 import type { Days } from '../day/days.ts';
-import type { LocalBag } from '../day/records.ts';
+import type { LocalBag, LocalMark } from '../day/records.ts';
 import type { Ports } from '../ports.ts';
 import type { UndoWindows } from '../recording/undo-windows.ts';
 import type { Sync } from '../sync/sync.ts';
@@ -21,14 +21,22 @@ export interface QueuedBag extends BagView {
 
 export type ConfirmFile = () => Promise<Result<void, 'storage_failed'>>;
 
-/** Every bag of this user's, of any day, that is pending or failed. */
+export interface QueuedRollCall {
+  instruction: Instruction;
+  /** The code with which the server turned it away. */
+  refusal: string | null;
+}
+
+/** Every bag of this user's, of any day, that is pending or failed, and every unsent roll call. */
 export interface Queue {
+  /** A roll call is one, however many marks it has. */
   count: ReadonlySignal<number>;
   hasFailed: ReadonlySignal<boolean>;
   /** Those that would be left behind by signing out, because no file has them either. */
   unsavedCount: ReadonlySignal<number>;
   /** Failed ones first. */
   bags: ReadonlySignal<QueuedBag[]>;
+  rollCalls: ReadonlySignal<QueuedRollCall[]>;
   /** Tries at once, refused bags included. */
   retryNow: () => Promise<Result<void, 'storage_failed'>>;
   /** Takes the bags that the server holds for the office off the count. */
@@ -58,12 +66,17 @@ export function createQueue(options: QueueOptions): Queue {
   function editWaiting(
     applies: (bag: LocalBag) => boolean,
     edit: Partial<LocalBag>,
+    appliesToMark: (mark: LocalMark) => boolean = () => false,
   ): Promise<Result<void, 'storage_failed'>> {
     return orStorageFailed<void, never>(ports, async () => {
       for (const day of days.loaded.value) {
         await day.change(() => {
           const bags = waitingOf(day).filter(applies);
-          return bags.length === 0 ? null : { bags: bags.map((bag) => ({ ...bag, ...edit })) };
+          const marks = day.unsentMarks.value.filter(appliesToMark);
+          const edited = <Item>(item: Item): Item => ({ ...item, ...edit });
+          return bags.length + marks.length === 0
+            ? null
+            : { bags: bags.map(edited), marks: marks.map(edited) };
         });
       }
       return accept(undefined);
@@ -85,23 +98,47 @@ export function createQueue(options: QueueOptions): Queue {
     const voidingAtSave = new Map(
       days.loaded.value.flatMap(waitingOf).map((bag) => [bag.id, bag.voiding]),
     );
+    const markIds = new Set(days.loaded.value.flatMap((day) => [...day.marks.value.keys()]));
     const file = makeBagFile(days.loaded.value, user.value, options.deviceId, nowMs);
     const time = farmTime(nowMs, options.timeZone).replace(':', '');
     const fileName = `bags-${farmDate(nowMs, options.timeZone)}-${time}.json`;
     if (!(await ports.files.save(fileName, JSON.stringify(file)))) return refuse('cancelled');
     return accept(() =>
-      editWaiting((bag) => voidingAtSave.get(bag.id) === bag.voiding, { savedToFile: true }),
+      editWaiting(
+        (bag) => voidingAtSave.get(bag.id) === bag.voiding,
+        { savedToFile: true },
+        ({ id }) => markIds.has(id),
+      ),
     );
   }
 
+  const rollCalls = computed(() =>
+    days.loaded.value
+      .filter((day) => day.unsentMarks.value.length > 0)
+      .map((day) => ({
+        instruction: day.details.value.instruction,
+        refusal: day.unsentMarks.value.find(({ refusal }) => refusal !== null)?.refusal ?? null,
+      })),
+  );
+  const isUnsaved = ({ savedToFile }: LocalBag | LocalMark): boolean => !savedToFile;
   const isPending = (bag: QueuedBag): number => Number(bag.syncState === 'pending');
   return {
+    rollCalls,
     count: computed(() =>
-      days.loaded.value.reduce((sum, day) => sum + day.ledger.value.waiting.size, 0),
+      days.loaded.value.reduce(
+        (sum, day) => sum + day.ledger.value.waiting.size,
+        rollCalls.value.length,
+      ),
     ),
-    hasFailed: computed(() => days.loaded.value.some((day) => day.ledger.value.failed.size > 0)),
+    hasFailed: computed(
+      () =>
+        days.loaded.value.some((day) => day.ledger.value.failed.size > 0) ||
+        rollCalls.value.some(({ refusal }) => refusal !== null),
+    ),
     unsavedCount: computed(
-      () => days.loaded.value.flatMap(waitingOf).filter((bag) => !bag.savedToFile).length,
+      () =>
+        days.loaded.value.flatMap(waitingOf).filter(isUnsaved).length +
+        days.loaded.value.filter((day) => day.unsentMarks.value.some(isUnsaved)).length,
     ),
     bags: computed(() =>
       days.loaded.value
@@ -109,7 +146,11 @@ export function createQueue(options: QueueOptions): Queue {
         .sort((a, b) => isPending(a) - isPending(b) || newestFirst(a, b)),
     ),
     async retryNow() {
-      const cleared = await editWaiting((bag) => bag.refusal !== null, { refusal: null });
+      const cleared = await editWaiting(
+        (bag) => bag.refusal !== null,
+        { refusal: null },
+        (mark) => mark.refusal !== null,
+      );
       await sync.retryNow();
       return cleared;
     },

@@ -65,6 +65,21 @@ const MIGRATIONS: readonly (readonly string[])[] = [
       savedToFile integer not null,
       primary key (instructionId, id)
     ) without rowid`,
+    `create table marks (
+      instructionId text not null,
+      id text not null,
+      checkoutId text,
+      workerId text,
+      present integer not null,
+      startTime text,
+      endTime text,
+      markedAtMs integer not null,
+      status text,
+      refusal text,
+      inFeed integer not null,
+      savedToFile integer not null,
+      primary key (instructionId, id)
+    ) without rowid`,
     `create table settings (name text primary key, value text not null)`,
   ],
 ];

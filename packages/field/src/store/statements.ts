@@ -1,7 +1,7 @@
 import { CompiledQuery, type Compilable } from 'kysely';
 
 import type { DayChange } from '../day/records.ts';
-import { rowOfBag, type Database, type Tables } from './tables.ts';
+import { rowOfBag, rowOfMark, type Database, type Tables } from './tables.ts';
 
 /** Keeps a statement far below SQLite's limit on parameters. */
 const ROWS_PER_STATEMENT = 200;
@@ -40,7 +40,7 @@ export function createStatements(database: Database): Statements {
       : chunks(items, ROWS_PER_STATEMENT).map((some) => build(some).compile());
 
   return (instructionId, { state, details, ...change }) => {
-    const remove = (table: 'bags' | 'bins') => (ids: string[]) =>
+    const remove = (table: 'bags' | 'bins' | 'marks') => (ids: string[]) =>
       database.deleteFrom(table).where('instructionId', '=', instructionId).where('id', 'in', ids);
     const bagRows = change.bags?.map(rowOfBag);
     return [
@@ -52,6 +52,8 @@ export function createStatements(database: Database): Statements {
       ),
       ...each(change.removedBagIds, remove('bags')),
       ...each(change.removedBinIds, remove('bins')),
+      ...each(change.removedMarkIds, remove('marks')),
+      ...each(change.marks?.map(rowOfMark), (rows) => database.replaceInto('marks').values(rows)),
       ...each(change.checkouts, (rows) => database.replaceInto('checkouts').values(rows)),
       ...each(change.bins, (rows) => database.replaceInto('bins').values(rows)),
       ...(bagRows?.length === 1

@@ -3,7 +3,7 @@ import type { CompiledQuery } from 'kysely';
 import type { DayChange, DayDetails, DayRecords } from '../day/records.ts';
 import { createTurns, type InTurn } from '../in-turn.ts';
 import { createStatements } from './statements.ts';
-import { bagOfRow, type Database } from './tables.ts';
+import { bagOfRow, markOfRow, type Database } from './tables.ts';
 
 /** Enough of a settled day to ask the server about it without loading its bags. */
 export interface SettledDay {
@@ -31,7 +31,7 @@ export interface Store {
   close: () => Promise<void>;
 }
 
-const DAY_TABLES = ['bags', 'bins', 'checkouts', 'details', 'days'] as const;
+const DAY_TABLES = ['bags', 'bins', 'marks', 'checkouts', 'details', 'days'] as const;
 
 async function commit(database: Database, statements: CompiledQuery[]): Promise<void> {
   const runAll = async (on: Database): Promise<void> => {
@@ -51,10 +51,11 @@ async function readDay(database: Database, id: string): Promise<DayRecords | nul
     .executeTakeFirst();
   if (day === undefined) return null;
   const { json, settled, ...state } = day;
-  const [checkouts, bins, bags] = await Promise.all([
+  const [checkouts, bins, bags, marks] = await Promise.all([
     database.selectFrom('checkouts').where('instructionId', '=', id).selectAll().execute(),
     database.selectFrom('bins').where('instructionId', '=', id).selectAll().execute(),
     database.selectFrom('bags').where('instructionId', '=', id).selectAll().execute(),
+    database.selectFrom('marks').where('instructionId', '=', id).selectAll().execute(),
   ]);
   return {
     state: { ...state, settled: settled === 1 },
@@ -62,6 +63,7 @@ async function readDay(database: Database, id: string): Promise<DayRecords | nul
     checkouts,
     bins,
     bags: bags.map(bagOfRow),
+    marks: marks.map(markOfRow),
   };
 }
 

@@ -1,6 +1,6 @@
 import type { Kysely } from 'kysely';
 
-import type { DayState, LocalBag, LocalBin, OwnCheckout } from '../day/records.ts';
+import type { DayState, LocalBag, LocalBin, LocalMark, OwnCheckout } from '../day/records.ts';
 
 /** SQLite has no booleans. */
 type Row<Record> = { [Key in keyof Record]: Record[Key] extends boolean ? number : Record[Key] };
@@ -11,6 +11,7 @@ export interface Tables {
   checkouts: OwnCheckout;
   bins: LocalBin;
   bags: Row<LocalBag>;
+  marks: Row<LocalMark>;
   settings: { name: 'activeInstructionId'; value: string };
 }
 
@@ -34,4 +35,21 @@ export function bagOfRow(row: Tables['bags']): LocalBag {
     leftWithOffice: row.leftWithOffice === 1,
     savedToFile: row.savedToFile === 1,
   };
+}
+
+/** A mark as it is stored. */
+export function rowOfMark(mark: LocalMark): Tables['marks'] {
+  const { present, inFeed, savedToFile } = mark;
+  return {
+    ...mark,
+    present: Number(present),
+    inFeed: Number(inFeed),
+    savedToFile: Number(savedToFile),
+  };
+}
+
+/** A mark as it was stored. */
+export function markOfRow(row: Tables['marks']): LocalMark {
+  const { present, inFeed, savedToFile } = row;
+  return { ...row, present: present === 1, inFeed: inFeed === 1, savedToFile: savedToFile === 1 };
 }

@@ -17,7 +17,7 @@ export async function replayCheckout(
   return accept(undefined);
 }
 
-/** Hands a check-out in, with proof of the bags that the server has been heard to take. */
+/** Hands a check-out in, with proof of the bags and marks that the server has been heard to take. */
 export async function sendHandIn(
   { call, clock }: SyncContext,
   day: Day,
@@ -26,7 +26,11 @@ export async function sendHandIn(
   const sentIds = [...day.ledger.value.bags.values()]
     .filter((bag) => bag.checkoutId === own.id && bag.status !== null)
     .map((bag) => bag.id);
-  const reply = await call('handIn', { params: { id: own.id }, body: proveBags(sentIds) });
+  const markCount = day.ownMarks.value.filter(
+    (mark) => mark.checkoutId === own.id && mark.status !== null,
+  ).length;
+  const body = { ...proveBags(sentIds), markCount };
+  const reply = await call('handIn', { params: { id: own.id }, body });
   if (!reply.ok) return reply;
   const { checkout } = reply.value;
   const handedInAtMs =

@@ -1,6 +1,7 @@
 import {
   accept,
   bagFromWire,
+  markFromWire,
   refuse,
   type ApiResult,
   type Details,
@@ -11,6 +12,7 @@ import {
 import { unsentBag } from '../day/bag-state.ts';
 import type { Day } from '../day/day.ts';
 import { isOwnBag, ownBags } from '../day/ledger.ts';
+import { unsentMark } from '../day/mark-state.ts';
 import type { DayChange, LocalBag } from '../day/records.ts';
 import { mergeBin } from '../day/wire-bins.ts';
 import type { SyncContext } from './context.ts';
@@ -41,17 +43,27 @@ function takePage(day: Day, page: FeedPage, nowMs: number): DayChange {
   return {
     bags: page.bags.map((row) => mergeBag(day, row)),
     bins: page.bins.map((bin) => mergeBin(day.bins.value.get(bin.id), bin)),
+    marks: page.marks?.map((row) => ({
+      ...unsentMark(markFromWire(row, row.checkoutId), day.id),
+      status: row.status,
+      inFeed: true,
+    })),
     state: { ...state, cursor: page.cursor, syncedAtMs: page.more ? state.syncedAtMs : nowMs },
   };
 }
 
-/** Forgets what the feed has said, so that it is read again from its start. Own bags all stay. */
+/** Forgets what the feed has said, so that it is read again from its start. This phone's own records all stay. */
 export function forgetFeed(day: Day): Promise<void> {
   return day.change(() => {
     const ledger = day.ledger.value;
     const others = [...ledger.bags.values()].filter((bag) => !isOwnBag(ledger, bag));
     const bins = [...day.bins.value.values()];
+    const ownMarks = new Set(day.ownMarks.value);
     return {
+      marks: Array.from(ownMarks, (mark) => ({ ...mark, inFeed: false })),
+      removedMarkIds: [...day.marks.value.values()]
+        .filter((mark) => !ownMarks.has(mark))
+        .map(({ id }) => id),
       state: { ...day.state.value, cursor: null, detailsVersion: null },
       bags: ownBags(ledger).map((bag) => ({ ...bag, inFeed: 'nothing' })),
       bins: bins.filter((bin) => bin.checkoutId !== null).map((bin) => ({ ...bin, inFeed: null })),

@@ -3,6 +3,7 @@ import { accept, isOpenCheckout, type ApiResult, type Checkout } from '@harvest/
 import { isUnsent, syncStateOf } from '../day/bag-state.ts';
 import type { Day } from '../day/day.ts';
 import { ownBags } from '../day/ledger.ts';
+import { pendingMarks } from '../day/mark-state.ts';
 import type { LocalBag, OwnCheckout } from '../day/records.ts';
 import { isUnconfirmed } from '../day/wire-bins.ts';
 import { replayCheckout, sendHandIn } from './checkout-calls.ts';
@@ -39,8 +40,10 @@ async function requeueLost(day: Day): Promise<void> {
   await day.change(() => {
     const bags = [...day.ledger.value.unseen.values()].filter((bag) => !isUnsent(bag));
     const bins = [...day.bins.value.values()].filter((bin) => bin.confirmed !== bin.inFeed);
-    if (bags.length + bins.length === 0) return null;
+    const marks = day.ownMarks.value.filter(({ status, inFeed }) => status !== null && !inFeed);
+    if (bags.length + bins.length + marks.length === 0) return null;
     return {
+      marks: marks.map((mark) => ({ ...mark, status: null })),
       bags: bags.map(requeued),
       bins: bins.map((bin) => ({ ...bin, confirmed: bin.inFeed })),
     };
@@ -73,6 +76,7 @@ async function replayCheckouts(
 async function replayHandIn(context: Reconciling, day: Day): Promise<ApiResult<boolean>> {
   const waiting = [...day.ledger.value.waiting.values()];
   const hasPending = ({ id }: OwnCheckout): boolean =>
+    pendingMarks(day).some((mark) => mark.checkoutId === id) ||
     waiting.some((bag) => bag.checkoutId === id && syncStateOf(bag) === 'pending');
   const lost = day.checkouts.value.find((own) => isHandInLost(day, own) && !hasPending(own));
   if (lost === undefined) return accept(false);
@@ -96,11 +100,12 @@ async function reconcileOnce(context: Reconciling, day: Day): Promise<ApiResult<
   return !uploaded.ok || uploaded.value ? uploaded : replayHandIn(context, day);
 }
 
-/** Whether the feed has shown all of this phone's bags and bins as they are here. */
+/** Whether the feed has shown all of this phone's bags, bins and marks as they are here. */
 export function isAllOnServer(day: Day): boolean {
   const bins = [...day.bins.value.values()].filter((bin) => bin.checkoutId !== null);
   return (
     day.ledger.value.unseen.size === 0 &&
+    day.ownMarks.value.every(({ inFeed }) => inFeed) &&
     bins.every((bin) => !isUnconfirmed(bin) && bin.inFeed === bin.status) &&
     !day.checkouts.value.some((own) => isHandInLost(day, own))
   );

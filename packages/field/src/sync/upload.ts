@@ -3,17 +3,21 @@ import {
   ancestorsOf,
   bagToWire,
   isPassingFailure,
+  markToWire,
   MAX_BATCH_BAGS,
   MAX_BATCH_BINS,
+  MAX_BATCH_MARKS,
   refuse,
   type ApiFailure,
   type ApiResult,
-  type BagResult,
+  type RouteReply,
+  type Routes,
 } from '@harvest/domain';
 
 import { syncStateOf } from '../day/bag-state.ts';
 import type { Day } from '../day/day.ts';
-import type { DayChange, LocalBag, LocalBin, OwnCheckout } from '../day/records.ts';
+import { pendingMarks } from '../day/mark-state.ts';
+import type { DayChange, LocalBag, LocalBin, LocalMark, OwnCheckout } from '../day/records.ts';
 import { binToWire, isUnconfirmed } from '../day/wire-bins.ts';
 import { REQUEST_TIMEOUT_MS } from '../services/http.ts';
 import { chunks } from '../store/statements.ts';
@@ -27,7 +31,10 @@ interface Batch {
   checkout: OwnCheckout;
   bags: LocalBag[];
   bins: LocalBin[];
+  marks: LocalMark[];
 }
+
+type Reply = RouteReply<Routes['uploadBags']>;
 
 /** Sends what is due of one day, and says whether there was anything. */
 export type Upload = (day: Day) => Promise<ApiResult<boolean>>;
@@ -65,16 +72,24 @@ function bagBatches(context: SyncContext, day: Day): Batch[] {
     const own = due.filter((bag) => bag.checkoutId === checkout.id);
     return packBags(day, own).map((bags) => {
       const binIds = new Set(bags.map((bag) => bag.binId));
-      return { checkout, bags, bins: unconfirmed.filter((bin) => binIds.has(bin.id)) };
+      return { checkout, bags, bins: unconfirmed.filter((bin) => binIds.has(bin.id)), marks: [] };
     });
   });
 }
 
-function binBatches(day: Day): Batch[] {
+/** What is left once the bags have gone: bins that no bag names, and the roll call. */
+function otherBatches(day: Day): Batch[] {
   const unconfirmed = [...day.bins.value.values()].filter(isUnconfirmed);
   return day.checkouts.value.flatMap((checkout) => {
-    const own = unconfirmed.filter((bin) => bin.checkoutId === checkout.id);
-    return chunks(own, MAX_BATCH_BINS).map((bins) => ({ checkout, bags: [], bins }));
+    const isOwn = ({ checkoutId }: LocalBin | LocalMark): boolean => checkoutId === checkout.id;
+    const empty = { checkout, bags: [], bins: [], marks: [] };
+    return [
+      ...chunks(unconfirmed.filter(isOwn), MAX_BATCH_BINS).map((bins) => ({ ...empty, bins })),
+      ...chunks(pendingMarks(day).filter(isOwn), MAX_BATCH_MARKS).map((marks) => ({
+        ...empty,
+        marks,
+      })),
+    ];
   });
 }
 
@@ -87,8 +102,22 @@ function revise(
   return sent.map((bag) => edit(day.ledger.value.bags.get(bag.id) ?? bag, bag));
 }
 
-function confirm(day: Day, batch: Batch, results: ReadonlyMap<string, BagResult>): DayChange {
+function byId<Result extends { id: string }>(results: Result[] = []): Map<string, Result> {
+  return new Map(results.map((result) => [result.id.toLowerCase(), result]));
+}
+
+function namesAll(sent: { id: string }[], results?: { id: string }[]): boolean {
+  const named = byId(results);
+  return sent.every(({ id }) => named.has(id));
+}
+
+function confirm(day: Day, batch: Batch, reply: Reply): DayChange {
+  const [results, markResults] = [byId(reply.results), byId(reply.marks)];
   return {
+    marks: batch.marks.map((mark) => ({
+      ...mark,
+      status: markResults.get(mark.id)?.status ?? null,
+    })),
     bags: revise(day, batch.bags, (bag, sent) => {
       const result = results.get(bag.id);
       if (result === undefined) return bag;
@@ -103,11 +132,12 @@ function confirm(day: Day, batch: Batch, results: ReadonlyMap<string, BagResult>
   };
 }
 
-async function put(context: SyncContext, day: Day, batch: Batch): Promise<ApiResult<BagResult[]>> {
+async function put(context: SyncContext, day: Day, batch: Batch): Promise<ApiResult<Reply>> {
   const body = {
     checkoutId: batch.checkout.id,
     bags: batch.bags.map((bag) => bagToWire(bag, bag.voiding !== 'none')),
     ...(batch.bins.length > 0 && { bins: batch.bins.map(binToWire) }),
+    ...(batch.marks.length > 0 && { marks: batch.marks.map(markToWire) }),
   };
   let reply = await context.call('uploadBags', { body });
   if (!reply.ok && reply.code === 'not_found') {
@@ -117,7 +147,7 @@ async function put(context: SyncContext, day: Day, batch: Batch): Promise<ApiRes
     // A second restore between the two calls is no fault of the bags.
     if (!reply.ok && reply.code === 'not_found') return refuse('server_busy');
   }
-  return reply.ok ? accept(reply.value.results) : reply;
+  return reply;
 }
 
 /** Gives the failure that should stop the upload for now, or null. */
@@ -127,12 +157,14 @@ async function sendBatch(context: SyncContext, day: Day, batch: Batch): Promise<
     if (leavesBagsPending(reply.code)) return reply.code;
     await day.change(() => ({
       bags: revise(day, batch.bags, (bag) => ({ ...bag, refusal: reply.code })),
+      marks: batch.marks.map((mark) => ({ ...mark, refusal: reply.code })),
     }));
     return null;
   }
-  const results = new Map(reply.value.map((result) => [result.id.toLowerCase(), result]));
-  await day.change(() => confirm(day, batch, results));
-  return batch.bags.every((bag) => results.has(bag.id)) ? null : 'no_connection';
+  await day.change(() => confirm(day, batch, reply.value));
+  const isWhole =
+    namesAll(batch.bags, reply.value.results) && namesAll(batch.marks, reply.value.marks);
+  return isWhole ? null : 'no_connection';
 }
 
 /** Uploads in batches of 50, several at a time, and commits each answer as it comes. */
@@ -168,8 +200,8 @@ export function createUpload(context: SyncContext): Upload {
     const ofBags = bagBatches(context, day);
     const bagFailure = await sendAll(day, ofBags);
     if (bagFailure !== null) return refuse(bagFailure);
-    const ofBins = binBatches(day);
-    const binFailure = await sendAll(day, ofBins);
-    return binFailure === null ? accept(ofBags.length + ofBins.length > 0) : refuse(binFailure);
+    const others = otherBatches(day);
+    const failure = await sendAll(day, others);
+    return failure === null ? accept(ofBags.length + others.length > 0) : refuse(failure);
   };
 }

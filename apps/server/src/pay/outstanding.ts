@@ -1,0 +1,87 @@
+import type { PayMatter } from '@harvest/domain';
+import { isOutOfDate, type Period } from '@harvest/domain/office';
+
+import { unseenRestoreMs } from '../database/restore-notice.ts';
+import { instructionsIn } from '../instructions/scope.ts';
+import { readOutstanding } from '../reports/report.ts';
+import { readUnmarked, type Muster } from '../roll-call/attendance.ts';
+import { heldMarks } from '../roll-call/marks.ts';
+import { disputesAmong } from '../roll-call/review.ts';
+import { lacksHours, type PayDate, type Payroll } from './days.ts';
+import type { Line } from './lines.ts';
+import { rateOf } from './rates.ts';
+
+function matter(kind: PayMatter['kind'], facts: Partial<PayMatter> = {}): PayMatter {
+  const nothing = { date: null, instructionId: null, blockName: null, name: null, count: null };
+  return { kind, blocksClosing: false, ...nothing, ...facts };
+}
+
+async function mattersOfMuster(
+  payroll: Payroll,
+  { workers }: PayDate,
+  muster: Muster,
+): Promise<PayMatter[]> {
+  const { instruction, shifts, marks } = muster;
+  if (instruction.status === 'open' && shifts.length === 0) return [];
+  const place = {
+    instructionId: instruction.id,
+    date: instruction.date,
+    blockName: instruction.blockName,
+  };
+  const counted = (kind: PayMatter['kind'], { length: count }: unknown[]): PayMatter[] =>
+    count === 0 ? [] : [matter(kind, { ...place, count, blocksClosing: kind === 'no_hours' })];
+  const hourless = workers.filter((day) =>
+    day.works.some((work) => work.shift.instruction === instruction && lacksHours(work, day)),
+  );
+  const isUnrated = rateOf(instruction) === null && shifts.length > 0;
+  const hasBags = shifts.some(({ bags }) => bags > 0);
+  const unknown = shifts.filter(({ attendance }) => attendance === null);
+  return [
+    ...(isUnrated ? [matter('no_rate', { ...place, blocksClosing: hasBags })] : []),
+    ...counted('no_hours', hourless),
+    ...counted('no_roll_call', [
+      ...unknown,
+      ...(await readUnmarked(payroll, muster, payroll.people)),
+    ]),
+    ...counted('disputed_marks', disputesAmong(marks, payroll.people)),
+  ];
+}
+
+/** What one date lacks. */
+export async function mattersOfDate(payroll: Payroll, payDate: PayDate): Promise<PayMatter[]> {
+  const { date, minimumWage, workers, musters } = payDate;
+  const lacksWage =
+    workers.length > 0 && (minimumWage === undefined || isOutOfDate(minimumWage, date));
+  const matters = lacksWage ? [matter('no_minimum_wage', { date, blocksClosing: true })] : [];
+  for (const muster of musters) matters.push(...(await mattersOfMuster(payroll, payDate, muster)));
+  return matters;
+}
+
+/** What could still change a sheet, apart from what its dates lack. */
+export async function mattersOfSheet(
+  payroll: Payroll,
+  period: Period,
+  lines: Line[],
+): Promise<PayMatter[]> {
+  const scope = { ...period, orgId: payroll.orgId };
+  const { phones, heldBags } = await readOutstanding(payroll, scope);
+  const withHeldMarks = await instructionsIn(payroll, scope)
+    .where('id', 'in', heldMarks(payroll, payroll.orgId).select('instructionId'))
+    .select(['id as instructionId', 'date', 'blockName'])
+    .execute();
+  const spares = new Set(
+    lines
+      .flatMap(({ workerId }) => payroll.people.get(workerId) ?? [])
+      .filter(({ spare }) => spare === 1),
+  );
+  const isRestored = (await unseenRestoreMs(payroll, payroll.orgId)) !== null;
+  return [
+    ...(isRestored ? [matter('restore')] : []),
+    ...phones.map(({ supervisorName: name, unverified, ...place }) =>
+      matter(unverified ? 'unverified' : 'not_handed_in', { ...place, name }),
+    ),
+    ...(heldBags > 0 ? [matter('held_bags', { count: heldBags })] : []),
+    ...withHeldMarks.map((place) => matter('held_marks', place)),
+    ...Array.from(spares, ({ workerNumber }) => matter('spare_tag', { name: workerNumber })),
+  ];
+}

@@ -1,0 +1,68 @@
+import type { Locale } from '@harvest/domain';
+
+import { EXPORT_WORDS } from '../reports/export-words.ts';
+
+const ENGLISH = {
+  ...EXPORT_WORDS.en,
+  sheet: 'Pay',
+  statement: 'Pay statement',
+  closed: 'Closed.',
+  open: 'Not closed: these figures can still change.',
+  openFile: 'not-closed',
+  hours: 'Hours',
+  overtimeHours: 'Hours above 9 a day',
+  sundayHours: 'Sunday hours',
+  earned: 'Earnings',
+  bonus: 'Bonus',
+  topUp: 'Top-up',
+  total: 'Total',
+  adjustments: 'Of which adjustments',
+  adjustment: 'Adjustment to an earlier sheet',
+  topUpMeans: 'A top-up brings a day to the minimum wage per hour:',
+  notPayslip: 'Before overtime premiums and deductions. This is not a payslip.',
+  no_minimum_wage: 'No current minimum wage',
+  no_rate: 'No rate',
+  no_hours: 'Workers with bags and no hours',
+  no_roll_call: 'Workers not in a roll call',
+  not_handed_in: EXPORT_WORDS.en.notHandedIn,
+  held_bags: EXPORT_WORDS.en.heldBags,
+  held_marks: 'A roll call waits in Review',
+  disputed_marks: 'Marks on which supervisors disagree',
+  spare_tag: 'A spare tag with no name',
+  restore: 'A restore has not been acknowledged',
+};
+
+export type PayWords = typeof ENGLISH;
+
+export const PAY_WORDS: Record<Locale, PayWords> = {
+  en: ENGLISH,
+  af: {
+    ...EXPORT_WORDS.af,
+    sheet: 'Lone',
+    statement: 'Loonstaat',
+    closed: 'Afgesluit.',
+    open: 'Nie afgesluit nie: hierdie syfers kan nog verander.',
+    openFile: 'nie-afgesluit',
+    hours: 'Ure',
+    overtimeHours: 'Ure bo 9 per dag',
+    sundayHours: 'Sondagure',
+    earned: 'Verdienste',
+    bonus: 'Bonus',
+    topUp: 'Aanvulling',
+    total: 'Totaal',
+    adjustments: 'Waarvan regstellings',
+    adjustment: "Regstelling van 'n vroeëre staat",
+    topUpMeans: "'n Aanvulling bring 'n dag tot by die minimum loon per uur:",
+    notPayslip: "Voor oortydpremies en aftrekkings. Dit is nie 'n betaalstrokie nie.",
+    no_minimum_wage: 'Geen huidige minimum loon nie',
+    no_rate: 'Geen tarief nie',
+    no_hours: 'Werkers met sakke en geen ure nie',
+    no_roll_call: "Werkers wat nie op 'n presensielys is nie",
+    not_handed_in: EXPORT_WORDS.af.notHandedIn,
+    held_bags: EXPORT_WORDS.af.heldBags,
+    held_marks: "'n Presensielys wag by Nasien",
+    disputed_marks: 'Merke waaroor toesighouers verskil',
+    spare_tag: "'n Spaarkaartjie sonder naam",
+    restore: "'n Herstel is nog nie erken nie",
+  },
+};

@@ -1,0 +1,128 @@
+import { MAX_BATCH_MARKS, namedOf, sortByWorkerNumber } from '@harvest/domain';
+import type { RouteInput, RouteReply } from '@harvest/domain';
+import { officeRoutes, type Attendee, type OfficeRoutes } from '@harvest/domain/office';
+
+import type { Caller } from '../accounts/sessions.ts';
+import { newId, type Context } from '../context.ts';
+import type { InstructionRow } from '../database/tables.ts';
+import { chunks } from '../database/writing.ts';
+import type { OfficeApi } from '../http/office-api.ts';
+import { getInstruction, instructionsOn } from '../instructions/reading.ts';
+import { lockInstruction, raiseRevision, type Locked } from '../instructions/writing.ts';
+import { orNotFound, Problem } from '../problem.ts';
+import { audit, listNames } from '../review/audit.ts';
+import { readPeople, readUserNames } from '../workers/worker-rows.ts';
+import { minutesOfShift, readMuster, readUnmarked, shiftsByWorker } from './attendance.ts';
+import { writeMarks } from './marks.ts';
+
+type Body<Name extends 'correctHours' | 'decideMarks'> = RouteInput<OfficeRoutes[Name]>['body'];
+
+async function listHours(
+  context: Context,
+  { orgId, id, date }: InstructionRow,
+): Promise<RouteReply<OfficeRoutes['listHours']>> {
+  const people = await readPeople(context, orgId);
+  const userNames = await readUserNames(context, orgId);
+  const instructions = await instructionsOn(context, orgId, date);
+  const musters = await Promise.all(instructions.map((row) => readMuster(context, row, people)));
+  const own = orNotFound(musters.find(({ instruction }) => instruction.id === id));
+  const byWorker = shiftsByWorker(musters);
+  const named = [...own.roll.byWorker.keys(), ...own.shifts.map(({ workerId }) => workerId)];
+  const workers = new Set([
+    ...named.flatMap((workerId) => people.get(workerId) ?? []),
+    ...(await readUnmarked(context, own, people)),
+  ]);
+  const attendees = sortByWorkerNumber([...workers]).map((worker): Attendee => {
+    const sameDay = byWorker.get(worker.id) ?? [];
+    const shift = sameDay.find(({ instruction }) => instruction.id === id);
+    const mark = own.roll.byWorker.get(worker.id);
+    const isAway = mark === undefined ? 'unmarked' : 'absent';
+    const isByBag = Boolean(shift?.attendance) && mark?.present !== true;
+    return {
+      ...namedOf(worker),
+      state: shift?.attendance ? 'present' : isAway,
+      start: shift?.attendance?.start ?? null,
+      end: shift?.attendance?.end ?? null,
+      minutes: shift ? minutesOfShift(shift, sameDay) : 0,
+      markedBy: mark && !isByBag ? (userNames.get(mark.markedBy) ?? '?') : null,
+    };
+  });
+  return { rainTime: own.roll.rainTime, workers: attendees };
+}
+
+async function correctHours(
+  locked: Locked,
+  caller: Caller,
+  { workerIds, reason, ...hours }: Body<'correctHours'>,
+): Promise<undefined> {
+  const people = await readPeople(locked, caller.orgId);
+  const workers = new Set(workerIds.map((id) => orNotFound(people.get(id))));
+  const { roll, shifts } = await readMuster(locked, locked.instruction, people);
+  const pickers = new Set(shifts.filter(({ bags }) => bags > 0).map(({ workerId }) => workerId));
+  if (!hours.present && [...workers].some(({ id }) => pickers.has(id)))
+    throw new Problem('has_bags');
+  const marks = Array.from(workers, ({ id: workerId }) => {
+    const standing = roll.byWorker.get(workerId);
+    const afterMs = standing?.checkoutId === null ? standing.markedAtMs + 1 : 0;
+    return {
+      ...(hours.present ? hours : { present: false, startTime: null, endTime: null }),
+      id: newId(locked),
+      workerId,
+      checkoutId: null,
+      markedAtMs: Math.max(locked.nowMs(), afterMs),
+    };
+  });
+  await writeMarks(locked, { markedBy: caller.id, status: 'counted' }, marks);
+  const names = listNames(Array.from(workers, ({ name }) => name));
+  const subject = `${names}: ${hours.present ? `${hours.startTime}–${hours.endTime}` : '0 h'}`;
+  const instructionId = locked.instruction.id;
+  return audit(locked, caller, { action: 'hours', reason, instructionId, subject, bags: [] });
+}
+
+async function decideMarks(
+  locked: Locked,
+  caller: Caller,
+  { markIds, accept, reason }: Body<'decideMarks'>,
+): Promise<undefined> {
+  const { orgId, id: instructionId } = locked.instruction;
+  const people = await readPeople(locked, orgId);
+  const names = new Set<string>();
+  for (const ids of chunks([...new Set(markIds)], MAX_BATCH_MARKS)) {
+    const decided = await locked.db
+      .updateTable('marks')
+      .set({ status: accept ? 'counted' : 'dismissed', revision: await raiseRevision(locked) })
+      .where((where) => where.and({ orgId, instructionId, status: 'held' as const }))
+      .where('id', 'in', ids)
+      .returning('workerId')
+      .execute();
+    if (decided.length < ids.length) throw new Problem('already_decided');
+    for (const { workerId } of decided) if (workerId) names.add(people.get(workerId)?.name ?? '?');
+  }
+  const action = accept ? 'accept_marks' : 'dismiss_marks';
+  return audit(locked, caller, {
+    action,
+    reason,
+    instructionId,
+    subject: listNames([...names]),
+    bags: [],
+  });
+}
+
+/** Hours in the office: seeing them, and putting them right. */
+export function serveHours(api: OfficeApi, context: Context): void {
+  api.serve(officeRoutes.listHours, async ({ params }, caller) =>
+    listHours(context, await getInstruction(context, caller, params.id)),
+  );
+
+  api.serve(officeRoutes.correctHours, ({ params: { id }, body }, caller) =>
+    lockInstruction(context, { orgId: caller.orgId, id }, (locked) =>
+      correctHours(locked, caller, body),
+    ),
+  );
+
+  api.serve(officeRoutes.decideMarks, ({ params: { id }, body }, caller) =>
+    lockInstruction(context, { orgId: caller.orgId, id }, (locked) =>
+      decideMarks(locked, caller, body),
+    ),
+  );
+}

@@ -1,0 +1,142 @@
+import { may } from './permissions.ts';
+import type { BagStatus, FeedMark, SentMark } from './wire/model.ts';
+
+/** What somebody said of a worker's hours. It never changes: a later mark takes its place. */
+export interface Mark {
+  id: string;
+  /** Null speaks for everybody, and then `endTime` is when rain stopped work. */
+  workerId: string | null;
+  present: boolean;
+  /** Null stands for the instruction's own start, or end. */
+  startTime: string | null;
+  endTime: string | null;
+  markedAtMs: number;
+  /** Null for a correction by the office. */
+  checkoutId: string | null;
+}
+
+/** A mark as the server keeps it. */
+export interface KeptMark extends Mark {
+  status: BagStatus;
+}
+
+/** The marks that stand on one instruction. */
+export interface RollCall<Kept extends Mark = Mark> {
+  byWorker: ReadonlyMap<string, Kept>;
+  rainTime: string | null;
+  /** A supervisor has marked somebody. */
+  isTaken: boolean;
+}
+
+/** When a worker was at work, as `hh:mm`. */
+export interface Attendance {
+  start: string;
+  end: string;
+}
+
+export interface Workday {
+  workdayStart: string;
+  workdayEnd: string;
+}
+
+/** Leads from a merged spare tag's id to its worker's. */
+export type WorkerIdOf = (id: string) => string;
+
+/** Orders marks so that the last one stands: by time, and the office's after every supervisor's. */
+export function byPrecedence(a: Mark, b: Mark): number {
+  return (
+    Number(a.checkoutId === null) - Number(b.checkoutId === null) ||
+    a.markedAtMs - b.markedAtMs ||
+    (a.id < b.id ? -1 : 1)
+  );
+}
+
+/** Settles counted marks, in whatever order they came. */
+export function callRoll<Kept extends Mark>(marks: Kept[], workerIdOf: WorkerIdOf): RollCall<Kept> {
+  const byWorker = new Map<string, Kept>();
+  let rainTime: string | null = null;
+  for (const mark of [...marks].sort(byPrecedence)) {
+    if (mark.workerId === null) rainTime = mark.endTime;
+    else byWorker.set(workerIdOf(mark.workerId), mark);
+  }
+  const isTaken = marks.some((mark) => mark.workerId !== null && mark.checkoutId !== null);
+  return { byWorker, rainTime, isTaken };
+}
+
+function earlier(time: string, other: string | null): string {
+  return other !== null && other < time ? other : time;
+}
+
+function later(time: string, other: string | null): string {
+  return other !== null && other > time ? other : time;
+}
+
+/**
+ * When a worker was there, or null for one who was absent or of whom nothing is known. Once the
+ * roll has been called, a worker with a bag was present. The office's times stand as they are.
+ */
+export function attendanceOf(
+  { workdayStart, workdayEnd }: Workday,
+  roll: RollCall,
+  workerId: string,
+  hasBags: boolean,
+): Attendance | null {
+  const mark = roll.byWorker.get(workerId);
+  const times = mark?.present === true ? mark : { startTime: null, endTime: null };
+  if (mark?.present !== true && !(hasBags && roll.isTaken)) return null;
+  const isOffice = mark?.checkoutId === null;
+  const start = later(workdayStart, times.startTime);
+  const end = earlier(earlier(workdayEnd, roll.rainTime), times.endTime);
+  if (isOffice) return { start: times.startTime ?? start, end: times.endTime ?? end };
+  return { start, end: later(start, end) };
+}
+
+/** A new mark counts if a bag of its sender's would. If not, it is kept for the office to decide. */
+export function markStatusOf(
+  sender: { permissions: readonly string[] },
+  checkoutOpen: boolean,
+): BagStatus {
+  return checkoutOpen && may(sender, 'harvest.record') ? 'counted' : 'held';
+}
+
+/** Whether two marks say the same of a worker's hours. */
+export function saySame(a: Mark, b: Mark): boolean {
+  return a.present === b.present && a.startTime === b.startTime && a.endTime === b.endTime;
+}
+
+/** Reads a mark off the wire. */
+export function markFromWire(sent: SentMark, checkoutId: string | null): Mark {
+  return {
+    id: sent.id.toLowerCase(),
+    workerId: sent.workerId,
+    present: sent.present,
+    startTime: sent.startTime ?? null,
+    endTime: sent.endTime ?? null,
+    markedAtMs: Date.parse(sent.markedAt),
+    checkoutId,
+  };
+}
+
+/** Writes a mark for the wire, leaving out the times that it does not have. */
+export function markToWire({
+  id,
+  workerId,
+  present,
+  startTime,
+  endTime,
+  markedAtMs,
+}: Mark): SentMark {
+  return {
+    id,
+    workerId,
+    present,
+    markedAt: new Date(markedAtMs).toISOString(),
+    ...(startTime !== null && { startTime }),
+    ...(endTime !== null && { endTime }),
+  };
+}
+
+/** Writes a kept mark for the feed. */
+export function feedMarkToWire(mark: KeptMark): FeedMark {
+  return { ...markToWire(mark), checkoutId: mark.checkoutId, status: mark.status };
+}
