@@ -7,7 +7,7 @@ import { setTimeout } from 'node:timers/promises';
 
 import { expect, onTestFinished, test, vi } from 'vitest';
 
-import { isRecentNode } from './set-up.js';
+import { isRecentNode } from './node-version.js';
 import { alone, ifChanged } from './stamps.js';
 import { runSuites } from './suites.js';
 

@@ -1,6 +1,7 @@
 // What the npm scripts run. It needs nothing installed, and no Node later than 20.
 import { join } from 'node:path';
 
+import { prepare } from './packing.js';
 import { ROOT, run, say, Stop } from './processes.js';
 import { setUp } from './set-up.js';
 import { CHECKS, choose, runSuites, TESTS } from './suites.js';
@@ -24,7 +25,8 @@ async function runChosen(suites, [name, ...args]) {
   const chosen = choose(suites, name);
   // Tests make their own databases, and must never find a real one.
   delete process.env.DATABASE_URL;
-  await setUp({ build: chosen.some(([, { usesBuild, needs }]) => usesBuild && needs?.find()) });
+  const runnable = chosen.filter(([, { needs }]) => needs === undefined || needs.find());
+  await setUp({ build: runnable.some(([, { usesBuild }]) => usesBuild) });
   return runSuites(chosen, args);
 }
 
@@ -32,6 +34,7 @@ async function runChosen(suites, [name, ...args]) {
 function launch([script, ...args]) {
   if (script === 'test') return runChosen(TESTS, args);
   if (script === 'check') return runChosen(CHECKS, args);
+  if (script === 'prepare') return prepare();
   if (script === 'run') return runProgram(args[0] ?? '', args.slice(1), true);
   return runProgram('apps/server/src/main.ts', args, args[0] === 'serve');
 }

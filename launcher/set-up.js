@@ -1,6 +1,7 @@
 import { rmSync } from 'node:fs';
 import { delimiter, dirname, join } from 'node:path';
 
+import { isRecentNode, NODE_ADVICE } from './node-version.js';
 import { ROOT, runStep, Stop } from './processes.js';
 import { findProgram } from './programs.js';
 import { alone, ifChanged } from './stamps.js';
@@ -23,25 +24,20 @@ const BUILDS = [
   },
 ];
 
-/**
- * Node 24.7 is the first with argon2.
- * @param {string} version
- */
-export function isRecentNode(version) {
-  const [major = 0, minor = 0] = version.split('.').map(Number);
-  return major > 24 || (major === 24 && minor >= 7);
-}
+/** Only the package needs it. A checkout runs the server from its source. */
+const BUNDLE = {
+  what: 'Bundling the server',
+  app: 'apps/server',
+  script: 'build',
+  uses: ['packages/domain'],
+};
 
 /** @returns {Promise<string>} the path of a Node that can run the project */
 async function provideNode() {
   if (isRecentNode(process.versions.node)) return process.execPath;
   const prefix = join(TOOLCHAIN, 'node');
   await ifChanged(join(prefix, STAMP), [], async () => {
-    if (findProgram('micromamba') === undefined) {
-      throw new Stop(
-        `Install Node 24.7 or later from https://nodejs.org (this is ${process.version}).`,
-      );
-    }
+    if (findProgram('micromamba') === undefined) throw new Stop(NODE_ADVICE);
     rmSync(prefix, { recursive: true, force: true });
     const args = [
       'create',
@@ -59,11 +55,12 @@ async function provideNode() {
 }
 
 /**
- * Gets Node, the packages and, if asked, the browser builds, each only if it is missing or stale.
- * Every program that is run afterwards finds that Node and the packages' commands first.
- * @param {{ build: boolean }} needs
+ * Gets Node, the packages and, if asked, the browser builds and the server's bundle, each only if
+ * it is missing or stale. Every program that is run afterwards finds that Node and the packages'
+ * commands first.
+ * @param {{ build: boolean, bundle?: boolean }} needs
  */
-export function setUp({ build }) {
+export function setUp({ build, bundle = false }) {
   return alone(join(TOOLCHAIN, 'lock'), async () => {
     const folders = [
       dirname(await provideNode()),
@@ -85,7 +82,8 @@ export function setUp({ build }) {
         '--loglevel=error',
       ]),
     );
-    for (const { what, app, script, uses } of build ? BUILDS : []) {
+    const builds = [...(build ? BUILDS : []), ...(bundle ? [BUNDLE] : [])];
+    for (const { what, app, script, uses } of builds) {
       const inputs = [lockfile, ...[app, ...uses].map((folder) => join(ROOT, folder))];
       await ifChanged(join(ROOT, app, 'dist', STAMP), inputs, () =>
         runStep(what, 'npm', ['run', '-s', script, '-w', app]),

@@ -31,6 +31,7 @@ export const TESTS = {
     },
     usesBuild: true,
   },
+  package: { command: vitest('package'), usesBuild: true },
 };
 
 /** @type {Record<string, Suite>} */

@@ -12,7 +12,7 @@ export const ADMIN = { email: 'annelie@rietvlei.example', password: 'a long pass
 export const INIT = ['init', '--org', 'Rietvlei', '--admin', ADMIN.email];
 
 /** The command, as real processes on a folder of their own. */
-export function commandLine() {
+export function commandLine(main = MAIN) {
   const folder = mkdtempSync(join(tmpdir(), 'harvest-command-'));
   const data = join(folder, 'data');
   const options = (env) => ({
@@ -32,7 +32,7 @@ export function commandLine() {
       new Promise((resolve) => {
         execFile(
           process.execPath,
-          [MAIN, ...args, '--data', data],
+          [main, ...args, '--data', data],
           options(env),
           (error, stdout, stderr) => resolve({ code: error?.code ?? 0, stdout, stderr }),
         );
@@ -40,7 +40,7 @@ export function commandLine() {
     async serve(...args) {
       const child = spawn(
         process.execPath,
-        [MAIN, 'serve', '--port', '0', '--data', data, ...args],
+        [main, 'serve', '--port', '0', '--data', data, ...args],
         options(),
       );
       onTestFinished(() => void child.kill('SIGKILL'));

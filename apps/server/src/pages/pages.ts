@@ -10,6 +10,7 @@ import type { Context } from '../context.ts';
 import { Problem } from '../problem.ts';
 import { frontPage } from './front-page.ts';
 
+/** The same from here and from the bundle's `dist/chunks`. */
 const BUILDS = { '/app': '../../../mobile/dist', '/office': '../../../office/dist' };
 /** The folders in which each file's name has a hash of its content. */
 const HASHED = /[\\/]dist[\\/](_expo|assets)[\\/]/;
