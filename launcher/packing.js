@@ -1,19 +1,25 @@
-import { setUp } from './set-up.js';
+import { adoptPackages, setUp } from './set-up.js';
 
 /** What the npm that is packing tells its scripts, and which would misdirect the npm that they run. */
 const OUTER_SETTINGS =
   /^npm_(package_resolved|config_(dry_run|global|json|location|omit|prefix|workspaces?))$/i;
 
+function buildPackage() {
+  for (const name of Object.keys(process.env))
+    if (OUTER_SETTINGS.test(name)) Reflect.deleteProperty(process.env, name);
+  return setUp({ build: true, bundle: true });
+}
+
 /**
  * Builds what the package holds, if npm is packing it. `prepare` is the only script that both
- * `npm pack` and an install from git run. npm also runs it after `npm ci` and `npm install` in a
- * checkout, but then without `npm_package_resolved`.
+ * `npm pack` and an install from git run, but npm also runs it after installing in a checkout.
  * @returns {Promise<number>} the exit code
  */
 export async function prepare() {
-  if (process.env.npm_package_resolved === undefined) return 0;
-  for (const name of Object.keys(process.env))
-    if (OUTER_SETTINGS.test(name)) Reflect.deleteProperty(process.env, name);
-  await setUp({ build: true, bundle: true });
+  const isPacking = process.env.npm_package_resolved !== undefined;
+  // From git, npm first installs every package in its own clone, which need not be done again.
+  const isInNpmsClone = process.env._PACOTE_NO_PREPARE_ !== undefined;
+  if (isPacking) await buildPackage();
+  else if (isInNpmsClone) await adoptPackages();
   return 0;
 }

@@ -7,7 +7,9 @@ import { findProgram } from './programs.js';
 import { alone, ifChanged } from './stamps.js';
 
 const TOOLCHAIN = join(ROOT, '.toolchain');
+const LOCKFILE = join(ROOT, 'package-lock.json');
 const STAMP = '.stamp';
+const PACKAGES_STAMP = join(ROOT, 'node_modules', STAMP);
 
 const BUILDS = [
   {
@@ -54,6 +56,12 @@ async function provideNode() {
   return join(prefix, 'bin', 'node');
 }
 
+/** Takes what npm has just installed as complete. On an old Node it may have left out optional packages. */
+export async function adoptPackages() {
+  if (isRecentNode(process.versions.node))
+    await ifChanged(PACKAGES_STAMP, [LOCKFILE], () => Promise.resolve());
+}
+
 /**
  * Gets Node, the packages and, if asked, the browser builds and the server's bundle, each only if
  * it is missing or stale. Every program that is run afterwards finds that Node and the packages'
@@ -72,8 +80,7 @@ export function setUp({ build, bundle = false }) {
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
     });
-    const lockfile = join(ROOT, 'package-lock.json');
-    await ifChanged(join(ROOT, 'node_modules', STAMP), [lockfile], () =>
+    await ifChanged(PACKAGES_STAMP, [LOCKFILE], () =>
       runStep('Installing packages', 'npm', [
         'ci',
         '--include=dev',
@@ -84,7 +91,7 @@ export function setUp({ build, bundle = false }) {
     );
     const builds = [...(build ? BUILDS : []), ...(bundle ? [BUNDLE] : [])];
     for (const { what, app, script, uses } of builds) {
-      const inputs = [lockfile, ...[app, ...uses].map((folder) => join(ROOT, folder))];
+      const inputs = [LOCKFILE, ...[app, ...uses].map((folder) => join(ROOT, folder))];
       await ifChanged(join(ROOT, app, 'dist', STAMP), inputs, () =>
         runStep(what, 'npm', ['run', '-s', script, '-w', app]),
       );
