@@ -1,3 +1,5 @@
+import { isIP } from 'node:net';
+
 import { DEFAULT_TIME_ZONE } from '@harvest/domain';
 import { Command, InvalidArgumentError, Option } from 'commander';
 
@@ -17,6 +19,13 @@ function parsePort(text: string): number {
 function parseCount(text: string): number {
   if (/^\d+$/.test(text)) return Number(text);
   throw new InvalidArgumentError('It takes a whole number.');
+}
+
+/** Fastify would take a count of proxies, such as 1, for the address 0.0.0.1. */
+function parseProxies(text: string): string {
+  const proxies = text.split(',').map((proxy) => proxy.trim().replace(/\/\d+$/, ''));
+  if (proxies.every((proxy) => proxy === 'loopback' || isIP(proxy) !== 0)) return text;
+  throw new InvalidArgumentError('It takes loopback, or addresses and ranges such as 10.0.0.0/8.');
 }
 
 const program = new Command('field-harvest')
@@ -41,6 +50,7 @@ command('serve', 'Serve the API, the phone app and the office console.')
   .option(
     '--trust-proxy <addresses>',
     'believe the forwarding headers of these proxies, such as loopback',
+    parseProxies,
   )
   .option('--map-tiles <url>', "tiles for the console's map, with {z}, {x} and {y}")
   .option('--keep-backups <count>', 'daily backups of the embedded database', parseCount, 7)

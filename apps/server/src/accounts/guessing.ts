@@ -1,5 +1,6 @@
 import { hash } from 'node:crypto';
 
+import ipaddr from 'ipaddr.js';
 import { sql } from 'kysely';
 
 import type { Context } from '../context.ts';
@@ -7,6 +8,13 @@ import { Problem } from '../problem.ts';
 
 const MAX_FAILURES = 10;
 const FAILURE_WINDOW_MS = 15 * 60_000;
+const IPV6_NETWORK_BYTES = 8;
+
+/** One IPv6 connection comes with a whole /64, so all of its addresses count as one. */
+function networkOf(address: string): string {
+  if (!ipaddr.isValid(address)) return address;
+  return ipaddr.process(address).toByteArray().slice(0, IPV6_NETWORK_BYTES).join('.');
+}
 
 /**
  * Runs a password check, and refuses after ten failures in 15 minutes. They are counted for each
@@ -18,7 +26,7 @@ export async function limitGuessing(
   isRight: () => Promise<boolean>,
 ): Promise<boolean> {
   const { db } = context;
-  const key = hash('sha256', JSON.stringify([who.email, who.address]));
+  const key = hash('sha256', JSON.stringify([who.email, networkOf(who.address)]));
   const sinceMs = context.nowMs() - FAILURE_WINDOW_MS;
 
   async function refuseIfSpent(): Promise<void> {
