@@ -20,7 +20,7 @@ const HOLDS = {
   supervisor2: ['harvest.view', 'harvest.record'],
   manager: ['harvest.view', 'harvest.report'],
   office: ['harvest.view', 'harvest.report'],
-  admin: ['view', 'record', 'report', 'plan', 'correct']
+  admin: ['view', 'record', 'report', 'plan', 'correct', 'pay']
     .map((each) => `harvest.${each}`)
     .concat('org.admin'),
 };
@@ -31,7 +31,7 @@ const ACCESS = new Map(
   ]),
 );
 const FARM_TABLES =
-  'users workers teams blocks instructions members checkouts bins bags totals audit';
+  'users workers teams blocks instructions members checkouts bins bags totals audit marks minimumWages payPeriods payLines';
 
 async function bothSessions(rig, login) {
   return { ...(await rig.signIn(login)).headers, ...(await rig.office(login)).headers };

@@ -1,4 +1,5 @@
 import { startTestServer } from '@harvest/server/testing';
+import { CompiledQuery } from 'kysely';
 
 import { ORIGIN } from './network.ts';
 import { createDice, START_MS } from './stage.ts';
@@ -22,34 +23,12 @@ export async function startSimulatedServer() {
   return { server, nature, first: await server.backUp() };
 }
 
-function readRows({ context }) {
-  return context.db
-    .selectFrom('bags')
-    .innerJoin('organisations', 'organisations.id', 'bags.orgId')
-    .leftJoin('workers', (join) =>
-      join.onRef('workers.orgId', '=', 'bags.orgId').onRef('workers.id', '=', 'workerId'),
-    )
-    .select(['bags.id', 'organisations.name as org', 'weightGrams as grams', 'workerNumber'])
-    .select(['status', 'deleted', 'checkoutId'])
-    .execute();
-}
-
-function readMarkRows({ context }) {
-  return context.db
-    .selectFrom('marks')
-    .innerJoin('organisations', 'organisations.id', 'marks.orgId')
-    .innerJoin('workers', (join) =>
-      join.onRef('workers.orgId', '=', 'marks.orgId').onRef('workers.id', '=', 'workerId'),
-    )
-    .select([
-      'marks.id',
-      'organisations.name as org',
-      'workerNumber',
-      'startTime',
-      'markedAtMs',
-      'status',
-    ])
-    .execute();
+async function readRecords({ context }, table, columns) {
+  const query = `select record.id, status, ${columns},
+    (select name from organisations where id = record.orgId) as org,
+    (select workerNumber from workers where orgId = record.orgId and id = workerId) as workerNumber
+    from ${table} as record`;
+  return (await context.db.executeQuery(CompiledQuery.raw(query))).rows;
 }
 
 /** Until the result is called, every query from the nth on fails, as if the process had died there. */
@@ -82,7 +61,7 @@ export async function openFarm({ server, nature, first }, stage, oracle) {
   }
 
   async function look() {
-    rows = await readRows(server);
+    rows = await readRecords(server, 'bags', 'weightGrams as grams, deleted, checkoutId');
     oracle.checkServer(rows);
   }
 
@@ -112,7 +91,7 @@ export async function openFarm({ server, nature, first }, stage, oracle) {
     get rows() {
       return rows;
     },
-    readMarkRows: () => stage.inTurn(() => readMarkRows(server)),
+    readMarkRows: () => stage.inTurn(() => readRecords(server, 'marks', 'startTime, markedAtMs')),
     instructionIds: { 'Neighbour Farm': neighbours.id },
     answer: (request, crashAtQuery) =>
       stage.inTurn(async () => {
@@ -156,16 +135,25 @@ export async function openFarm({ server, nature, first }, stage, oracle) {
             const decision = { markIds: marks.map(({ id }) => id), accept: true, reason: 'Seen' };
             await office('POST', `/instructions/${instructionId}/marks`, decision);
           }
-          const matter = stage.dice.pick(matters);
-          if (matter === undefined) return;
-          const { matterId, canAccept: accept } = matter;
-          const refusal = await office('POST', '/review', {
-            matterIds: [matterId],
-            accept,
-            reason: 'Seen',
-          });
-          stage.note(`office ${accept ? 'accepts' : 'dismisses'} ${matterId} ${matter.kg}`);
-          if (refusal !== null) return stage.check(false, `Review is stuck: ${refusal.code}`);
+          if (matters.length === 0) return;
+          // A decision can outdate the rest of the list, so only the first of them has to work.
+          for (let taken = 0; matters.length > 0; taken += 1) {
+            const [{ matterId, canAccept: accept, kg }] = matters.splice(
+              stage.dice.below(matters.length),
+              1,
+            );
+            const refusal = await office('POST', '/review', {
+              matterIds: [matterId],
+              accept,
+              reason: 'Seen',
+            });
+            stage.note(
+              `office ${accept ? 'accepts' : 'dismisses'} ${matterId} ${kg} ${refusal?.code ?? ''}`,
+            );
+            if (refusal !== null && taken === 0)
+              return stage.check(false, `Review is stuck: ${refusal.code}`);
+            if (refusal !== null) break;
+          }
         }
       }),
     totalsOf: (org) =>

@@ -1,4 +1,4 @@
-import { hash } from 'node:crypto';
+import { createCipheriv, hash } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 
 import { createFakeTimers } from '@harvest/scale/testing';
@@ -7,14 +7,15 @@ export const START_MS = Date.parse('2027-01-06T07:00:00Z');
 
 /** Random values that follow from a name alone. */
 export function createDice(name) {
-  let count = 0;
-  const bytes = (length) => {
-    const blocks = Array.from({ length: Math.ceil(length / 32) }, () =>
-      hash('sha256', `${name} ${(count += 1)}`, 'buffer'),
-    );
-    return new Uint8Array(Buffer.concat(blocks).subarray(0, length));
-  };
-  const below = (limit) => Math.floor((Buffer.from(bytes(4)).readUInt32BE() / 2 ** 32) * limit);
+  const stream = createCipheriv('aes-256-ctr', hash('sha256', name, 'buffer'), Buffer.alloc(16));
+  let pool = Buffer.alloc(0);
+  function bytes(length) {
+    if (pool.length < length) pool = stream.update(Buffer.alloc(Math.max(length, 4096)));
+    const taken = new Uint8Array(pool.subarray(0, length));
+    pool = pool.subarray(length);
+    return taken;
+  }
+  const below = (limit) => Math.floor((new Uint32Array(bytes(4).buffer)[0] / 2 ** 32) * limit);
   return {
     bytes,
     below,

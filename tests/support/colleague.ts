@@ -1,14 +1,16 @@
 import { randomUUID } from 'node:crypto';
 
 import { callRoute, MAX_BATCH_BAGS, routes } from '@harvest/domain';
-import type { HttpReply, HttpRequest, Worker } from '@harvest/domain';
+import type { Checkout, HttpReply, HttpRequest, Worker } from '@harvest/domain';
 import { valueOrThrow } from '@harvest/field/testing';
 
 export const DEMO_PASSWORD = 'harvest-demo';
 
-/** Another phone on the demo farm's first instruction of today, which speaks plain HTTP. */
+/** Another phone on one of the demo farm's instructions of today, which speaks plain HTTP. */
 export interface Colleague {
   instructionId: string;
+  accessToken: string;
+  checkout: Checkout;
   workers: Worker[];
   /** The ids of the bags that the server has said that it has. */
   acknowledged: string[];
@@ -26,16 +28,16 @@ export function senderTo(origin: string): (request: HttpRequest) => Promise<Http
   };
 }
 
-/** Signs in as the second supervisor, and checks out. */
-export async function joinAsColleague(origin: string): Promise<Colleague> {
+/** Signs in as the second supervisor, and checks out. Each further place is another phone, on the next instruction. */
+export async function joinAsColleague(origin: string, place = 0): Promise<Colleague> {
   const send = senderTo(origin);
   const credentials = { email: 'supervisor2@demo.example', password: DEMO_PASSWORD };
   const { accessToken } = valueOrThrow(await callRoute(send, routes.login, { body: credentials }));
   const { instructions } = valueOrThrow(
     await callRoute(send, routes.listInstructions, { query: {} }, accessToken),
   );
-  const instructionId = instructions[0]?.id ?? '';
-  const body = { instruction_id: instructionId, device_id: 'colleague' };
+  const instructionId = instructions[place % instructions.length]?.id ?? '';
+  const body = { instruction_id: instructionId, device_id: `colleague-${String(place)}` };
   const { checkout, roster } = valueOrThrow(
     await callRoute(send, routes.checkOut, { body }, accessToken),
   );
@@ -63,6 +65,8 @@ export async function joinAsColleague(origin: string): Promise<Colleague> {
 
   return {
     instructionId,
+    accessToken,
+    checkout,
     workers,
     acknowledged,
     async upload(count) {

@@ -1,17 +1,17 @@
 import { execFile } from 'node:child_process';
 import { once } from 'node:events';
 import { chmodSync, mkdtempSync, rmSync } from 'node:fs';
-import { createServer } from 'node:net';
+import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 
 import { findPostgres } from '../../launcher/programs.js';
 
-async function freePort() {
+async function freePort(): Promise<number> {
   const server = createServer().listen(0, '127.0.0.1');
   await once(server, 'listening');
-  const { port } = server.address();
+  const { port } = server.address() as AddressInfo;
   server.close();
   return port;
 }
@@ -24,8 +24,14 @@ export async function startPostgres() {
   // PostgreSQL refuses to run as root.
   const asUser = process.getuid?.() === 0 ? ['runuser', '-u', 'postgres', '--'] : [];
   chmodSync(folder, 0o777);
-  function run(name, ...args) {
-    const [program, ...rest] = [...asUser, join(findPostgres(), name), '-D', data, ...args];
+  function run(name: string, ...args: string[]): Promise<unknown> {
+    const [program = '', ...rest] = [
+      ...asUser,
+      join(findPostgres() ?? '', name),
+      '-D',
+      data,
+      ...args,
+    ];
     return promisify(execFile)(program, rest, { cwd: folder });
   }
   const options = `-h 127.0.0.1 -p ${port} -k ${folder} -c synchronous_commit=off`;

@@ -61,7 +61,9 @@ export async function openWorkspace(options: WorkspaceOptions): Promise<Workspac
   const days = await openDays(store);
   const user = computed(() => account.value.user);
   const calendar = startCalendar(ports.clock, organisation.timeZone, options.foreground);
-  const undoWindows = createUndoWindows(ports.clock, wakeSync);
+  const undoWindows = createUndoWindows(ports.clock, () => {
+    sync.wakeForBag();
+  });
   const parts = {
     ...options,
     days,

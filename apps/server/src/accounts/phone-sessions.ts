@@ -18,7 +18,8 @@ const refreshClaimsSchema = sessionClaimsSchema.extend({ generation: z.int() });
 
 async function issueTokens(context: Context, caller: Caller, generation: number): Promise<Session> {
   const claims = { orgId: caller.orgId, sid: caller.session.id };
-  const access = { ...claims, sub: caller.id, permissions: caller.permissions };
+  // It goes with every request on prepaid data, so it has no claim that it can do without.
+  const access = { ...claims, permissions: caller.permissions };
   return {
     accessToken: await sign(context, 'at+jwt', access, ACCESS_TOKEN_LIFETIME_MS),
     refreshToken: await sign(context, 'refresh', { ...claims, generation, jti: newToken(context) }),

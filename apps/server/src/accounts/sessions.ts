@@ -1,7 +1,7 @@
 import { DAY_MS, type Organisation, type User } from '@harvest/domain';
 import { z } from 'zod';
 
-import { newId, type Context } from '../context.ts';
+import { newToken, type Context } from '../context.ts';
 import type { SessionRow, UserRow } from '../database/tables.ts';
 
 /** A session ends when it has not been heard from for so long. A phone may lie in a drawer for weeks. */
@@ -27,7 +27,7 @@ export async function startSession(
   place: Pick<SessionRow, 'kind' | 'deviceId'>,
 ): Promise<SessionClaims> {
   const { orgId, id: userId } = user;
-  const id = newId(context);
+  const id = newToken(context) + newToken(context);
   await context.db
     .insertInto('sessions')
     .values({

@@ -1,15 +1,8 @@
-import {
-  createTally,
-  isCounted,
-  MAX_BATCH_BAGS,
-  tallyBag,
-  type KeptBag,
-  type Load,
-} from '@harvest/domain';
+import { createTally, isCounted, tallyBag, type KeptBag, type Load } from '@harvest/domain';
 
 import type { BagRow, Tables } from '../database/tables.ts';
 import { chunks, insertRows } from '../database/writing.ts';
-import { raiseRevision, type Locked } from '../instructions/writing.ts';
+import { revisionFor, ROWS_PER_REVISION, type Locked } from '../instructions/writing.ts';
 import { noteTeams } from './team-totals.ts';
 
 /** A bag to store. `before` is how it is stored now, if it is. */
@@ -19,7 +12,8 @@ export interface BagWrite {
 }
 
 const ADD_TO_TOTALS = `on conflict ("orgId", "instructionId", kind, "subjectId")
-  do update set bags = totals.bags + excluded.bags, grams = totals.grams + excluded.grams`;
+  do update set bags = totals.bags + excluded.bags, grams = totals.grams + excluded.grams
+  returning kind, "teamId"`;
 
 /** A stored bag as the rules take it. */
 export function keptBagOf(row: BagWrite['after']): KeptBag {
@@ -58,15 +52,15 @@ async function keepTotals(locked: Locked, writes: BagWrite[]): Promise<void> {
       ...load,
     }));
   const rows = [...rowsOf('worker', difference.byWorker), ...rowsOf('bin', difference.byBin)];
-  await insertRows(locked, 'totals', rows, ADD_TO_TOTALS);
-  await noteTeams(locked, orgId, { instructionId, teamId: null });
+  const totals = await insertRows(locked, 'totals', rows, ADD_TO_TOTALS);
+  if (totals.some(({ kind, teamId }) => kind === 'worker' && teamId === null))
+    await noteTeams(locked, orgId, { instructionId, teamId: null });
 }
 
 /** The one way in which bags are written, which keeps the feed and the totals true. */
 export async function writeBags(locked: Locked, writes: BagWrite[]): Promise<void> {
-  // A page of the feed ends with a revision, so none may hold more than a phone can fetch.
-  for (const some of chunks(writes, 2 * MAX_BATCH_BAGS)) {
-    const revision = await raiseRevision(locked);
+  for (const some of chunks(writes, ROWS_PER_REVISION)) {
+    const revision = await revisionFor(locked, some.length);
     const created = some.filter(({ before }) => before === undefined);
     await insertRows(
       locked,

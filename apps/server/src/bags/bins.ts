@@ -1,8 +1,8 @@
-import { gramsFromKg, MAX_BATCH_BINS, normaliseCode, type SentBin } from '@harvest/domain';
+import { gramsFromKg, normaliseCode, type SentBin } from '@harvest/domain';
 
 import type { BinRow } from '../database/tables.ts';
 import { chunks, insertRows } from '../database/writing.ts';
-import { raiseRevision, type Locked } from '../instructions/writing.ts';
+import { revisionFor, ROWS_PER_REVISION, type Locked } from '../instructions/writing.ts';
 
 const CLOSE_BIN = `on conflict ("orgId", "instructionId", id) do update
   set status = excluded.status, "closedAtMs" = excluded."closedAtMs", revision = excluded.revision`;
@@ -25,7 +25,7 @@ function rowOf({ instruction }: Locked, openedBy: string, bin: SentBin): Omit<Bi
 /** Stores the bins that are new, and closes those that are now full. Full is one-way. */
 export async function writeBins(locked: Locked, openedBy: string, sent: SentBin[]): Promise<void> {
   const { orgId, id: instructionId } = locked.instruction;
-  for (const some of chunks(sent, MAX_BATCH_BINS)) {
+  for (const some of chunks(sent, ROWS_PER_REVISION)) {
     const rows = some.map((bin) => rowOf(locked, openedBy, bin));
     const stored = await locked.db
       .selectFrom('bins')
@@ -46,7 +46,7 @@ export async function writeBins(locked: Locked, openedBy: string, sent: SentBin[
       news.set(row.id, row);
     }
     if (news.size === 0) continue;
-    const revision = await raiseRevision(locked);
+    const revision = await revisionFor(locked, news.size);
     await insertRows(
       locked,
       'bins',

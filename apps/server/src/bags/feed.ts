@@ -97,6 +97,15 @@ async function bagsIn(
   return rows.map((row) => feedBagToWire(keptBagOf(row), row));
 }
 
+/** Without what a phone has no use for, and would pay for. */
+function briefly(bag: FeedBag): FeedBag {
+  const [place, origin] = [
+    { lat: undefined, lon: undefined, accuracyM: undefined },
+    { instructionId: undefined, supervisorId: undefined, deviceId: undefined },
+  ];
+  return { ...bag, ...place, ...origin };
+}
+
 /** Those that have changed, and those whose fill the page's bags have changed. */
 async function binsIn(
   context: Context,
@@ -105,10 +114,12 @@ async function binsIn(
   bags: FeedBag[],
 ): Promise<Bin[]> {
   const named = new Set(bags.map((bag) => bag.binId));
+  const bins = (await readBins(context, instruction)).filter(
+    ({ id, revision }) => named.has(id) || (revision > from && revision <= to),
+  );
+  if (bins.length === 0) return [];
   const tally = await readTally(context, instruction);
-  return (await readBins(context, instruction))
-    .filter(({ id, revision }) => named.has(id) || (revision > from && revision <= to))
-    .map((bin) => presentBin(bin, tally));
+  return bins.map((bin) => presentBin(bin, tally));
 }
 
 /**
@@ -127,8 +138,9 @@ export function serveFeed(api: PhoneApi, context: Context): void {
         return { bags: [], bins: [], cursor: query.cursor, more: false, detailsVersion };
       }
       const span = { from, to: await pageEnd(context, instruction, from) };
-      const bags = await bagsIn(context, instruction, span);
-      const bins = await binsIn(context, instruction, span, bags);
+      const whole = await bagsIn(context, instruction, span);
+      const bags = query.brief ? whole.map(briefly) : whole;
+      const bins = await binsIn(context, instruction, span, query.brief ? [] : whole);
       const marks = await readMarks(
         marksOf(context, instruction).where('revision', '>', from).where('revision', '<=', span.to),
       );

@@ -1,19 +1,25 @@
 import type { Context } from '../context.ts';
 import type { BagRow } from '../database/tables.ts';
+import { isAmong } from '../database/writing.ts';
 
 /** The stored bags with these ids, and all that corrections link to them, by id. */
 export async function readLineages(
-  { db }: Context,
+  context: Context,
   orgId: string,
   ids: string[],
 ): Promise<Map<string, BagRow>> {
-  const bags = db.selectFrom('bags').where('orgId', '=', orgId).selectAll();
+  const bags = context.db.selectFrom('bags').where('orgId', '=', orgId).selectAll();
   const found = new Map<string, BagRow>();
   const asked = new Set<string>();
   let wanted = ids;
   while (wanted.length > 0) {
-    const replacing = bags.where('replaces', 'is not', null).where('replaces', 'in', wanted);
-    const rows = await bags.where('id', 'in', wanted).unionAll(replacing).execute();
+    const replacing = bags
+      .where('replaces', 'is not', null)
+      .where(isAmong(context, 'replaces', wanted));
+    const rows = await bags
+      .where(isAmong(context, 'id', wanted))
+      .unionAll(replacing)
+      .execute();
     for (const id of wanted) asked.add(id);
     for (const row of rows) found.set(row.id, row);
     wanted = rows

@@ -6,7 +6,7 @@ import type { Admission, Bag, Circumstances, SentBag } from '@harvest/domain';
 import { findCheckout, lockCheckout } from '../checkouts/checkouts.ts';
 import type { Context } from '../context.ts';
 import type { BagRow, CheckoutRow, ConflictRow } from '../database/tables.ts';
-import { insertRows } from '../database/writing.ts';
+import { insertRows, isAmong } from '../database/writing.ts';
 import { notPermitted, type PhoneApi } from '../http/phone-api.ts';
 import type { Locked } from '../instructions/writing.ts';
 import { orNotFound, Problem } from '../problem.ts';
@@ -18,21 +18,14 @@ import { readLineages } from './lineages.ts';
 /** Who sends a batch, as far as the rules care. */
 export type Sender = Pick<Circumstances, 'permissions' | 'heldFor'>;
 
-async function readWorkers(
-  { db, instruction }: Locked,
-  sent: SentBag[],
-): Promise<Circumstances['workers']> {
-  const rows = await db
+async function readWorkers(locked: Locked, sent: SentBag[]): Promise<Circumstances['workers']> {
+  const rows = await locked.db
     .selectFrom('workers')
     .leftJoin('workers as owner', (join) =>
       join.onRef('owner.orgId', '=', 'workers.orgId').onRef('owner.id', '=', 'workers.mergedInto'),
     )
-    .where('workers.orgId', '=', instruction.orgId)
-    .where(
-      'workers.id',
-      'in',
-      sent.map((bag) => bag.workerId),
-    )
+    .where('workers.orgId', '=', locked.instruction.orgId)
+    .where(isAmong(locked, 'workers.id', [...new Set(sent.map((bag) => bag.workerId))]))
     .select(['workers.id', 'workers.active', 'owner.active as ownerActive'])
     .execute();
   // A merged spare tag is as active as its worker.

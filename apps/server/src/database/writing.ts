@@ -1,4 +1,4 @@
-import { CompiledQuery } from 'kysely';
+import { CompiledQuery, sql, type RawBuilder } from 'kysely';
 import pg from 'pg';
 
 import type { Context } from '../context.ts';
@@ -33,27 +33,47 @@ export async function transact<Value>(
   }
 }
 
+/** The condition that a column has one of these texts, as one statement however many they are. */
+export function isAmong(
+  { dialect }: Context,
+  column: string,
+  texts: string[],
+): RawBuilder<boolean> {
+  return dialect === 'postgres'
+    ? sql`${sql.ref(column)} = any(${texts})`
+    : sql`${sql.ref(column)} in (select value from json_each(${JSON.stringify(texts)}))`;
+}
+
 /**
  * Inserts any number of rows that have the same columns. The statement is written out here, because
- * Kysely takes longer to build it than SQLite takes to run it.
+ * Kysely takes longer to build it than the database takes to run it. `tail` may return some columns.
  */
 export async function insertRows<Table extends keyof Tables>(
   { db, dialect }: Context,
   table: Table,
   rows: readonly Tables[Table][],
-  onConflict = '',
-): Promise<void> {
-  const [first] = rows;
-  if (first === undefined) return;
-  const columns = Object.keys(first) as (keyof Tables[Table] & string)[];
+  tail = '',
+): Promise<Partial<Tables[Table]>[]> {
+  const columns = Object.keys(rows[0] ?? {}) as (keyof Tables[Table] & string)[];
+  const names = `"${columns.join('","')}"`;
+  const returned: Partial<Tables[Table]>[] = [];
   for (const some of chunks(rows)) {
-    const values: unknown[] = [];
-    const mark = (value: unknown): string => {
-      const place = values.push(value);
-      return dialect === 'postgres' ? `$${String(place)}` : '?';
-    };
-    const tuples = some.map((row) => `(${columns.map((column) => mark(row[column])).join()})`);
-    const sql = `insert into "${table}" ("${columns.join('","')}") values ${tuples.join()} ${onConflict}`;
-    await db.executeQuery(CompiledQuery.raw(sql, values));
+    // PostgreSQL takes one long parameter far quicker than a thousand short ones.
+    const [source, parameters] =
+      dialect === 'postgres'
+        ? [
+            `select ${names} from json_populate_recordset(null::"${table}", $1)`,
+            [JSON.stringify(some)],
+          ]
+        : [
+            `values ${some.map(() => `(?${',?'.repeat(columns.length - 1)})`).join()}`,
+            some.flatMap((row) => columns.map((column) => row[column])),
+          ];
+    const insert = CompiledQuery.raw(
+      `insert into "${table}" (${names}) ${source} ${tail}`,
+      parameters,
+    );
+    returned.push(...(await db.executeQuery<Partial<Tables[Table]>>(insert)).rows);
   }
+  return returned;
 }

@@ -14,7 +14,12 @@ export const NO_RATE = { hourlyCents: null, perKgCents: null };
 /** A transaction that has one instruction to itself. */
 export interface Locked extends Context {
   instruction: InstructionRow;
+  /** How many more rows the revision that this transaction has started can take. */
+  roomInRevision?: number;
 }
+
+/** A page of the feed ends with a revision, so none may hold more than a phone can fetch. */
+export const ROWS_PER_REVISION = 100;
 
 /**
  * Runs work that writes to an instruction, or to anything of it, under the lock of its row. So its
@@ -64,7 +69,17 @@ export async function raiseRevision(
   return changes.revision;
 }
 
-/** The same for a change that phones must fetch the instruction's details to see. */
+/** The revision for so many rows that are about to be written: this transaction's own, while it has room. */
+export async function revisionFor(locked: Locked, rows: number): Promise<number> {
+  if ((locked.roomInRevision ?? 0) < rows) {
+    await raiseRevision(locked);
+    locked.roomInRevision = ROWS_PER_REVISION;
+  }
+  locked.roomInRevision = (locked.roomInRevision ?? 0) - rows;
+  return locked.instruction.revision;
+}
+
+/** Starts the next revision for a change that phones must fetch the instruction's details to see. */
 export async function changeDetails(
   locked: Locked,
   fields: Partial<InstructionRow>,

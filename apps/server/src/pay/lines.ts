@@ -91,7 +91,7 @@ export async function adjustmentsOf(payroll: Payroll, payDate: PayDate): Promise
 }
 
 /** Keeps the lines of a period that is being closed. */
-export function freezeLines(payroll: Payroll, { to }: Period, lines: Line[]): Promise<void> {
+export async function freezeLines(payroll: Payroll, { to }: Period, lines: Line[]): Promise<void> {
   const rows = lines.map(({ wage, working, isAdjustment, ...line }) => ({
     ...line,
     ...wage,
@@ -99,5 +99,5 @@ export function freezeLines(payroll: Payroll, { to }: Period, lines: Line[]): Pr
     sheetDate: isAdjustment ? to : line.date,
     working: JSON.stringify(working),
   }));
-  return insertRows(payroll, 'payLines', rows);
+  await insertRows(payroll, 'payLines', rows);
 }

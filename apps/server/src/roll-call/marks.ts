@@ -1,10 +1,15 @@
-import { MAX_BATCH_MARKS, type KeptMark, type Mark, type MarkResult } from '@harvest/domain';
+import type { KeptMark, Mark, MarkResult } from '@harvest/domain';
 import { sql, type SelectQueryBuilder } from 'kysely';
 
 import type { Context } from '../context.ts';
 import type { MarkRow, Tables } from '../database/tables.ts';
 import { chunks, insertRows } from '../database/writing.ts';
-import { raiseRevision, type InstructionKey, type Locked } from '../instructions/writing.ts';
+import {
+  revisionFor,
+  ROWS_PER_REVISION,
+  type InstructionKey,
+  type Locked,
+} from '../instructions/writing.ts';
 
 export type Marks = SelectQueryBuilder<Tables, 'marks', object>;
 export type SignedMark = KeptMark & Pick<MarkRow, 'markedBy'>;
@@ -44,7 +49,7 @@ export async function writeMarks(
 ): Promise<MarkResult[]> {
   const { orgId, id: instructionId } = locked.instruction;
   const results: MarkResult[] = [];
-  for (const some of chunks(marks, MAX_BATCH_MARKS)) {
+  for (const some of chunks(marks, ROWS_PER_REVISION)) {
     const ids = some.map(({ id }) => id);
     const stored = await marksOf(locked, locked.instruction)
       .where('id', 'in', ids)
@@ -54,7 +59,7 @@ export async function writeMarks(
     results.push(...ids.map((id) => ({ id, status: statuses.get(id) ?? signature.status })));
     const fresh = some.filter(({ id }) => !statuses.has(id));
     if (fresh.length === 0) continue;
-    const place = { orgId, instructionId, revision: await raiseRevision(locked) };
+    const place = { orgId, instructionId, revision: await revisionFor(locked, fresh.length) };
     const rows = fresh.map((mark) => ({
       ...mark,
       ...place,

@@ -1,4 +1,4 @@
-import { MAX_BATCH_MARKS, namedOf, sortByWorkerNumber } from '@harvest/domain';
+import { namedOf, sortByWorkerNumber } from '@harvest/domain';
 import type { RouteInput, RouteReply } from '@harvest/domain';
 import { officeRoutes, type Attendee, type OfficeRoutes } from '@harvest/domain/office';
 
@@ -8,7 +8,12 @@ import type { InstructionRow } from '../database/tables.ts';
 import { chunks } from '../database/writing.ts';
 import type { OfficeApi } from '../http/office-api.ts';
 import { getInstruction, instructionsOn } from '../instructions/reading.ts';
-import { lockInstruction, raiseRevision, type Locked } from '../instructions/writing.ts';
+import {
+  lockInstruction,
+  revisionFor,
+  ROWS_PER_REVISION,
+  type Locked,
+} from '../instructions/writing.ts';
 import { orNotFound, Problem } from '../problem.ts';
 import { audit, listNames } from '../review/audit.ts';
 import { readPeople, readUserNames } from '../workers/worker-rows.ts';
@@ -87,10 +92,13 @@ async function decideMarks(
   const { orgId, id: instructionId } = locked.instruction;
   const people = await readPeople(locked, orgId);
   const names = new Set<string>();
-  for (const ids of chunks([...new Set(markIds)], MAX_BATCH_MARKS)) {
+  for (const ids of chunks([...new Set(markIds)], ROWS_PER_REVISION)) {
     const decided = await locked.db
       .updateTable('marks')
-      .set({ status: accept ? 'counted' : 'dismissed', revision: await raiseRevision(locked) })
+      .set({
+        status: accept ? 'counted' : 'dismissed',
+        revision: await revisionFor(locked, ids.length),
+      })
       .where((where) => where.and({ orgId, instructionId, status: 'held' as const }))
       .where('id', 'in', ids)
       .returning('workerId')

@@ -139,10 +139,10 @@ export const sentBagSchema = z.object({
 const bagStatusSchema = z.enum(['counted', 'held', 'dismissed']);
 
 export const feedBagSchema = sentBagSchema.extend({
-  instructionId: z.string(),
+  instructionId: z.string().optional(),
   checkoutId: z.string().nullable().describe('Null for a bag that was made in the office.'),
-  supervisorId: z.string(),
-  deviceId: z.string().nullable(),
+  supervisorId: z.string().optional(),
+  deviceId: z.string().nullable().optional(),
   deleted: z.boolean(),
   status: bagStatusSchema,
   reason: z.string().optional(),

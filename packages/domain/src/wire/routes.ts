@@ -157,7 +157,15 @@ export const routes = {
     summary: 'Gives the bags and bins that changed since the cursor.',
     access: 'harvest.view',
     params: byId,
-    query: z.object({ cursor: z.string().optional() }),
+    query: z.object({
+      cursor: z.string().optional(),
+      brief: z
+        .literal('1')
+        .optional()
+        .describe(
+          "Leaves out each bag's instruction, supervisor, device and position, and bins of which only the fill has changed.",
+        ),
+    }),
     reply: z.union([feedPageSchema, z.object({ reset: z.literal(true) })]),
     problems: ['not_found'],
   },

@@ -19,6 +19,13 @@ export interface Positions {
   soon: () => Promise<Position>;
 }
 
+/** To a tenth of a metre, and the accuracy to a metre. Further digits are noise that would cost data. */
+function rounded({ lat, lon, accuracyM }: Position): Position {
+  const to = (decimals: number, value: number | null): number | null =>
+    value && Number(value.toFixed(decimals));
+  return { lat: to(6, lat), lon: to(6, lon), accuracyM: to(0, accuracyM) };
+}
+
 /** Keeps the latest fix while something watches. */
 export function createPositions({ clock, locator }: Pick<Ports, 'clock' | 'locator'>): Positions {
   const access = signal<LocationAccess>('unknown');
@@ -29,7 +36,7 @@ export function createPositions({ clock, locator }: Pick<Ports, 'clock' | 'locat
     if (latest === null || Math.abs(clock.nowMs() - latest.takenAtMs) > MAX_FIX_AGE_MS) {
       return NO_POSITION;
     }
-    return possiblePosition(latest);
+    return rounded(possiblePosition(latest));
   }
 
   function takeFix(fix: Fix): void {

@@ -2,6 +2,7 @@ import {
   accept,
   bagFromWire,
   markFromWire,
+  possiblePosition,
   refuse,
   type ApiResult,
   type Details,
@@ -28,6 +29,7 @@ function mergeBag(day: Day, row: FeedBag): LocalBag {
   return {
     ...local,
     ...pulled,
+    ...possiblePosition(local),
     checkoutId: row.checkoutId,
     status: row.status,
     reason: row.reason ?? null,
@@ -104,7 +106,10 @@ export async function pullFeed(
 ): Promise<ApiResult<void>> {
   for (;;) {
     const cursor = day.state.value.cursor ?? undefined;
-    const reply = await context.call('pullBags', { params: { id: day.id }, query: { cursor } });
+    const reply = await context.call('pullBags', {
+      params: { id: day.id },
+      query: { cursor, brief: '1' },
+    });
     if (!reply.ok) return reply;
     const page = reply.value;
     if ('reset' in page) {

@@ -30,7 +30,7 @@ export async function checkPastDay(
     if (context.serverTimeMs() - (past.syncedAtMs ?? 0) > KEEP_VIEWED_MS) await days.prune(id);
     return accept(null);
   }
-  const query = { cursor: past.cursor ?? undefined };
+  const query = { cursor: past.cursor ?? undefined, brief: '1' } as const;
   const reply = await call('pullBags', { params: { id }, query });
   if (!reply.ok && reply.code !== 'not_found') return reply;
   // A cursor that the server knows proves that it has everything up to it, the hand-in included.

@@ -8,8 +8,10 @@ import { repeat } from '../repeat.ts';
 import { createRetryLoop } from './retry-loop.ts';
 import { createRounds, type RoundsContext } from './rounds.ts';
 
-/** With a round trip on top, the ranking is never more than 30 s old. */
-const POLL_INTERVAL_MS = 25_000;
+/** With an upload and a round trip on top, the ranking is never more than 30 s old. */
+const POLL_INTERVAL_MS = 27_000;
+/** The line is busy once so many bags have come in so long. */
+const BUSY_LINE = { bags: 6, withinMs: 10 * 60_000 };
 const PROBE_INTERVAL_MS = 30_000;
 
 export type SyncFailure = ApiFailure | 'storage_failed';
@@ -26,6 +28,8 @@ export interface Sync {
   status: ReadonlySignal<SyncStatus>;
   /** Says that there may be something to send. It does not cut a backoff short. */
   wake: () => void;
+  /** The same for a new bag. A request costs more than several bags, so a busy line's go with the next poll. */
+  wakeForBag: () => void;
   /** Uploads, and pulls the day on screen, whatever the backoff. Resolves when it has tried. */
   retryNow: () => Promise<void>;
   /** Keeps a day as fresh as it can be, until the returned function is called. */
@@ -49,6 +53,7 @@ export function startSync(options: SyncOptions): Sync {
   const rounds = createRounds(options);
   // An upload's answer that landed during a pull would look like a bag that the feed lacks.
   const inTurn = createTurns();
+  let recentBagsMs: number[] = [];
 
   const loop = createRetryLoop(clock, async () => {
     status.value = { ...status.value, busy: true };
@@ -78,7 +83,9 @@ export function startSync(options: SyncOptions): Sync {
 
   const stops = [
     foreground.subscribe((isForeground) => {
+      // Timers may stand still in the background, so what waits for the next poll goes now.
       if (isForeground) void retryNow();
+      else loop.wake();
     }),
     ports.surroundings.watchNetwork((connected) => {
       pullActiveSoon();
@@ -101,6 +108,13 @@ export function startSync(options: SyncOptions): Sync {
     retryNow,
     wake: () => {
       loop.wake();
+    },
+    wakeForBag() {
+      const nowMs = clock.elapsedMs();
+      recentBagsMs = [...recentBagsMs.slice(-BUSY_LINE.bags), nowMs].filter(
+        (atMs) => nowMs - atMs < BUSY_LINE.withinMs,
+      );
+      if (recentBagsMs.length <= BUSY_LINE.bags || !foreground.value) loop.wake();
     },
     watch(day) {
       rounds.pullSoon(day);

@@ -196,12 +196,23 @@ export function createUpload(context: SyncContext): Upload {
     return failures[0] ?? null;
   }
 
+  /** A link that broke after it had carried something is tried again at once, and not backed off from. */
+  async function sendDue(day: Day, dueNow: () => Batch[]): Promise<ApiResult<boolean>> {
+    const sizeOf = (batches: Batch[]): number =>
+      batches.flatMap(({ bags, bins, marks }) => [...bags, ...bins, ...marks]).length;
+    for (let due = dueNow(); ;) {
+      const failure = await sendAll(day, due);
+      if (failure === null) return accept(due.length > 0);
+      const left = dueNow();
+      if (failure !== 'no_connection' || sizeOf(left) >= sizeOf(due)) return refuse(failure);
+      due = left;
+    }
+  }
+
   return async (day) => {
-    const ofBags = bagBatches(context, day);
-    const bagFailure = await sendAll(day, ofBags);
-    if (bagFailure !== null) return refuse(bagFailure);
-    const others = otherBatches(day);
-    const failure = await sendAll(day, others);
-    return failure === null ? accept(ofBags.length + others.length > 0) : refuse(failure);
+    const bags = await sendDue(day, () => bagBatches(context, day));
+    if (!bags.ok) return bags;
+    const others = await sendDue(day, () => otherBatches(day));
+    return others.ok ? accept(bags.value || others.value) : others;
   };
 }
