@@ -73,17 +73,18 @@ export function bagToWire(bag: Bag, deleted: boolean): SentBag & Position & { de
   return {
     id: bag.id,
     workerId: bag.workerId,
+    // What seldom changes from one bag to the next stands together, so that gzip takes it as one piece.
     binId: bag.binId,
-    weightKg: kgFromGrams(bag.weightGrams),
     source: bag.source,
     identifiedBy: bag.identifiedBy,
+    ...(bag.tareGrams !== 0 && { tareKg: kgFromGrams(bag.tareGrams) }),
+    ...(bag.scaleName !== null && { scaleName: bag.scaleName }),
+    deleted,
     recordedAt: new Date(bag.recordedAtMs).toISOString(),
+    weightKg: kgFromGrams(bag.weightGrams),
     lat: bag.lat,
     lon: bag.lon,
     accuracyM: bag.accuracyM,
-    deleted,
-    ...(bag.tareGrams !== 0 && { tareKg: kgFromGrams(bag.tareGrams) }),
-    ...(bag.scaleName !== null && { scaleName: bag.scaleName }),
     ...(bag.replaces !== null && { replaces: bag.replaces }),
   };
 }

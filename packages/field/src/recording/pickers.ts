@@ -2,7 +2,7 @@ import { normaliseCode, type Bag, type Worker } from '@harvest/domain';
 import { batch, computed, signal, type ReadonlySignal } from '@preact/signals-core';
 
 import type { Roster } from '../day/roster.ts';
-import { randomId } from '../ids.ts';
+import { createIdMaker } from '../ids.ts';
 import type { Ports } from '../ports.ts';
 
 /** Hands-free, a tag names the next bag for so long after it was last seen. */
@@ -81,12 +81,14 @@ export function createPickers(
     else show(null);
   }
 
+  const newBagId = createIdMaker(ports);
+
   function lookUp(roster: Roster, identifiedBy: Bag['identifiedBy'], code: string): Picker {
     const worker = roster.find(identifiedBy, code);
     if (worker === undefined) return { kind: 'not_found', code: code.trim() };
     if (!worker.active) return { kind: 'inactive', worker };
     const same = workersOf(current.value).find((known) => known.worker.id === worker.id);
-    return { kind: 'worker', worker, identifiedBy, bagId: same?.bagId ?? randomId(ports) };
+    return { kind: 'worker', worker, identifiedBy, bagId: same?.bagId ?? newBagId() };
   }
 
   /** Notes the sighting, and says whether the tag had been out of view. */

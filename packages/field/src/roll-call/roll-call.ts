@@ -4,7 +4,7 @@ import { computed, type ReadonlySignal } from '@preact/signals-core';
 
 import type { Day } from '../day/day.ts';
 import { unsentMark } from '../day/mark-state.ts';
-import { randomId } from '../ids.ts';
+import { createIdMaker } from '../ids.ts';
 import type { Ports } from '../ports.ts';
 import { tryChange } from '../writing.ts';
 
@@ -85,6 +85,7 @@ function viewOf(day: Day): RollCallView {
 /** The roll call of one workspace. */
 export function createRollCall(options: RollCallOptions): RollCall {
   const { ports, activeDay, user } = options;
+  const newMarkId = createIdMaker(ports);
 
   async function write(decide: (day: Day) => (Marking & Pick<Mark, 'workerId'>)[]): Marked {
     const day = activeDay.value;
@@ -104,7 +105,7 @@ export function createRollCall(options: RollCallOptions): RollCall {
       );
       const made = decide(day).map((said) => ({
         ...said,
-        id: randomId(ports),
+        id: newMarkId(),
         checkoutId,
         markedAtMs,
       }));

@@ -6,7 +6,7 @@ import type { Clock } from '../ports.ts';
 export const REQUEST_TIMEOUT_MS = 15_000;
 
 /** Below this, gzip saves less than its own header costs. */
-const GZIP_FROM_LENGTH = 400;
+const GZIP_FROM_LENGTH = 250;
 
 export type Fetch = (url: string, init: RequestInit) => Promise<Pick<Response, 'status' | 'text'>>;
 
