@@ -18,10 +18,12 @@ const IN_THE_MANUAL = [
   'hands-free',
   'scale-confirm',
   'pace',
+  'roll-call',
   'hand-in',
   'office-yesterday',
   'office-import-preview',
   'office-review',
+  'office-pay-closed',
 ];
 const [everyScreenTo, language = 'en'] = process.argv.slice(2);
 const target = everyScreenTo ?? fileURLToPath(new URL('../../docs/pictures', import.meta.url));

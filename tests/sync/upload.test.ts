@@ -241,3 +241,31 @@ test("a revoked phone's bags reach the office in a file, and do not double when 
   await world.advance(30_000);
   expect([waiting(phone), (await world.serverView(phone)).totals.kg]).toEqual([[], 22.4]);
 });
+
+test("a busy line's bags share requests, and none waits longer than its undo and a poll", async () => {
+  const world = await createWorld();
+  const phone = await world.phoneAtScale();
+  for (let bag = 0; bag < 60; bag += 1) {
+    await typeBags(phone, 1);
+    await world.advance(5000);
+    expect(phone.app.queue.count.value).toBeLessThanOrEqual(8);
+  }
+  await world.advance(37_000);
+  expect([phone.app.queue.count.value, phone.uploads().length < 20]).toEqual([0, true]);
+});
+
+test('a link that breaks after carrying some batches is tried again at once, with the rest only', async () => {
+  const world = await createWorld();
+  const phone = await world.phoneAtScale();
+  phone.link.hasSignal = false;
+  await typeBags(phone, 150);
+  await world.advance(11_000);
+  Object.assign(phone.link, { hasSignal: true, requests: [] });
+  phone.link.carry = (request) =>
+    phone.uploads().indexOf(request) === 1
+      ? Promise.reject(new TypeError('Reset'))
+      : request.deliver();
+  phone.hardware.reportNetwork(true);
+  await world.advance(100);
+  expect([phone.app.queue.count.value, phone.uploads().length]).toEqual([0, 4]);
+});

@@ -1,5 +1,8 @@
+import { addDays, proveBags } from '@harvest/domain';
 import { expect } from '@playwright/test';
 
+import { senderTo } from '../../support/colleague.ts';
+import { PASSWORD, SECOND_SUPERVISOR, SUPERVISOR } from './farm.ts';
 import { pickAMorning } from './tour.ts';
 
 const MENU = [
@@ -9,6 +12,7 @@ const MENU = [
   'Bins',
   'Review',
   'Reports',
+  'Pay',
   'Audit trail',
   'Phones',
   'Accounts',
@@ -75,6 +79,32 @@ async function watching(office, visit) {
   }
 }
 
+async function paying(office, farm, visit) {
+  const { page } = office;
+  const daysAgo = (days) => addDays(farm.instruction.date, -days);
+  await page.goto(`${farm.origin}/office/pay?from=${daysAgo(7)}&to=${daysAgo(1)}`);
+  await office.click('Close the pay sheet');
+  await visit('pay-closing', office.dialog);
+  await office.submit();
+  await visit('pay-closed', office.text('Closed sheets'));
+  await page.getByRole('table').getByRole('link').first().click();
+  await visit('pay-worker', office.text('By day, in rand'));
+  await page.getByRole('table').getByRole('link').first().click();
+  await office.named('tab', 'Hours').click();
+  await visit('instruction-hours', office.named('columnheader', 'Marked by'));
+  await office.act('0001', 'Correct hours');
+  await visit('correct-hours', office.dialog);
+  await office.submit({ 'Left at': '17:30', Reason: 'Loaded the lorry' });
+  await office.go('Pay');
+  await visit('pay-adjusted', office.named('columnheader', 'Of which adjustments'));
+  await office.named('link', 'Rates').click();
+  await visit('rates', office.named('columnheader', 'Rate'));
+  await office.act(farm.instruction.blockName, 'Set rate');
+  await office.named('radio', 'The hour, with a bonus above the target').check();
+  await visit('set-rate', office.dialog);
+  await office.click('Close');
+}
+
 async function dialogs(office, visit) {
   async function lookInto(name) {
     await visit(name, office.dialog);
@@ -122,6 +152,42 @@ async function puttingRight(office, visit) {
   await visit('import-preview', office.text('To put right first'));
 }
 
+/** On the day's last instruction: two supervisors differ on a worker, and one marks again after hand-in. */
+async function disagreeOnRollCall(farm) {
+  const send = senderTo(farm.origin);
+  const post = (method, path, accessToken, body) =>
+    send({ method, path, accessToken, json: JSON.stringify(body) }).then(({ text }) =>
+      JSON.parse(text),
+    );
+  const { id: instruction_id } = (await farm.get('/instructions')).instructions.at(-1);
+  for (const [email, present] of [
+    [SUPERVISOR, false],
+    [SECOND_SUPERVISOR, true],
+  ]) {
+    const { accessToken } = await post('POST', '/auth/login', null, { email, password: PASSWORD });
+    const { checkout, roster } = await post('POST', '/checkouts', accessToken, {
+      instruction_id,
+      device_id: email,
+    });
+    const mark = (workerId, fields) => {
+      const marks = [
+        {
+          id: crypto.randomUUID(),
+          workerId,
+          present,
+          markedAt: new Date().toISOString(),
+          ...fields,
+        },
+      ];
+      return post('PUT', '/bags/batch', accessToken, { checkoutId: checkout.id, bags: [], marks });
+    };
+    await mark(roster.find(({ teamId }) => teamId !== null).id);
+    if (email === SUPERVISOR) continue;
+    await post('POST', `/checkouts/${checkout.id}/hand-in`, accessToken, proveBags([]));
+    await mark(null, { endTime: '14:00' });
+  }
+}
+
 /** Calls `look(name, page)` at every page and dialog of a farm that is picking. */
 export async function tourOffice(office, farm, look) {
   const visit = visiting(office, look);
@@ -131,8 +197,10 @@ export async function tourOffice(office, farm, look) {
     { workerId, weightKg: 64 },
     { workerId, weightKg: 12.5, source: 'manual' },
   ]);
+  await disagreeOnRollCall(farm);
   await office.signIn('admin@demo.example');
   await watching(office, visit);
   await dialogs(office, visit);
+  await paying(office, farm, visit);
   await puttingRight(office, visit);
 }

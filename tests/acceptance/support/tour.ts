@@ -13,7 +13,8 @@ export async function pickAMorning(farm) {
     status: 'full',
     openedAt: new Date().toISOString(),
   };
-  const bags = farm.pickers.flatMap(({ id }, place) =>
+  // The last of them stays away.
+  const bags = farm.pickers.slice(0, -1).flatMap(({ id }, place) =>
     Array.from({ length: 14 + ((place * 7) % 19) }, (_, index) => ({
       workerId: id,
       weightKg: 11 + ((place + index) % 40) / 10,
@@ -125,6 +126,31 @@ async function recording(phone, farm, visit) {
   await phone.toggle('Hands-free').click();
 }
 
+async function callingTheRoll(phone, farm, visit) {
+  const [first] = farm.pickers;
+  const choose = async ({ name, workerNumber }) => {
+    await phone.field('Search by name or number').fill(workerNumber);
+    await phone.page.getByRole('button', { name }).click();
+    await expect(phone.button('Came late')).toBeVisible();
+  };
+  await phone.openTab('Roll call');
+  await visit('roll-call-new', phone.button('Everybody is present'));
+  await phone.tap('Everybody is present');
+  await choose(farm.pickers.at(-1));
+  await visit('roll-call-worker', phone.button('Absent'));
+  await phone.tap('Absent');
+  await choose(first);
+  await phone.tap('Came late');
+  await phone.tap('−{minutes} min', { minutes: 15 });
+  await visit('roll-call-time', phone.page.getByRole('timer'));
+  await phone.page.getByRole('dialog').getByRole('button').last().click();
+  await phone.tap('Clear the search');
+  await visit('roll-call', phone.button('Rain'));
+  await phone.tap('Rain');
+  await visit('roll-call-rain', phone.page.getByRole('timer'));
+  await phone.tap('Close');
+}
+
 async function endingTheDay(phone, farm, visit) {
   await phone.openTab('Bags');
   await visit('bags', phone.field('Search by name or number'));
@@ -145,7 +171,7 @@ async function endingTheDay(phone, farm, visit) {
   );
   await phone.openTab('Hand in');
   await visit('hand-in-blocked', phone.page.getByText(phone.say('Hand-in needs signal.')));
-  await phone.waiting(3).click();
+  await phone.waiting(4).click();
   await visit('queue', phone.text('Pending').first());
   await phone.setSignal(true);
   await visit('queue-empty', phone.text('Nothing is waiting'));
@@ -200,6 +226,7 @@ export async function tour(phone, farm, locale, look) {
   await signingIn(phone, visit);
   await settingUp(phone, farm, visit);
   await recording(phone, farm, visit);
+  await callingTheRoll(phone, farm, visit);
   await endingTheDay(phone, farm, visit);
   await otherWaysIn(phone, farm, visit, locale);
 }

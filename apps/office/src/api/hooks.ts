@@ -22,15 +22,22 @@ export function useMay(permission: Permission): boolean {
   return may(useWho().user, permission);
 }
 
-/** Reads a route. `live` keeps it fresh, and `paged` keeps the last page up while the next one comes. */
+/** Whether wages are to be shown: the farm works them out, and this user may see them. */
+export function useSeesPay(): boolean {
+  const { usesPay, user } = useWho();
+  return usesPay && may(user, 'harvest.pay');
+}
+
+/** Reads a route. `live` keeps it fresh, and `paged` keeps the last page up while the next one comes. `off` reads nothing. */
 export function useRead<Route extends OfficeRoute>(
   route: Route,
   input: RouteInput<Route>,
-  mode?: 'live' | 'paged',
+  mode?: 'live' | 'paged' | 'off',
 ): UseQueryResult<RouteReply<Route>> {
   return useQuery({
     queryKey: [route.path, input],
     queryFn: () => call(route, input),
+    enabled: mode !== 'off',
     refetchInterval: mode === 'live' && LIVE_INTERVAL_MS,
     placeholderData: mode === 'paged' ? keepPreviousData : undefined,
   });

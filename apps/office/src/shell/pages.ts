@@ -3,6 +3,7 @@ import { officeRoutes } from '@harvest/domain/office';
 import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import {
+  Banknote,
   Calendar,
   FileText,
   History,
@@ -39,6 +40,7 @@ const PAGES: MenuPage[] = [
   { path: '/bins', label: msg`Bins`, icon: Package, reads: officeRoutes.findBins },
   { path: '/review', label: msg`Review`, icon: Inbox, reads: officeRoutes.listMatters },
   { path: '/reports', label: msg`Reports`, icon: FileText, reads: officeRoutes.getReport },
+  { path: '/pay', label: msg`Pay`, icon: Banknote, reads: officeRoutes.getPaySheet },
   { path: '/audit', label: msg`Audit trail`, icon: History, reads: officeRoutes.listAudit },
   { path: '/phones', label: msg`Phones`, icon: Smartphone, reads: officeRoutes.listPhones },
   { path: '/accounts', label: msg`Accounts`, icon: Settings, reads: officeRoutes.listAccounts },

@@ -20,7 +20,7 @@ export function RestoreNotice(): ReactNode {
   return (
     <Box mb="md">
       <Notice tone="waiting">
-        {t`The database was restored to ${moment}. Phones bring their own bags back. Whatever the office did after that must be done again: decisions in Review, corrections, paper bags, workers, instructions, accounts and revoked phones.`}
+        {t`The database was restored to ${moment}. Phones bring their own bags back. Whatever the office did after that must be done again: decisions in Review, corrections, paper bags, rates, closed pay sheets, workers, instructions, accounts and revoked phones.`}
         {isAdministrator && (
           <Button
             display="block"

@@ -46,7 +46,7 @@ const PAGES = [
     async () => (await import('../features/instructions/instruction-page.tsx')).InstructionPage,
   ),
   page(
-    'instructions/:instructionId/bins/:id',
+    'bins/:instructionId/:id',
     async () => (await import('../features/bins/bin-pages.tsx')).BinPage,
   ),
   page('workers', async () => (await import('../features/workers/workers-page.tsx')).WorkersPage),
@@ -60,6 +60,12 @@ const PAGES = [
   page('review', async () => (await import('../features/review/review-page.tsx')).ReviewPage),
   page('audit', async () => (await import('../features/review/audit-page.tsx')).AuditPage),
   page('reports', async () => (await import('../features/reports/reports-page.tsx')).ReportsPage),
+  page('pay', async () => (await import('../features/pay/pay-page.tsx')).PayPage),
+  page('pay/rates', async () => (await import('../features/pay/rates-page.tsx')).RatesPage),
+  page(
+    'pay/workers/:id',
+    async () => (await import('../features/pay/worker-pay-page.tsx')).WorkerPayPage,
+  ),
   page('phones', async () => (await import('../features/people/phones-page.tsx')).PhonesPage),
   page('accounts', async () => (await import('../features/people/accounts-page.tsx')).AccountsPage),
 ];

@@ -1,5 +1,5 @@
 import { addDays } from '@harvest/domain';
-import { officeDateSchema } from '@harvest/domain/office';
+import { officeDateSchema, type Period } from '@harvest/domain/office';
 import { useLingui } from '@lingui/react/macro';
 import { ActionIcon, Group } from '@mantine/core';
 import { DatePickerInput, type DatePickerInputProps } from '@mantine/dates';
@@ -25,12 +25,9 @@ export function useParameter(
 }
 
 /** The date that the page is about. With none in its address, that is the farm's today. */
-export function useDate(
-  name = 'date',
-  daysAgo = 0,
-): [date: string, set: (date: string | null) => void] {
-  const usual = addDays(useWho().today, -daysAgo);
-  const [date, setDate] = useParameter(name);
+export function useDate(): [date: string, set: (date: string | null) => void] {
+  const usual = useWho().today;
+  const [date, setDate] = useParameter('date');
   return [
     officeDateSchema.safeParse(date).data ?? usual,
     (next) => setDate(next === usual ? null : next),
@@ -83,5 +80,42 @@ export function DateChooser(): ReactNode {
         <ChevronRight size={18} />
       </ActionIcon>
     </Group>
+  );
+}
+
+/** The dates that the page is about, from its address. With none there, they are the usual ones. */
+export function usePeriod(usual: Period): Period {
+  const [parameters] = useSearchParams();
+  const [from, to] = (['from', 'to'] as const).map(
+    (name) => officeDateSchema.safeParse(parameters.get(name)).data ?? usual[name],
+  );
+  return from && to && from <= to ? { from, to } : usual;
+}
+
+/** A period as part of an address. */
+export function periodQuery({ from, to }: Period): string {
+  return `?from=${from}&to=${to}`;
+}
+
+/** The fields for a page's dates. Choosing one past the other takes that one along. */
+export function PeriodChooser({ from, to }: Period): ReactNode {
+  const { t } = useLingui();
+  const [, setParameters] = useSearchParams();
+  function choose(period: Period): void {
+    setParameters((before) => ({ ...Object.fromEntries(before), ...period }), { replace: true });
+  }
+  return (
+    <>
+      <DateInput
+        label={t`From`}
+        value={from}
+        onChange={(date) => date && choose({ from: date, to: date > to ? date : to })}
+      />
+      <DateInput
+        label={t`To`}
+        value={to}
+        onChange={(date) => date && choose({ from: date < from ? date : from, to: date })}
+      />
+    </>
   );
 }

@@ -1,4 +1,4 @@
-import { DECIMAL_MARKS, farmDate, farmTime, formatKg, type Locale } from '@harvest/domain';
+import { DECIMAL_MARKS, farmDate, farmTime, formatDecimal, type Locale } from '@harvest/domain';
 import { useLingui } from '@lingui/react/macro';
 import dayjs from 'dayjs';
 
@@ -13,6 +13,8 @@ export interface Format {
   round: (value: number) => string;
   /** With its unit: tons to one decimal, or under a ton whole kilograms. */
   weight: (kg: number) => string;
+  /** With its unit: `R 241.84`. */
+  rand: (cents: number) => string;
   date: (isoDate: string, pattern?: string) => string;
   time: (moment: string) => string;
   dateAndTime: (moment: string) => string;
@@ -28,7 +30,7 @@ export function useLocale(): Locale {
 export function useFormat(): Format {
   const locale = useLocale();
   const { timeZone } = useWho().organisation;
-  const decimal: Format['decimal'] = (value) => formatKg(Math.round(value * 1000), locale);
+  const decimal: Format['decimal'] = (value) => formatDecimal(value, locale);
   const round: Format['round'] = (value) => decimal(value).replace(/[.,]00$/, '');
   const date: Format['date'] = (isoDate, pattern = 'ddd D MMM YYYY') =>
     dayjs(isoDate).locale(locale).format(pattern);
@@ -38,6 +40,7 @@ export function useFormat(): Format {
     decimalMark: DECIMAL_MARKS[locale],
     decimal,
     round,
+    rand: (cents) => `R\u00a0${decimal(cents / 100)}`,
     weight: (kg) =>
       kg < 1000
         ? `${round(Math.floor(kg))} kg`

@@ -7,6 +7,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { z } from 'zod';
 
 function issueWords(issue: z.core.$ZodIssue, value: unknown): MessageDescriptor {
+  if (issue.path[0] === 'breakEnd') return msg`Give both times, in order and inside the workday.`;
   if (value === '' || value === null) return msg`Fill this in.`;
   if (issue.code === 'too_small') {
     const least = Number(issue.minimum);
@@ -20,7 +21,8 @@ function issueWords(issue: z.core.$ZodIssue, value: unknown): MessageDescriptor 
       ? msg`Use at most ${most} characters.`
       : msg`The most is ${most}.`;
   }
-  if (issue.path[0] === 'workdayEnd') return msg`The end must come after the start.`;
+  if (issue.path[0] === 'workdayEnd' || issue.path[0] === 'endTime')
+    return msg`The end must come after the start.`;
   return issue.path[0] === 'email' ? msg`This is not an e-mail address.` : msg`This is not valid.`;
 }
 

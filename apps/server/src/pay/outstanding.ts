@@ -1,5 +1,5 @@
 import type { PayMatter } from '@harvest/domain';
-import { isOutOfDate, type Period } from '@harvest/domain/office';
+import { dueDateOf, type Period } from '@harvest/domain/office';
 
 import { unseenRestoreMs } from '../database/restore-notice.ts';
 import { instructionsIn } from '../instructions/scope.ts';
@@ -51,7 +51,7 @@ async function mattersOfMuster(
 export async function mattersOfDate(payroll: Payroll, payDate: PayDate): Promise<PayMatter[]> {
   const { date, minimumWage, workers, musters } = payDate;
   const lacksWage =
-    workers.length > 0 && (minimumWage === undefined || isOutOfDate(minimumWage, date));
+    workers.length > 0 && (minimumWage === undefined || date >= dueDateOf(minimumWage));
   const matters = lacksWage ? [matter('no_minimum_wage', { date, blocksClosing: true })] : [];
   for (const muster of musters) matters.push(...(await mattersOfMuster(payroll, payDate, muster)));
   return matters;

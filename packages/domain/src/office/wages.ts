@@ -138,7 +138,9 @@ export function minimumWageOn(wages: MinimumWage[], date: string): MinimumWage |
   return wages.filter(({ from }) => from <= date).at(-1);
 }
 
-/** Whether a minimum wage has stood for a year by that date, so that a newer one is due. */
-export function isOutOfDate({ from }: MinimumWage, date: string): boolean {
-  return date >= String(Number(from.slice(0, 4)) + 1) + from.slice(4);
+/** The date on which a minimum wage has stood for a year, so that a newer one is due. */
+export function dueDateOf({ from }: MinimumWage): string {
+  const date = new Date(from);
+  date.setUTCFullYear(date.getUTCFullYear() + 1);
+  return date.toISOString().slice(0, 10);
 }

@@ -22,6 +22,7 @@ export interface Attendee extends Pick<Mark, 'startTime' | 'endTime'> {
 export interface RollCallView {
   /** Null gathers those who are here without being in one of the instruction's teams. */
   teams: { team: Team | null; attendees: Attendee[] }[];
+  present: number;
   unmarked: number;
   absent: number;
   rainTime: string | null;
@@ -76,6 +77,7 @@ function viewOf(day: Day): RollCallView {
   }));
   return {
     teams: teams.filter((team) => team.attendees.length > 0),
+    present: count('present'),
     unmarked: count('unmarked'),
     absent: count('absent'),
     rainTime: day.plan.value.roll.rainTime,

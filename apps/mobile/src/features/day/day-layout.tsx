@@ -39,7 +39,7 @@ export function DayLayout(): ReactNode {
         <Column fill gap="none">
           <Slot />
         </Column>
-        <TabBar isRecording={day.isRecording} current={`/${screen ?? ''}`} />
+        <TabBar current={`/${screen ?? ''}`} />
       </Frame>
     </DayContext>
   );

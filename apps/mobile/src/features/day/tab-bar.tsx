@@ -4,8 +4,9 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useDay } from '@/engine/hooks.ts';
 import { ChartNoAxesColumnIcon, ClipboardCheckIcon, ClipboardListIcon } from '@/ui/icons.ts';
-import { ListIcon, PackageIcon, WeightIcon } from '@/ui/icons.ts';
+import { ListIcon, PackageIcon, UsersRoundIcon, WeightIcon } from '@/ui/icons.ts';
 import { Row } from '@/ui/stack.tsx';
 import { Tap } from '@/ui/tap.tsx';
 import { Text } from '@/ui/text.tsx';
@@ -19,6 +20,7 @@ const RECORDING_TABS = [
   { href: '/bags', label: msg`Bags`, icon: ListIcon },
   BINS,
   PACE,
+  { href: '/roll-call', label: msg`Roll call`, icon: UsersRoundIcon },
   { href: '/hand-in', label: msg`Hand in`, icon: ClipboardCheckIcon },
 ] as const;
 
@@ -32,7 +34,8 @@ const VIEWING_TABS = [
 const styles = StyleSheet.create({
   bar: { backgroundColor: colours.card, borderTopWidth: 1, borderColor: colours.line },
   tab: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: 56,
     alignItems: 'center',
     gap: 2,
@@ -44,17 +47,15 @@ const styles = StyleSheet.create({
 });
 
 /** The way between a day's screens. Someone who only looks gets none that writes. */
-export function TabBar({
-  isRecording,
-  current,
-}: {
-  isRecording: boolean;
-  current: string;
-}): ReactNode {
+export function TabBar({ current }: { current: string }): ReactNode {
   const { t } = useLingui();
+  const { isRecording, instruction } = useDay();
+  const tabs = isRecording
+    ? RECORDING_TABS.filter(({ href }) => href !== '/roll-call' || instruction.takesRollCall)
+    : VIEWING_TABS;
   return (
     <Row role="tablist" gap="none" style={styles.bar}>
-      {(isRecording ? RECORDING_TABS : VIEWING_TABS).map(({ href, label, icon: Glyph }) => {
+      {tabs.map(({ href, label, icon: Glyph }) => {
         const isCurrent = href === current;
         const colour = isCurrent ? tones.good.colour : colours.muted;
         return (

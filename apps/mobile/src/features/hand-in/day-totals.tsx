@@ -93,3 +93,18 @@ export function BelowTarget({
     </Card>
   );
 }
+
+/** Who the roll call has absent, and so is held to no target. */
+export function Absent({ absent }: Pick<HandInView, 'absent'>): ReactNode {
+  const { t } = useLingui();
+  const count = absent.length;
+  if (count === 0) return null;
+  return (
+    <Card>
+      <Text role="heading" variant="heading">{t`${count} absent`}</Text>
+      {absent.map(({ workerId, name }) => (
+        <Text key={workerId}>{name}</Text>
+      ))}
+    </Card>
+  );
+}

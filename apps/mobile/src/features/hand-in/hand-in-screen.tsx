@@ -1,7 +1,8 @@
 import type { HandInRefusal, HandInStage, HandInView } from '@harvest/field';
 import type { MessageDescriptor } from '@lingui/core';
-import { msg } from '@lingui/core/macro';
+import { msg, plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useDay, useSnapshot, useWhileShown, useWorkspace } from '@/engine/hooks.ts';
@@ -13,14 +14,14 @@ import { Text } from '@/ui/text.tsx';
 
 import { LastSynced } from '../day/last-synced.tsx';
 import { FAILURES, useWords } from '../wording/failures.ts';
-import { BelowTarget, Totals } from './day-totals.tsx';
+import { Absent, BelowTarget, Totals } from './day-totals.tsx';
 import { ProgressNotice } from './progress-notice.tsx';
 
 const UPLOAD_FIRST = msg`Every bag must be uploaded first`;
-const REFUSALS = { ...FAILURES, bags_waiting: UPLOAD_FIRST };
+const REFUSALS = { ...FAILURES, bags_waiting: msg`See to the upload queue first` };
 
 function reasonToWait(progress: HandInStage): MessageDescriptor | null {
-  if (progress.stage === 'failed_bags') return msg`See to the upload queue first`;
+  if (progress.stage === 'failed_bags') return REFUSALS.bags_waiting;
   if (progress.stage !== 'checking' && progress.stage !== 'blocked') return null;
   return progress.pending > 0 ? UPLOAD_FIRST : msg`Waiting for the server`;
 }
@@ -34,6 +35,21 @@ function Provisional({ view }: { view: HandInView }): ReactNode {
       ? t`Provisional: these are the totals as this phone knows them.`
       : t`Provisional: still checked out by ${names}.`;
   return <Notice slim tone="plain" text={text} />;
+}
+
+/** The last moment at which the supervisor, who knows, can give the hours. It blocks nothing. */
+function RollCallNotice(): ReactNode {
+  const { t } = useLingui();
+  const unmarked = useSnapshot(useWorkspace().rollCall.view)?.unmarked ?? 0;
+  const text = t`${plural(unmarked, { one: '# worker is not marked in the roll call.', other: '# workers are not marked in the roll call.' })}`;
+  return (
+    <Notice
+      slim
+      tone="waiting"
+      text={unmarked > 0 ? text : null}
+      onPress={() => router.replace('/roll-call')}
+    />
+  );
 }
 
 function Confirm({ view }: { view: HandInView }): ReactNode {
@@ -74,9 +90,11 @@ export function HandInScreen(): ReactNode {
     <>
       <Body>
         <ProgressNotice view={view} />
+        {isRecording && <RollCallNotice />}
         <Provisional view={view} />
         <Totals totals={view.totals} />
         <BelowTarget belowTarget={view.belowTarget} targetGrams={view.targetGrams} />
+        <Absent absent={view.absent} />
         <LastSynced />
       </Body>
       {isRecording && <Confirm view={view} />}

@@ -51,7 +51,8 @@ export function ProgressNotice({ view }: { view: HandInView }): ReactNode {
     case 'failed_bags': {
       const { failed } = progress;
       const text = t`${plural(failed, { one: '# bag was not accepted. See why in the upload queue.', other: '# bags were not accepted. See why in the upload queue.' })}`;
-      return <Notice tone="bad" text={text} onPress={openQueue} />;
+      const ofRollCall = t`The roll call was not accepted. See why in the upload queue.`;
+      return <Notice tone="bad" text={failed === 0 ? ofRollCall : text} onPress={openQueue} />;
     }
     case 'done':
       return <Notice tone="good" text={t`Handed in. You are done with this instruction.`} />;

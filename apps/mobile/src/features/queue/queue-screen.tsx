@@ -7,7 +7,14 @@ import { useSnapshot, useWorkspace } from '@/engine/hooks.ts';
 import { useAction } from '@/engine/use-action.ts';
 import { Button } from '@/ui/button.tsx';
 import { Empty } from '@/ui/empty.tsx';
-import { CheckIcon, CloudOffIcon, DownloadIcon, InboxIcon, RefreshCwIcon } from '@/ui/icons.ts';
+import {
+  CheckIcon,
+  CloudOffIcon,
+  DownloadIcon,
+  InboxIcon,
+  RefreshCwIcon,
+  UsersRoundIcon,
+} from '@/ui/icons.ts';
 import { Notice } from '@/ui/notice.tsx';
 import { Actions, Frame, ListBody } from '@/ui/page.tsx';
 import { Sheet } from '@/ui/sheet.tsx';
@@ -20,11 +27,32 @@ import { SessionNotice } from '../shell/session-notice.tsx';
 import { FAILURES } from '../wording/failures.ts';
 import { useFormat } from '../wording/use-format.ts';
 
+function RollCallNotices(): ReactNode {
+  const { t } = useLingui();
+  const format = useFormat();
+  return useSnapshot(useWorkspace().queue.rollCalls).map(({ instruction, refusal }) => {
+    const place = `${format.date(instruction.date)} · ${instruction.blockName}`;
+    const text =
+      refusal === null
+        ? t`The roll call of ${place} is safe on this phone, waiting to upload.`
+        : t`The server did not accept the roll call of ${place}. Try again, or save it to a file.`;
+    return (
+      <Notice
+        key={instruction.id}
+        tone={refusal === null ? 'waiting' : 'bad'}
+        icon={UsersRoundIcon}
+        text={text}
+      />
+    );
+  });
+}
+
 function QueueNotices({ bags }: { bags: QueuedBag[] }): ReactNode {
   const { t } = useLingui();
   const { syncStatus, queue } = useWorkspace();
   const { failure } = useSnapshot(syncStatus);
-  const isInFile = useSnapshot(queue.unsavedCount) === 0 && bags.length > 0;
+  const waiting = useSnapshot(queue.count);
+  const isInFile = useSnapshot(queue.unsavedCount) === 0 && waiting > 0;
   const held = bags.filter((queued) => queued.isHeld).length;
   const offline = t`No connection. Your bags are safe, and upload by themselves when there is signal.`;
   return (
@@ -44,6 +72,7 @@ function QueueNotices({ bags }: { bags: QueuedBag[] }): ReactNode {
           text={t`${plural(held, { one: 'The office has # bag that it must decide on. It is not lost.', other: 'The office has # bags that it must decide on. They are not lost.' })}`}
         />
       )}
+      <RollCallNotices />
       {isInFile && (
         <Notice tone="good" text={t`These bags are in a file. Give it to the office.`} />
       )}
@@ -54,18 +83,19 @@ function QueueNotices({ bags }: { bags: QueuedBag[] }): ReactNode {
 function QueueActions({ bags }: { bags: QueuedBag[] }): ReactNode {
   const { t } = useLingui();
   const { queue } = useWorkspace();
+  const waiting = useSnapshot(queue.count);
   const retrying = useAction<'storage_failed'>();
   const other = useAction<'storage_failed' | 'cancelled'>();
   const [confirmFile, setConfirmFile] = useState<ConfirmFile | null>(null);
   const closeQuestion = (): void => setConfirmFile(null);
   const saveToFile: typeof queue.saveToFile = async () => {
     const saved = await queue.saveToFile();
-    if (saved.ok && bags.length > 0) setConfirmFile(() => saved.value);
+    if (saved.ok && waiting > 0) setConfirmFile(() => saved.value);
     return saved;
   };
   const hasFailed = retrying.refusal !== null || other.refusal === 'storage_failed';
   const hasHeld = bags.some((queued) => queued.isHeld);
-  const isAllHeld = hasHeld && bags.every((queued) => queued.isHeld);
+  const isAllHeld = hasHeld && bags.filter((queued) => queued.isHeld).length === waiting;
   return (
     <Actions>
       <Notice slim tone="bad" text={hasFailed ? t(FAILURES.storage_failed) : null} />
@@ -118,7 +148,8 @@ function QueueActions({ bags }: { bags: QueuedBag[] }): ReactNode {
 export function QueueScreen(): ReactNode {
   const { t } = useLingui();
   const format = useFormat();
-  const bags = useSnapshot(useWorkspace().queue.bags);
+  const { queue } = useWorkspace();
+  const [bags, waiting] = [useSnapshot(queue.bags), useSnapshot(queue.count)];
   return (
     <Frame>
       <Header title={t`Upload queue`} />
@@ -135,12 +166,14 @@ export function QueueScreen(): ReactNode {
           </CardPart>
         )}
         empty={
-          <Empty
-            icon={CheckIcon}
-            tone="good"
-            title={t`Nothing is waiting`}
-            advice={t`Every bag on this phone is with the office.`}
-          />
+          waiting === 0 && (
+            <Empty
+              icon={CheckIcon}
+              tone="good"
+              title={t`Nothing is waiting`}
+              advice={t`Every bag on this phone is with the office.`}
+            />
+          )
         }
       />
       <QueueActions bags={bags} />

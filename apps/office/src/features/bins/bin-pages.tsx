@@ -28,9 +28,7 @@ export function BinTable({ bins }: { bins: BinRow[] }): ReactNode {
         {
           title: t`Bin`,
           cell: (bin) => (
-            <To path={mayOpen && `/instructions/${bin.instructionId}/bins/${bin.id}`}>
-              {bin.binNumber}
-            </To>
+            <To path={mayOpen && `/bins/${bin.instructionId}/${bin.id}`}>{bin.binNumber}</To>
           ),
         },
         { title: t`Date`, cell: ({ date }) => format.date(date) },

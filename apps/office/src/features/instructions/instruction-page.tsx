@@ -6,13 +6,14 @@ import { useState, type ReactNode } from 'react';
 import { useParams } from 'react-router';
 
 import { call } from '../../api/client.ts';
-import { useMay, useRead } from '../../api/hooks.ts';
+import { useMay, useRead, useWho } from '../../api/hooks.ts';
 import { DataTable, Pager } from '../../ui/data-table.tsx';
 import { useParameter } from '../../ui/dates.tsx';
 import { ReasonDialog, useDialog, type Closable } from '../../ui/dialogs.tsx';
 import { Figures, Loaded, Notice, Page, Panel, To } from '../../ui/page.tsx';
 import { useFormat } from '../../ui/use-format.ts';
 import { BinTable } from '../bins/bin-pages.tsx';
+import { HoursPanel } from '../hours/hours-panel.tsx';
 import { BagTable } from './bag-table.tsx';
 import { PaperDialog } from './paper-dialog.tsx';
 import { PaceBar, paceOf, paceText, PhoneState, StatusPill } from './progress-parts.tsx';
@@ -161,6 +162,9 @@ function Details(detail: Detail): ReactNode {
     workers: { label: t`Workers`, panel: <Ranking {...detail} /> },
     bags: { label: t`Bags`, panel: <Bags {...detail} /> },
     bins: { label: t`Bins`, panel: <BinTable bins={detail.binRows} /> },
+    ...(useWho().usesPay && {
+      hours: { label: t`Hours`, panel: <HoursPanel instruction={detail.instruction} /> },
+    }),
     phones: { label: t`Phones`, panel: <Checkouts {...detail} /> },
   };
   const actions = useMay('harvest.correct') && (

@@ -10,13 +10,15 @@ import { Checkbox, NativeSelect, SimpleGrid, Text, TextInput } from '@mantine/co
 import type { ReactNode } from 'react';
 
 import { call } from '../../api/client.ts';
+import { useWho } from '../../api/hooks.ts';
 import { DateInput } from '../../ui/dates.tsx';
 import { ConfirmDialog, FormDialog, type Closable } from '../../ui/dialogs.tsx';
 import { DecimalInput } from '../../ui/inputs.tsx';
-import { numberOf } from '../../ui/use-submission.ts';
+import { numberOf, orNull } from '../../ui/use-submission.ts';
 
 const { addInstruction, editInstruction, copyInstructions, cancelInstruction } = officeRoutes;
 
+const USUAL_BREAK = { breakStart: '12:00', breakEnd: '13:00' };
 const USUAL_TERMS = {
   targetKgPerWorker: 400,
   workdayStart: '07:00',
@@ -49,6 +51,12 @@ export function InstructionDialog({
   );
   const { targetKgPerWorker, workdayStart, workdayEnd, binCapacityKg, tareKg } =
     instruction ?? USUAL_TERMS;
+  const { usesPay } = useWho();
+  const { breakStart, breakEnd } = instruction ?? USUAL_BREAK;
+  const unpaid = {
+    breakStart: (usesPay && breakStart) || '',
+    breakEnd: (usesPay && breakEnd) || '',
+  };
   const place = {
     date,
     blockId: instruction?.blockId ?? '',
@@ -60,13 +68,23 @@ export function InstructionDialog({
       title={instruction ? t`Edit instruction` : t`Add an instruction`}
       submitLabel={t`Save`}
       onClose={onClose}
-      initial={{ ...place, targetKgPerWorker, workdayStart, workdayEnd, binCapacityKg, tareKg }}
+      initial={{
+        ...place,
+        ...unpaid,
+        targetKgPerWorker,
+        workdayStart,
+        workdayEnd,
+        binCapacityKg,
+        tareKg,
+      }}
       schema={addInstruction.body}
       toBody={(values) => ({
         ...values,
         targetKgPerWorker: numberOf(values.targetKgPerWorker),
         binCapacityKg: numberOf(values.binCapacityKg),
         tareKg: numberOf(values.tareKg) ?? 0,
+        breakStart: orNull(values.breakStart),
+        breakEnd: orNull(values.breakEnd),
       })}
       send={(body) =>
         instruction
@@ -90,6 +108,20 @@ export function InstructionDialog({
             <DateInput label={t`Date`} disabled={isInUse} {...form.getInputProps('date')} />
             <TextInput type="time" label={t`Work starts`} {...form.getInputProps('workdayStart')} />
             <TextInput type="time" label={t`Work ends`} {...form.getInputProps('workdayEnd')} />
+            {usesPay && (
+              <>
+                <TextInput
+                  type="time"
+                  label={t`Unpaid break starts`}
+                  {...form.getInputProps('breakStart')}
+                />
+                <TextInput
+                  type="time"
+                  label={t`Unpaid break ends`}
+                  {...form.getInputProps('breakEnd')}
+                />
+              </>
+            )}
           </SimpleGrid>
           <SimpleGrid cols={{ base: 1, xs: 3 }}>
             <DecimalInput

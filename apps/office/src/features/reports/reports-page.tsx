@@ -1,77 +1,46 @@
-import { formatCount, pathOf } from '@harvest/domain';
-import { EXPORT_FORMATS, officeRoutes, REPORT_GROUPS } from '@harvest/domain/office';
-import type { Outstanding, Period, ReportGroup, ReportRow } from '@harvest/domain/office';
+import { addDays, formatCount, pathOf } from '@harvest/domain';
+import { officeRoutes, REPORT_GROUPS } from '@harvest/domain/office';
+import type {
+  EXPORT_FORMATS,
+  Outstanding,
+  Period,
+  ReportGroup,
+  ReportRow,
+} from '@harvest/domain/office';
 import { msg, plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { BarChart } from '@mantine/charts';
-import { Button, Group, List, Menu, SegmentedControl } from '@mantine/core';
-import { notifications } from '@mantine/notifications';
-import { useMutation } from '@tanstack/react-query';
-import { Download } from 'lucide-react';
+import { Group, List, SegmentedControl } from '@mantine/core';
 import type { ReactNode } from 'react';
 
-import { download, Refused, saveFrom } from '../../api/client.ts';
-import { useRead } from '../../api/hooks.ts';
+import { download, saveFrom } from '../../api/client.ts';
+import { useRead, useSeesPay, useWho } from '../../api/hooks.ts';
 import { colours, tones } from '../../theme.ts';
 import { DataTable } from '../../ui/data-table.tsx';
-import { DateInput, useDate, useParameter } from '../../ui/dates.tsx';
+import { PeriodChooser, useParameter, usePeriod } from '../../ui/dates.tsx';
+import { ExportMenu } from '../../ui/export-menu.tsx';
 import { Loaded, Notice, Page, Panel, To } from '../../ui/page.tsx';
 import { useFormat } from '../../ui/use-format.ts';
-import { failureWords } from '../../api/failures.ts';
 
 const MAX_WORKER_BARS = 25;
 const MAX_PHONES_NAMED = 6;
 /** The library's own tick has a transform, which would undo the slant. */
 const NAME_TICK = { fontSize: 12, fill: colours.muted };
 const GROUP_NAMES = { worker: msg`Worker`, team: msg`Team`, block: msg`Block`, day: msg`Day` };
-const FORMAT_NAMES = {
-  xlsx: msg`Excel`,
-  comma: msg`CSV with commas`,
-  semicolon: msg`CSV with semicolons`,
-};
 
-function ExportMenu({ by, ...period }: Period & { by: ReportGroup }): ReactNode {
+function Exports({ by, ...period }: Period & { by: ReportGroup }): ReactNode {
   const { t } = useLingui();
   const { locale } = useFormat();
-  const exporting = useMutation({
-    async mutationFn(chosen: { by: ReportGroup | 'bag'; format: (typeof EXPORT_FORMATS)[number] }) {
-      const input = { query: { ...period, ...chosen, locale } };
-      // A season's CSV is hundreds of megabytes, which the browser must stream to disk.
-      if (chosen.format === 'xlsx') await download(officeRoutes.exportReport, input);
-      else saveFrom(pathOf(officeRoutes.exportReport, input));
-    },
-    onError(error) {
-      const isTooLong = error instanceof Refused && error.code === 'too_many_rows';
-      const message = isTooLong
-        ? t`An Excel export takes 50 000 rows. Choose fewer dates, or CSV.`
-        : t(failureWords(error));
-      notifications.show({ message, color: 'red', autoClose: 15_000, withCloseButton: false });
-    },
-  });
-  const menu = (label: string, what: ReportGroup | 'bag'): ReactNode => (
-    <Menu position="bottom-end" shadow="md" withInitialFocusPlaceholder={false}>
-      <Menu.Target>
-        <Button
-          variant={what === 'bag' ? 'default' : 'filled'}
-          leftSection={<Download size={18} />}
-          loading={exporting.isPending && exporting.variables.by === what}
-        >
-          {label}
-        </Button>
-      </Menu.Target>
-      <Menu.Dropdown>
-        {EXPORT_FORMATS.map((format) => (
-          <Menu.Item key={format} onClick={() => exporting.mutate({ by: what, format })}>
-            {t(FORMAT_NAMES[format])}
-          </Menu.Item>
-        ))}
-      </Menu.Dropdown>
-    </Menu>
-  );
+  const saving = (what: ReportGroup | 'bag') => async (format: (typeof EXPORT_FORMATS)[number]) => {
+    const input = { query: { ...period, by: what, format, locale } };
+    // A season's CSV is hundreds of megabytes, which the browser must stream to disk.
+    if (format === 'xlsx') await download(officeRoutes.exportReport, input);
+    else saveFrom(pathOf(officeRoutes.exportReport, input));
+  };
   return (
     <>
-      {menu(t`Export every bag`, 'bag')}
-      {menu(t`Export this report`, by)}
+      <ExportMenu label={t`Export every bag`} variant="default" save={saving('bag')} />
+      <ExportMenu label={t`Export this report`} variant="filled" save={saving(by)} />
     </>
   );
 }
@@ -115,13 +84,26 @@ function Report({
   rows,
   total,
   by,
+  period,
 }: {
+  period: Period;
   rows: ReportRow[];
   total: { bags: number; kg: number };
   by: ReportGroup;
 }): ReactNode {
   const { t } = useLingui();
   const format = useFormat();
+  const showsCosts = useSeesPay() && by === 'block';
+  // Wages take far longer to work out than the report, which does not wait for them.
+  const costs = useRead(
+    officeRoutes.listBlockCosts,
+    { query: period },
+    showsCosts ? undefined : 'off',
+  );
+  const costOf = ({ id }: ReportRow): string => {
+    const cents = costs.data?.find(({ blockId }) => blockId === id)?.perKgCents ?? null;
+    return cents === null ? (costs.isPending ? '…' : '–') : format.rand(Math.round(cents));
+  };
   const labelOf = ({ label }: ReportRow): string =>
     by === 'day' ? format.date(label, 'ddd D MMM') : label || t`No team`;
   const pathOfRow = ({ id }: ReportRow): string | false =>
@@ -179,6 +161,7 @@ function Report({
               cell: ({ tonsPerHectare: tons }) => (tons === null ? '–' : format.decimal(tons)),
               numeric: true,
             },
+            showsCosts && { title: t`Wages per kg`, cell: costOf, numeric: true },
           ]}
         />
       </Panel>
@@ -189,14 +172,14 @@ function Report({
 /** Any dates by worker, team, block or day, on screen and as files. */
 export function ReportsPage(): ReactNode {
   const { t } = useLingui();
-  const [[from, setFrom], [to, setTo]] = [useDate('from', 6), useDate('to')];
+  const { today } = useWho();
+  const { from, to } = usePeriod({ from: addDays(today, -6), to: today });
   const [wanted, setBy] = useParameter('by');
   const by = REPORT_GROUPS.find((group) => group === wanted) ?? 'worker';
   return (
-    <Page title={t`Reports`} actions={<ExportMenu from={from} to={to} by={by} />}>
+    <Page title={t`Reports`} actions={<Exports from={from} to={to} by={by} />}>
       <Group align="flex-end" gap="xs">
-        <DateInput label={t`From`} maxDate={to} value={from} onChange={setFrom} />
-        <DateInput label={t`To`} minDate={from} value={to} onChange={setTo} />
+        <PeriodChooser from={from} to={to} />
         <SegmentedControl
           aria-label={t`Sum by`}
           color="green"
@@ -210,7 +193,7 @@ export function ReportsPage(): ReactNode {
         {({ outstanding, ...report }) => (
           <>
             <Completeness {...outstanding} />
-            <Report {...report} by={by} />
+            <Report {...report} by={by} period={{ from, to }} />
           </>
         )}
       </Loaded>

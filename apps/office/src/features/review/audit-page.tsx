@@ -20,6 +20,9 @@ const ACTIONS: Record<AuditEntry['action'], MessageDescriptor> = {
   close_checkout: msg`Check-out closed`,
   reopen: msg`Reopened`,
   merge: msg`Spare tag merged`,
+  hours: msg`Hours corrected`,
+  accept_marks: msg`Roll call accepted`,
+  dismiss_marks: msg`Roll call dismissed`,
 };
 
 /** Every correction that the office has made. */

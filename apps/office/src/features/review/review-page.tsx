@@ -11,6 +11,7 @@ import { useRead } from '../../api/hooks.ts';
 import { DateChooser, useDate } from '../../ui/dates.tsx';
 import { ReasonDialog, useDialog, type Closable } from '../../ui/dialogs.tsx';
 import { Empty, Loaded, Notice, Page, Panel } from '../../ui/page.tsx';
+import { Disputes, HeldRollCallPanel } from '../hours/roll-call-review.tsx';
 import { BagTable } from '../instructions/bag-table.tsx';
 import { MattersPanel } from './matters-panel.tsx';
 
@@ -39,11 +40,16 @@ function Oddities({
   manual,
   twoPhones,
   afterPaper,
+  disputes,
   repeatedBins,
   wrongClocks,
 }: Oddness): ReactNode {
   const { t } = useLingui();
-  if ([manual, twoPhones, afterPaper, repeatedBins, wrongClocks].every((list) => list.length === 0))
+  if (
+    [manual, twoPhones, afterPaper, disputes, repeatedBins, wrongClocks].every(
+      (list) => list.length === 0,
+    )
+  )
     return <Empty>{t`Nothing on this date looks odd.`}</Empty>;
   const pairedBags = [...new Map(twoPhones.flat().map((bag) => [bag.id, bag])).values()];
   return (
@@ -64,6 +70,7 @@ function Oddities({
           tone="waiting"
         >{t`${count} different bins have the number ${binNumber}.`}</Notice>
       ))}
+      {disputes.length > 0 && <Disputes disputes={disputes} />}
       {pairedBags.length > 0 && (
         <Title order={3} fz={15}>{t`One worker on two phones within 20 seconds`}</Title>
       )}
@@ -98,7 +105,14 @@ export function ReviewPage(): ReactNode {
   return (
     <Page title={t`Review`} actions={chooser}>
       <Loaded query={useRead(officeRoutes.listMatters, {}, 'live')}>
-        {(waiting) => <MattersPanel {...waiting} />}
+        {({ rollCalls, ...waiting }) => (
+          <>
+            {(waiting.total > 0 || rollCalls.length === 0) && <MattersPanel {...waiting} />}
+            {rollCalls.map((held) => (
+              <HeldRollCallPanel key={held.instructionId} {...held} />
+            ))}
+          </>
+        )}
       </Loaded>
       <Panel title={t`Worth a look`} actions={<DateChooser />}>
         <Loaded query={useRead(officeRoutes.listOddness, { query: { date } })}>

@@ -5,13 +5,14 @@ import { CompositeChart } from '@mantine/charts';
 import { Grid, Stack, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 
-import { useRead } from '../../api/hooks.ts';
+import { useRead, useSeesPay } from '../../api/hooks.ts';
 import { colours, tones } from '../../theme.ts';
 import { DataTable } from '../../ui/data-table.tsx';
 import { DateChooser, useDate } from '../../ui/dates.tsx';
 import { Empty, Figures, Loaded, Page, Panel, Pill, To } from '../../ui/page.tsx';
 import { useFormat } from '../../ui/use-format.ts';
 import { PaceBar, paceOf, paceText, PhoneState } from '../instructions/progress-parts.tsx';
+import { TopUpsPanel } from '../pay/top-ups-panel.tsx';
 import { isSilent } from '../people/last-heard.tsx';
 import { BagMap } from './bag-map.tsx';
 import { Checklist } from './checklist.tsx';
@@ -168,6 +169,7 @@ export function TodayPage(): ReactNode {
   const format = useFormat();
   const [date] = useDate();
   const query = useRead(officeRoutes.getToday, { query: { date } }, 'live');
+  const showsTopUps = useSeesPay() && Boolean(query.data?.instructions.length);
   const time = query.data ? format.time(query.data.now) : '';
   const actions = (
     <>
@@ -179,6 +181,7 @@ export function TodayPage(): ReactNode {
     <Page title={format.date(date, 'dddd D MMMM')} actions={actions}>
       <Checklist />
       <Loaded query={query}>{(today) => <Harvest {...today} />}</Loaded>
+      {showsTopUps && <TopUpsPanel date={date} />}
     </Page>
   );
 }

@@ -1,0 +1,1 @@
+export { RollCallScreen as default } from '@/features/roll-call/roll-call-screen.tsx';

@@ -1,0 +1,71 @@
+import { LANGUAGE_NAMES, LOCALES, type PayFigures } from '@harvest/domain';
+import { officeRoutes, type PaySum, type Period } from '@harvest/domain/office';
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+
+import { download } from '../../api/client.ts';
+import type { Column } from '../../ui/data-table.tsx';
+import { DownloadMenu } from '../../ui/export-menu.tsx';
+import { Figures } from '../../ui/page.tsx';
+import { useFormat } from '../../ui/use-format.ts';
+
+/** The columns from hours to total. Those that are zero on every row are left out. */
+export function useFigureColumns(rows: PayFigures[]): (Column<PayFigures> | false)[] {
+  const { t } = useLingui();
+  const { decimal } = useFormat();
+  const column = (title: string, field: keyof PayFigures): Column<PayFigures> => ({
+    title,
+    numeric: true,
+    cell: (row) =>
+      row[field] === 0 ? '–' : decimal(row[field] / (field.endsWith('Cents') ? 100 : 1)),
+  });
+  const ifAny = (title: string, field: keyof PayFigures): Column<PayFigures> | false =>
+    rows.some((row) => row[field] !== 0) && column(title, field);
+  return [
+    column(t`Hours`, 'hours'),
+    ifAny(t`Above 9 a day`, 'overtimeHours'),
+    ifAny(t`On Sundays`, 'sundayHours'),
+    column('kg', 'kg'),
+    column(t`Earnings`, 'earnedCents'),
+    ifAny(t`Bonus`, 'bonusCents'),
+    column(t`Top-up`, 'topUpCents'),
+    {
+      title: t`Total`,
+      numeric: true,
+      cell: ({ totalCents }) => <b>{decimal(totalCents / 100)}</b>,
+    },
+  ];
+}
+
+/** A sheet, or a worker's part of it, in four figures. */
+export function PayTotals({ totalCents, topUpCents, hours, kg }: PaySum): ReactNode {
+  const { t } = useLingui();
+  const format = useFormat();
+  return (
+    <Figures
+      figures={[
+        [format.rand(totalCents), t`to pay`],
+        [format.rand(topUpCents), t`of it in top-ups`],
+        [format.round(hours), t`Hours`.toLowerCase()],
+        [format.weight(kg), t`Picked`.toLowerCase()],
+      ]}
+    />
+  );
+}
+
+/** Downloads the statements of everybody on the sheet, or of one worker, in either language. */
+export function StatementMenu({
+  label,
+  ...query
+}: Period & { label: string; workerId?: string }): ReactNode {
+  return (
+    <DownloadMenu
+      label={label}
+      variant="default"
+      choices={LOCALES.map((locale) => [
+        LANGUAGE_NAMES[locale],
+        () => download(officeRoutes.printStatements, { query: { ...query, locale } }),
+      ])}
+    />
+  );
+}
