@@ -12,10 +12,12 @@ await phone.signIn();
 await phone.checkOut();
 const [voided, moved] = [await phone.record('1', 10), await phone.record('2', 11)];
 await phone.record('3', 12);
+await phone.app.rollCall.markRestPresent();
 await advance(40_000);
 
 link.hasSignal = false;
 await phone.record('4', 13);
+await phone.app.rollCall.markRain('11:00');
 await phone.app.ownBags.voidBag(voided);
 await phone.app.ownBags.move(moved, phone.app.ownBags.all.value[0].bag.workerId);
 

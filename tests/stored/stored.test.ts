@@ -13,29 +13,34 @@ test("today's formats have a sample, which `npm run sample` makes", () => {
   expect(NAMES).toContain(`phone-${STORE_VERSION}-server-${DATABASE_VERSION}.json.gz`);
 });
 
-test.each(NAMES)('%s opens with no signal, and its waiting bags reach the server', async (name) => {
-  const { phone, server, link, advance, unpack, close } = await startPair();
-  onTestFinished(close);
-  const countedOnServer = () =>
-    server.context.db
-      .selectFrom('bags')
-      .innerJoin('workers', 'workers.id', 'workerId')
-      .where('deleted', '=', 0)
-      .select(['workerNumber', 'weightGrams'])
-      .orderBy('weightGrams')
-      .execute()
-      .then((rows) =>
-        rows.map(({ workerNumber, weightGrams }) => `${workerNumber} ${weightGrams}`),
-      );
+test.each(NAMES)(
+  '%s opens with no signal, and its waiting bags and roll call reach the server',
+  async (name) => {
+    const { phone, server, link, advance, unpack, close } = await startPair();
+    onTestFinished(close);
+    const countedOnServer = () =>
+      server.context.db
+        .selectFrom('bags')
+        .innerJoin('workers', 'workers.id', 'workerId')
+        .where('deleted', '=', 0)
+        .select(['workerNumber', 'weightGrams'])
+        .orderBy('weightGrams')
+        .execute()
+        .then((rows) =>
+          rows.map(({ workerNumber, weightGrams }) => `${workerNumber} ${weightGrams}`),
+        );
 
-  link.hasSignal = false;
-  await unpack(JSON.parse(gunzipSync(readFileSync(new URL(name, SAMPLES)))));
-  await phone.signIn();
-  expect(phone.app.queue.count.value).toBe(3);
-  expect(await countedOnServer()).toEqual(['0001 10000', '0002 11000', '0003 12000']);
+    link.hasSignal = false;
+    await unpack(JSON.parse(gunzipSync(readFileSync(new URL(name, SAMPLES)))));
+    await phone.signIn();
+    expect(phone.app.queue.count.value).toBe(4);
+    expect(phone.app.rollCall.view.value).toMatchObject({ present: 6, rainTime: '11:00' });
+    expect(await countedOnServer()).toEqual(['0001 10000', '0002 11000', '0003 12000']);
 
-  link.hasSignal = true;
-  await advance(60_000);
-  expect(await countedOnServer()).toEqual(['0004 11000', '0003 12000', '0004 13000']);
-  expect(await phone.app.handIn.confirm()).toMatchObject({ ok: true });
-});
+    link.hasSignal = true;
+    await advance(60_000);
+    expect(await countedOnServer()).toEqual(['0004 11000', '0003 12000', '0004 13000']);
+    expect(await server.context.db.selectFrom('marks').select('id').execute()).toHaveLength(7);
+    expect(await phone.app.handIn.confirm()).toMatchObject({ ok: true });
+  },
+);

@@ -66,11 +66,12 @@ export function Rule(): ReactNode {
 export function CardPart({
   isFirst,
   isLast,
+  style,
   ...rest
 }: Props & { isFirst?: boolean; isLast?: boolean }): ReactNode {
   return (
     <Column
-      style={[styles.part, isFirst && styles.firstPart, isLast && styles.lastPart]}
+      style={[styles.part, isFirst && styles.firstPart, isLast && styles.lastPart, style]}
       {...rest}
     />
   );

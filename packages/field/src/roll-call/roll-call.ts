@@ -126,8 +126,9 @@ export function createRollCall(options: RollCallOptions): RollCall {
       write((day) =>
         attendeesOf(day)
           .filter(
-            ({ worker, state }) =>
-              state === 'unmarked' && worker.teamId === (teamId ?? worker.teamId),
+            ({ worker }) =>
+              !day.plan.value.roll.byWorker.has(worker.id) &&
+              worker.teamId === (teamId ?? worker.teamId),
           )
           .map(({ worker }) => ({ ...ALL_DAY, workerId: worker.id })),
       ),

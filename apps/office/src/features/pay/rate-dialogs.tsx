@@ -87,13 +87,15 @@ export function RateDialog({
       initial={{
         basis: rate?.basis ?? 'piece',
         hourlyCents: rate?.basis === 'hourly' ? rate.hourlyCents / 100 : '',
-        perKgCents: rate ? rate.perKgCents / 100 : '',
+        perKgCents: rate?.basis === 'piece' ? rate.perKgCents / 100 : '',
+        bonusCents: rate?.basis === 'hourly' ? rate.perKgCents / 100 : '',
       }}
       schema={rateSchema}
       toBody={(values) => ({
         basis: values.basis,
         hourlyCents: numberOf(values.hourlyCents),
-        perKgCents: numberOf(values.perKgCents) ?? 0,
+        perKgCents: numberOf(values.perKgCents),
+        bonusCents: numberOf(values.bonusCents) ?? 0,
       })}
       send={(entered) => call(officeRoutes.setRate, { body: { instructionIds, rate: entered } })}
     >
@@ -105,20 +107,19 @@ export function RateDialog({
               <Radio value="hourly" label={t`The hour, with a bonus above the target`} />
             </Stack>
           </Radio.Group>
-          {form.values.basis === 'hourly' && (
-            <DecimalInput label={t`Rand per hour`} {...form.getInputProps('hourlyCents')} />
+          {form.values.basis === 'piece' && (
+            <DecimalInput label={t`Rand per kg`} {...form.getInputProps('perKgCents')} />
           )}
-          <DecimalInput
-            label={
-              form.values.basis === 'piece'
-                ? t`Rand per kg`
-                : t`Bonus, rand per kg above the target`
-            }
-            description={
-              form.values.basis === 'hourly' && t`The target is in proportion to the hours worked.`
-            }
-            {...form.getInputProps('perKgCents')}
-          />
+          {form.values.basis === 'hourly' && (
+            <>
+              <DecimalInput label={t`Rand per hour`} {...form.getInputProps('hourlyCents')} />
+              <DecimalInput
+                label={t`Bonus, rand per kg above the target`}
+                description={t`The target is in proportion to the hours worked.`}
+                {...form.getInputProps('bonusCents')}
+              />
+            </>
+          )}
         </>
       )}
     </FormDialog>
