@@ -1,17 +1,13 @@
 import type { Account, DayView, Workspace } from '@harvest/field';
 import type { ReadonlySignal } from '@preact/signals-core';
 import { useIsFocused } from 'expo-router';
-import {
-  createContext,
-  use,
-  useCallback,
-  useDeferredValue,
-  useEffect,
-  useSyncExternalStore,
-} from 'react';
+import { createContext, use, useCallback, useEffect, useState, useSyncExternalStore } from 'react';
 import type { Context } from 'react';
 
 import type { Engine } from './running-device.ts';
+
+/** React's own deferring would draw before the frame is painted, and so hold it up. */
+const LATER_MS = 100;
 
 export const EngineContext = createContext<Engine | null>(null);
 export const AccountContext = createContext<Account | null>(null);
@@ -35,9 +31,23 @@ export function useSnapshot<Value>(signal: ReadonlySignal<Value>): Value {
   return useSyncExternalStore(subscribe, () => signal.value);
 }
 
-/** The same a frame later, for what changes with a save and must not delay the picker's confirmation. */
+/** The same a few frames later, for what changes with a save and must not delay the picker's confirmation. */
 export function useLaterSnapshot<Value>(signal: ReadonlySignal<Value>): Value {
-  return useDeferredValue(useSnapshot(signal));
+  const [value, setValue] = useState(() => signal.peek());
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const stop = signal.subscribe(() => {
+      timer ??= setTimeout(() => {
+        timer = undefined;
+        setValue(signal.peek());
+      }, LATER_MS);
+    });
+    return () => {
+      stop();
+      clearTimeout(timer);
+    };
+  }, [signal]);
+  return value;
 }
 
 /** Keeps one of the engine's watches going while the screen is the one in front. */

@@ -212,9 +212,9 @@ export function createRecording(options: RecordingOptions): Recording {
     isWeightTyped: computed(() => typed.value !== null),
     needsTap,
     isLoadUsed: loads.isUsed,
-    stage: saving.stage,
+    stage: stillWhile(isSavingItself, saving.stage),
     last: stillWhile(isSavingItself, savedBags.last),
-    undoable: savedBags.undoable,
+    undoable: stillWhile(isSavingItself, savedBags.undoable),
     locationAccess: positions.access,
     save,
     clear() {

@@ -1,10 +1,17 @@
 import type { UndoRefusal } from '@harvest/field';
 import { useLingui } from '@lingui/react/macro';
 import { Redirect, useIsFocused } from 'expo-router';
-import { useDeferredValue, useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { useDay, useEngine, useSnapshot, useWhileShown, useWorkspace } from '@/engine/hooks.ts';
+import {
+  useDay,
+  useEngine,
+  useLaterSnapshot,
+  useSnapshot,
+  useWhileShown,
+  useWorkspace,
+} from '@/engine/hooks.ts';
 import { useAction } from '@/engine/use-action.ts';
 import { KeepAwake } from '@/platform/keep-awake';
 import { KeyboardReader } from '@/platform/keyboard-reader';
@@ -46,13 +53,12 @@ function Cards({ isHandsFree, camera, onManual }: CardsProps): ReactNode {
   const { run, refusal, reset } = useAction<UndoRefusal>();
   const saved = last?.kind === 'saved' && (isHandsFree || last.undoEndsAtMs !== null) ? last : null;
   const undone = last?.kind === 'undone' ? last : null;
-  const undoable = useSnapshot(recording.undoable);
+  const undoable = useLaterSnapshot(recording.undoable);
+  const lastShown = useLaterSnapshot(recording.last);
   const isEarlier = ({ bagId }: { bagId: string }): boolean => bagId !== saved?.bagId;
-  // The picker's confirmation is drawn first, and the earlier bags' buttons a frame later.
-  const onCard = useDeferredValue(saved?.bagId);
-  const earlier = useDeferredValue(undoable).filter(
-    (bag) => isEarlier(bag) && bag.bagId !== onCard,
-  );
+  // The picker's confirmation is drawn first, and the button of the bag that it replaces later.
+  const onCard = lastShown?.kind === 'saved' ? lastShown.bagId : null;
+  const earlier = undoable.filter((bag) => isEarlier(bag) && bag.bagId !== onCard);
   const undo = (bagId: string): Promise<boolean> => run(() => recording.undo(bagId));
   return (
     // It scrolls only where large type and several notices leave no other way to keep Save in sight.

@@ -30,11 +30,13 @@ const hourlyCents = randSchema(1, MAX_HOURLY_CENTS);
 const wageSchema = z.object({ from: officeDateSchema, hourlyCents });
 const rateSchema: z.ZodType<Rate> = z.discriminatedUnion('basis', [
   z.object({ basis: z.literal('piece'), perKgCents: randSchema(1, MAX_PER_KG_CENTS) }),
-  z.object({
-    basis: z.literal('hourly'),
-    hourlyCents,
-    perKgCents: randSchema(0, MAX_PER_KG_CENTS),
-  }),
+  z
+    .object({
+      basis: z.literal('hourly'),
+      hourlyCents,
+      bonusCents: randSchema(0, MAX_PER_KG_CENTS),
+    })
+    .transform(({ bonusCents, ...rate }) => ({ ...rate, perKgCents: bonusCents })),
 ]);
 
 /** Enters the minimum wage from a date, or changes it. */
