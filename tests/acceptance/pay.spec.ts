@@ -5,11 +5,12 @@ import readWorkbook from 'read-excel-file/node';
 
 import { expect, test } from './support/fixtures.ts';
 
-/** Steps the chooser from wherever it starts to 07:00, and from there by whole hours. */
+/** Steps the chooser from wherever it starts to its earliest time, and from there to a whole hour. */
 async function setHour(phone, hour) {
   const shown = phone.page.getByRole('timer');
-  while ((await shown.innerText()) !== '07:00') await phone.tap('−{minutes} min', { minutes: 60 });
+  while ((await shown.innerText()) !== '07:05') await phone.tap('−{minutes} min', { minutes: 60 });
   for (let at = 7; at < hour; at += 1) await phone.tap('+{minutes} min', { minutes: 60 });
+  await phone.tap('−{minutes} min', { minutes: 5 });
 }
 
 test('from a roll call and bags with no signal to the exported sheet and a statement', async ({
@@ -48,13 +49,12 @@ test('from a roll call and bags with no signal to the exported sheet and a state
   await phone.tap('Confirm hand-in');
   await expect(phone.text('Handed in. You are done with this instruction.')).toBeVisible();
 
-  // The demo farm's own minimum wage goes out of date, so this day gets one that is known.
-  await office.page.request.put(`${farm.origin}/office/api/pay/minimum-wages`, {
-    headers: { origin: farm.origin },
-    data: { wages: [{ from: date, hourlyCents: 3023 }] },
-  });
   await office.page.goto(`${farm.origin}/office/pay?from=${date}&to=${date}`);
-  await expect(office.page.getByText(/^Complete:/)).toBeVisible();
+  // The day's other two blocks were never checked out, which is said and blocks nothing.
+  await expect(office.page.getByRole('alert').getByRole('listitem')).toHaveText([
+    /^Workers not in a roll call: 40/,
+    /^Workers not in a roll call: 40/,
+  ]);
   await office.click('Close the pay sheet');
   await office.submit();
   const saved = (menu, item) =>

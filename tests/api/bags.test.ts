@@ -246,3 +246,34 @@ describe('the feed', () => {
     expect((await phone.page()).detailsVersion).not.toBe(phone.detailsVersion);
   });
 });
+
+test('the brief feed has the same bags, without their place, origin and unchanged bins', async () => {
+  const phone = await (await startRig()).phone();
+  await phone.upload([phone.bag()]);
+  const { cursor } = await phone.page();
+  const { id, workerId, binId } = phone.bag();
+  await phone.upload([phone.bag({ id })]);
+  const { body } = await phone.get(
+    `/instructions/${phone.instruction.id}/bags?brief=1&cursor=${cursor}`,
+  );
+  const facts = {
+    weightKg: 12.4,
+    source: 'scale',
+    identifiedBy: 'tag',
+    recordedAt: '2027-01-06T07:00:00.000Z',
+  };
+  expect([body.bins, body.bags]).toEqual([
+    [],
+    [
+      {
+        id,
+        workerId,
+        binId,
+        ...facts,
+        checkoutId: phone.checkout.id,
+        status: 'counted',
+        deleted: false,
+      },
+    ],
+  ]);
+});

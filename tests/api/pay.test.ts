@@ -241,9 +241,18 @@ test('closed sheets plus adjustments equal a fresh calculation, whose kilograms 
         kind === 'void' ? bagsOf[index].splice(amount % (bagsOf[index].length || 1), 1) : [];
       if (bag) await farm.office.post(`/bags/${bag.id}/void`, { reason });
     }
-    const isDue = kind === 'close' && closed < dates.length && count > closed * 15;
-    if (isDue && (await closing.close(dates[closed])).status === 204)
-      frozen.push(await closing.pay(dates[closed++]));
+    if (kind === 'close' && closed < dates.length && count > closed * 15) {
+      // A late mark can leave bags with no hours, which the office has to give them first.
+      for (const { kind: matter, date } of (await closing.pay(dates[closed])).outstanding) {
+        for (const [index, farm] of matter === 'no_hours' ? twins.entries() : []) {
+          const [early, late] = phonesOf[index].slice(2 * dates.indexOf(date));
+          await farm.setHours(early, farm.team, '06:00', '10:00');
+          await farm.setHours(late, farm.team, '11:00', '15:00');
+        }
+      }
+      if ((await closing.close(dates[closed])).status === 204)
+        frozen.push(await closing.pay(dates[closed++]));
+    }
     const [withClosing, fresh] = await Promise.all(twins.map((farm) => farm.pay(MON, NEXT_MON)));
     expect(sums(withClosing)).toEqual(sums(fresh));
     expect(fresh.days.reduce((sum, { kg }) => sum + kg, 0)).toBe(
@@ -351,4 +360,123 @@ test("each week of the demo farm's history has days above the floor, top-ups and
       outstanding,
     ]).toEqual([true, true, true, true, []]);
   }
+});
+
+const HOURLY = { basis: 'hourly', hourlyCents: 3100, perKgCents: 35 };
+
+test('rain on the second block does not send a worker back to the first, but the office can', async () => {
+  const {
+    day,
+    pay,
+    setHours,
+    team: [ann],
+  } = await startPayroll();
+  const [first, second] = [await day(MON), await day(MON, { block: 1, workdayStart: '10:00' })];
+  await first.mark([ann]);
+  await second.mark([ann], [null, { endTime: '11:00' }]);
+  expect((await pay(MON)).days.map(figures)).toEqual([[4, 0, 0, 0, 12_092, 12_092]]);
+  await setHours(second, [ann], null, '11:00');
+  expect((await pay(MON)).days[0].hours).toBe(8);
+});
+
+test('a stray bag takes no hours from where the worker is marked, and is put before the office', async () => {
+  const {
+    day,
+    pay,
+    team: [ann],
+  } = await startPayroll();
+  const own = await day(MON, { rate: HOURLY });
+  const other = await day(MON, { rate: HOURLY, block: 1, workdayStart: '07:30' });
+  await own.mark([ann]);
+  await other.mark([ann, { present: false }]);
+  await own.pick(ann, 380);
+  await other.pick(ann, 10);
+  const sheet = await pay(MON);
+  expect(sheet.days.map(figures)).toEqual([[8, 390, 24_800, 350, 0, 25_150]]);
+  expect(kinds(sheet)).toEqual(expect.arrayContaining(['no_hours!', 'absent_with_bags']));
+});
+
+test('of two blocks with the same hours, the one with more kilograms has them', async () => {
+  const {
+    day,
+    office,
+    team: [ann, ben],
+  } = await startPayroll();
+  const blocks = [await day(MON), await day(MON, { block: 1 })];
+  for (const [index, phone] of blocks.entries()) {
+    await phone.mark([ann], [ben]);
+    await phone.pick(index === 0 ? ann : ben, 50);
+  }
+  const { workers } = await office.read(`/instructions/${blocks[0].id}/hours`);
+  expect(workers.slice(0, 2).map(({ minutes }) => minutes)).toEqual([480, 0]);
+});
+
+test('a closed sheet still says what it lacks, and the next one says what is still to come of it', async () => {
+  const {
+    day,
+    pay,
+    close,
+    team: [ann, ben],
+  } = await startPayroll();
+  const phone = await day(MON);
+  await phone.mark([ann], [ben, { startTime: '16:00' }]);
+  await close(MON);
+  await phone.pick({ id: 'nobody' }, 10);
+  expect(kinds(await pay(MON))).toEqual(['no_roll_call', 'no_time', 'not_handed_in', 'held_bags']);
+  expect(kinds(await pay(TUE))).toContain('held_bags');
+});
+
+test('a day that is passed over is named on later sheets, and an adjustment stands on one sheet only', async () => {
+  const {
+    day,
+    pay,
+    close,
+    team: [ann],
+  } = await startPayroll();
+  const monday = await day(MON);
+  await monday.mark([ann]);
+  await (await day(WED)).mark([ann]);
+  await close(MON);
+  await monday.pick(ann, 700);
+  const [next, later] = [await pay(WED), await pay(THU)];
+  expect([next.adjustments.length, later.adjustments.length]).toEqual([1, 0]);
+  expect(later.outstanding).toContainEqual(
+    expect.objectContaining({ kind: 'not_closed', date: WED }),
+  );
+});
+
+test("a planner's change to a used instruction's hours is audited, and refused once it is paid", async () => {
+  const {
+    day,
+    close,
+    office,
+    team: [ann],
+  } = await startPayroll();
+  const phone = await day(MON);
+  await phone.mark([ann]);
+  const [{ teams, ...plan }] = await office.read(`/instructions?date=${MON}`);
+  const end = (workdayEnd) =>
+    office.put(`/instructions/${phone.id}`, { ...plan, teamIds: [teams[0].id], workdayEnd });
+  await end('17:00');
+  await close(MON);
+  expect(await end('18:00')).toMatchObject(refusal(409, 'period_closed'));
+  const { entries } = await office.read('/audit?page=1');
+  expect(entries.map(({ action, subject }) => `${action} ${subject}`).sort()).toEqual([
+    'rate ',
+    'terms 07:00–16:00 (12:00–13:00), 400 kg → 07:00–17:00 (12:00–13:00), 400 kg',
+  ]);
+});
+
+test('a new minimum wage can start inside a closed period, on days that had no work', async () => {
+  const {
+    day,
+    close,
+    office,
+    team: [ann],
+  } = await startPayroll();
+  await (await day(MON)).mark([ann]);
+  await close(MON, THU);
+  expect(
+    (await office.put('/pay/minimum-wages', { wages: [{ from: WED, hourlyCents: 3200 }] })).status,
+  ).toBe(204);
 });

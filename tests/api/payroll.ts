@@ -13,7 +13,8 @@ const weightsOf = (kg) => [...Array(Math.floor(kg / 50)).fill(50), kg % 50].filt
 
 /** A farm whose office plans any date, and whose phones call the roll and weigh over HTTP. */
 export async function startPayroll(nowMs = NOW_MS) {
-  const rig = await startRig({ nowMs: () => nowMs });
+  const rig = await startRig();
+  rig.clock.nowMs = nowMs;
   const [office, admin] = [await rig.office(), await rig.signIn('admin')];
   const [blocks, { workers, teams }] = [
     await office.read('/blocks'),

@@ -38,7 +38,7 @@ export async function thingsOf(phone, office) {
       binId: bin.id,
     },
     ...{ blockId: block.id, userId: session.user.id, matterIds: matterId, replaces: bag.id },
-    ...{ workerIds: worker, instructionIds: instruction.id },
+    ...{ deviceId: checkout.deviceId, workerIds: worker, instructionIds: instruction.id },
   };
 }
 

@@ -124,3 +124,38 @@ test('a break has to lie inside the workday', async () => {
     400, 400, 400, 204, 204,
   ]);
 });
+
+test('correcting an arrival leaves the end of the day to the rain', async () => {
+  const {
+    phone,
+    hours,
+    setHours,
+    team: [ann],
+  } = await atRollCall();
+  await setHours(phone, [ann], '08:00', null);
+  await phone.mark([null, { endTime: '10:00' }]);
+  expect(await hours()).toEqual({ [ann.id]: 2 });
+});
+
+test('the office settles rain and a forgotten break, also after hand-in', async () => {
+  const {
+    phone,
+    checkOut,
+    office,
+    hours,
+    team: [ann],
+  } = await atRollCall();
+  await phone.mark([ann], [null, { endTime: '11:00' }]);
+  await (await checkOut(phone.id, 'supervisor2')).mark([null, { endTime: '11:05' }]);
+  await phone.user.post(`/checkouts/${phone.checkout.id}/hand-in`, proofOf([]));
+  await office.post(`/instructions/${phone.id}/day`, {
+    breakStart: '09:00',
+    breakEnd: '09:30',
+    rainTime: '11:30',
+    reason,
+  });
+  expect([await hours(), (await office.read(`/oddness?date=${TODAY}`)).disputes]).toEqual([
+    { [ann.id]: 4 },
+    [],
+  ]);
+});

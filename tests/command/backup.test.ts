@@ -100,3 +100,24 @@ test("the server makes the day's backup, and keeps only the newest", async () =>
   expect([older, own, others]).toEqual(['harvest-2020-01-02.db', 'my-own.db', []]);
   expect(countIn(join(daily, today), 'none')).toBe(0);
 });
+
+test('a server with no farm yet takes no daily backup, and a backup with none is not restored', async () => {
+  const { run, serve, folder, data } = commandLine();
+  await (await serve()).stop();
+  expect(readdirSync(data)).not.toContain('backups');
+  await run(['backup', join(folder, 'empty.db')]);
+  expect((await run(['restore', join(folder, 'empty.db')])).stderr).toContain('It holds no farm.');
+});
+
+test('a backup replaces an earlier backup, and no other file', async () => {
+  const { run, folder } = commandLine();
+  await run(INIT);
+  const [list, copy] = [join(folder, 'workers.csv'), join(folder, 'copy.db')];
+  writeFileSync(list, 'Number,Name');
+  const codes = [];
+  for (const file of [copy, copy, list]) codes.push((await run(['backup', file])).code);
+  expect([codes, readFileSync(list, 'utf8')]).toEqual([[0, 0, 1], 'Number,Name']);
+  expect((await run(['backup', join(folder, 'none', 'copy.db')])).stderr).toMatch(
+    /^There is no folder/,
+  );
+});

@@ -1,4 +1,4 @@
-import { statSync, writeFileSync } from 'node:fs';
+import { readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { DatabaseSync } from 'node:sqlite';
 
@@ -68,7 +68,9 @@ test('a failure is one clear line', async () => {
   const database = new DatabaseSync(join(data, 'harvest.db'));
   database.exec('insert into versions values (2)');
   database.close();
+  const before = readFileSync(join(data, 'harvest.db'));
   expect(await run(['serve'])).toEqual(failure('newer Field Harvest'));
+  expect(readFileSync(join(data, 'harvest.db')).equals(before)).toBe(true);
 });
 
 test('a forgotten password is reset', async () => {

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 
 import { openFarm } from './farm.ts';
 import { PHONE_FAULTS } from './handset.ts';
-import { NETWORK_FAULTS } from './network.ts';
+import { NETWORK_FAULTS, RESTORE_AT_HAND_IN } from './network.ts';
 import { createOracle } from './oracle.ts';
 import { createStage } from './stage.ts';
 import { createSupervisor, SUPERVISOR_FAULTS } from './supervisor.ts';
@@ -20,6 +20,7 @@ export const FAULTS = [
   ...PHONE_FAULTS,
   ...SUPERVISOR_FAULTS,
   'restore',
+  RESTORE_AT_HAND_IN,
   'restore to before the instruction',
   'account disabled',
   'check-out closed by the office',
@@ -39,7 +40,7 @@ function hireSupervisors(world) {
 }
 
 /** The office's and the server's part of the trouble. */
-async function meddle(world, supervisors) {
+async function meddle(world) {
   const { stage, farm } = world;
   const { dice } = stage;
   const deeds = [
@@ -53,11 +54,7 @@ async function meddle(world, supervisors) {
       await farm.setDisabled(email, true);
       void stage.sleep(dice.below(40_000)).then(() => farm.setDisabled(email, false));
     },
-    async () => {
-      world.restores += 1;
-      await farm.restore();
-      for (const supervisor of supervisors) supervisor.checkStore();
-    },
+    world.restore,
   ].filter(() => dice.chance(0.7));
   while ((await stage.sleep(dice.below(50_000)), stage.hasFaults)) await dice.pick(deeds)?.();
 }
@@ -124,10 +121,15 @@ async function checkAgreement({ stage, farm, oracle }, supervisors) {
 
 async function play(world) {
   const { stage, farm } = world;
+  world.restore = async () => {
+    world.restores += 1;
+    await farm.restore();
+    for (const supervisor of supervisors) supervisor.checkStore();
+  };
   const supervisors = hireSupervisors(world);
   const threw = (error) => stage.check(false, `Something threw: ${error.stack}`);
   Object.assign(world, { phase: 'picking', phaseEnd: Promise.withResolvers() });
-  meddle(world, supervisors).catch(threw);
+  meddle(world).catch(threw);
   for (const each of supervisors) live(world, each, supervisors.length).catch(threw);
   await stage.timers.advance(PICKING_MS);
   await spend(world, 'handing in', HANDING_IN_MS);

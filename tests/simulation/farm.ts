@@ -98,6 +98,10 @@ export async function openFarm({ server, nature, first }, stage, oracle) {
         const revive = crashAtQuery && crashAt(server, crashAtQuery);
         const reply = await server.inject(request).finally(revive || undefined);
         if (request.method === 'PUT') await look();
+        const [, handedIn] = /^\/checkouts\/(.+)\/hand-in/.exec(request.url) ?? [];
+        if (handedIn && reply.statusCode === 200)
+          oracle.checkHandIn(handedIn, JSON.parse(request.payload), rows);
+        if (revive && reply.statusCode === 500) stage.fire('server crashed before its commit');
         stage.check(reply.statusCode !== 500 || revive, `${request.url} gave a 500.`);
         return { status: reply.statusCode, text: reply.body };
       }),

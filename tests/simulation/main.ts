@@ -2,6 +2,8 @@
 import { FAULTS, simulate } from './day.ts';
 import { startSimulatedServer } from './farm.ts';
 
+/** So many seeds meet every kind of fault, unless one can no longer happen. */
+const ENOUGH_SEEDS = 100;
 const [first = 1, last = first] = process.argv.slice(2).map(Number);
 const server = await startSimulatedServer();
 const unfired = new Set(FAULTS);
@@ -17,4 +19,4 @@ for (let seed = first; seed <= last; seed += 1) {
 await server.server.close();
 console.log(`Seeds ${first} to ${last}: ${bags} bags, ${failures} failed.`);
 if (unfired.size > 0) console.log(`Never fired: ${[...unfired].join('; ')}.`);
-process.exitCode = Number(failures > 0);
+process.exitCode = Number(failures > 0 || (last - first >= ENOUGH_SEEDS - 1 && unfired.size > 0));

@@ -38,9 +38,10 @@ const MISHAPS = {
 };
 
 export const NETWORK_FAULTS = Object.keys(MISHAPS);
+export const RESTORE_AT_HAND_IN = 'restore just before a hand-in';
 
 /** One phone's way to the server. `link.hasSignal` is the truth, whatever the phone is told. */
-export function createLink({ stage, farm, oracle, name, mishapShare }) {
+export function createLink({ stage, farm, oracle, name, mishapShare, restore }) {
   const { dice } = stage;
 
   function carry(url, { method, headers, body }) {
@@ -59,10 +60,17 @@ export function createLink({ stage, farm, oracle, name, mishapShare }) {
     const later = () => void wait(40_000).then(() => deliver());
     const isUnlucky = stage.hasFaults && dice.chance(mishapShare);
     const mishap = isUnlucky && dice.pick(NETWORK_FAULTS);
-    if (mishap) stage.fire(mishap, `${name} ${path}`);
-    return wait(600).then(() =>
-      mishap ? MISHAPS[mishap]({ deliver, later, wait, dice }) : deliver(),
-    );
+    // A request with no body cannot be cut, and a crash counts once the server has died of it.
+    const isReal =
+      mishap && !mishap.includes('crashed before') && (payload || mishap !== 'request cut short');
+    if (isReal) stage.fire(mishap, `${name} ${path}`);
+    return wait(600).then(async () => {
+      if (stage.hasFaults && path.endsWith('/hand-in') && dice.chance(0.1)) {
+        stage.fire(RESTORE_AT_HAND_IN, name);
+        await restore();
+      }
+      return mishap ? MISHAPS[mishap]({ deliver, later, wait, dice }) : deliver();
+    });
   }
 
   const link = {

@@ -1,3 +1,5 @@
+import { hash } from 'node:crypto';
+
 /**
  * What each supervisor was told, and what must follow from it. It uses none of the product's code,
  * and knows a bag by its weight, which is another for every bag of a seed.
@@ -5,17 +7,25 @@
 export function createOracle({ check }) {
   const bags = new Map();
   const marks = new Map();
+  let restores = 0;
   let voidedRows = new Set();
   const counts = (row) => row.status === 'counted' && row.deleted === 0;
 
   return {
     bags,
-    hasBeenRestored: false,
 
     /** `saved` and `gone` are `maybe` while a phone that was killed has given no answer. */
     newBag(owner, org, workerNumber) {
       const grams = 5000 + 10 * bags.size;
-      const bag = { grams, owner, org, workers: [workerNumber], saved: 'maybe', gone: 'no' };
+      const bag = {
+        grams,
+        owner,
+        org,
+        workers: [workerNumber],
+        saved: 'maybe',
+        gone: 'no',
+        restores,
+      };
       bags.set(grams, bag);
       return bag;
     },
@@ -85,7 +95,7 @@ export function createOracle({ check }) {
     },
 
     restored() {
-      this.hasBeenRestored = true;
+      restores += 1;
       voidedRows = new Set();
     },
 
@@ -113,16 +123,27 @@ export function createOracle({ check }) {
       }
     },
 
-    checkUploaded(name, shownIds, rows) {
-      if (this.hasBeenRestored) return;
+    /** A restore may take back a bag that was saved before it, until its phone has found out. */
+    checkUploaded(name, shown, rows) {
       const ids = new Set(rows.map((row) => row.id));
       check(
-        shownIds.every((id) => ids.has(id)),
+        shown.every(
+          ({ id, weightGrams }) => ids.has(id) || bags.get(weightGrams).restores < restores,
+        ),
         `${name} shows as uploaded a bag that the server lacks.`,
       );
     },
 
-    checkHandIn(name, phoneIds, serverIds) {
+    /** At the moment that the server grants a hand-in, it holds just the bags that the phone has proved. */
+    checkHandIn(checkoutId, { bagDigest }, rows) {
+      const ids = rows.filter((row) => row.checkoutId === checkoutId).map(({ id }) => id);
+      check(
+        hash('sha256', ids.sort().join('\n')) === bagDigest,
+        'A phone handed in with other bags than the server has.',
+      );
+    },
+
+    checkHandedIn(name, phoneIds, serverIds) {
       check(
         phoneIds.toSorted().join() === serverIds.toSorted().join(),
         `${name} handed in with other bags than the server has.`,

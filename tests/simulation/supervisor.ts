@@ -109,12 +109,12 @@ export function createSupervisor(world, { name, email, org }) {
     const restores = world.restores;
     const outcome = handset.app && (await attempt(end.confirm));
     stage.note(`${name} hand-in ${outcome?.code ?? String(outcome?.ok)}`);
-    if (outcome?.ok !== true || restores > 0 || world.restores > 0) return;
+    if (outcome?.ok !== true || restores !== world.restores) return;
     const own = ownBags.all.value.map(({ bag }) => bag);
     const onServer = farm.rows.filter((row) =>
       own.some((bag) => bag.checkoutId === row.checkoutId),
     );
-    oracle.checkHandIn(
+    oracle.checkHandedIn(
       name,
       own.map(({ id }) => id),
       onServer.map(({ id }) => id),
@@ -125,7 +125,7 @@ export function createSupervisor(world, { name, email, org }) {
     const uploaded = handset.app?.ownBags.all.value.filter((each) => each.syncState === 'uploaded');
     oracle.checkUploaded(
       name,
-      (uploaded ?? []).map(({ bag }) => bag.id),
+      (uploaded ?? []).map(({ bag }) => bag),
       farm.rows,
     );
   }

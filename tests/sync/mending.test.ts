@@ -1,6 +1,9 @@
 import { expect, test } from 'vitest';
 
-import { createWorld } from './world.ts';
+import { createWorld, typeBags } from './world.ts';
+
+const bagsOnServer = ({ rig }) =>
+  rig.server.context.db.selectFrom('bags').select(['status', 'weightGrams']).execute();
 
 async function withOneBag() {
   const world = await createWorld();
@@ -61,4 +64,61 @@ test('an ended session is shown although the disk is too full to note it', async
   phone.hardware.beforeWrite = () => undefined;
   await phone.signIn();
   expect(phone.app.isSessionExpired.value).toBe(false);
+});
+
+test('a phone that is never restarted brings back a day that it has handed in', async () => {
+  const world = await createWorld();
+  const phone = await world.newPhone();
+  await phone.signIn();
+  const restore = await world.rig.server.backUp();
+  await phone.checkOut();
+  await phone.record('1', 10);
+  expect((await phone.app.handIn.confirm()).ok).toBe(true);
+  await world.advance(30_000);
+  await restore();
+  await phone.checkOut(1);
+  await world.advance(16 * 60_000);
+  expect(await bagsOnServer(world)).toEqual([{ status: 'counted', weightGrams: 10_000 }]);
+});
+
+test('an account and a worker that a restore lost get their bags back once they are made again', async () => {
+  const world = await createWorld();
+  const restore = await world.rig.server.backUp();
+  const account = { name: 'New', email: 'new@demo.example', role: 'supervisor', disabled: false };
+  async function setUp() {
+    const office = await world.rig.office();
+    await office.post('/accounts', {
+      ...account,
+      permissions: ['harvest.view', 'harvest.record'],
+      password: 'harvest-demo',
+    });
+    await office.post('/workers', {
+      workerNumber: '777',
+      name: 'Liezl',
+      teamId: null,
+      active: true,
+    });
+  }
+  await setUp();
+  const phone = await world.phoneAtScale('new');
+  await phone.record('777', 10);
+  await world.advance(40_000);
+  await restore();
+  await setUp();
+  await phone.launch();
+  await phone.signIn();
+  await world.advance(60_000);
+  await phone.signIn();
+  await world.advance(60_000);
+  expect(await bagsOnServer(world)).toEqual([{ status: 'counted', weightGrams: 10_000 }]);
+});
+
+test('a void on a busy line does not wait for the poll', async () => {
+  const world = await createWorld();
+  const phone = await world.phoneAtScale();
+  await typeBags(phone, 10);
+  await world.advance(60_000);
+  await phone.app.ownBags.voidBag(phone.app.ownBags.all.value[0].bag.id);
+  await world.advance(100);
+  expect((await world.serverView(phone)).totals.bags).toBe(9);
 });

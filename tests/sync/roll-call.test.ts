@@ -69,3 +69,13 @@ test('a roll call that the server turns away goes to the office in a file', asyn
   });
   expect((await office.read('/review')).rollCalls[0].marks).toHaveLength(6);
 });
+
+test('a mistyped number earns no hours once its bag has been moved', async () => {
+  const world = await createWorld();
+  const phone = await world.phoneAtScale();
+  const [{ worker }] = attendees(phone);
+  const bagId = await phone.record('17', 10);
+  await phone.app.rollCall.markRestPresent();
+  await phone.app.ownBags.move(bagId, worker.id);
+  expect(phone.app.rollCall.view.value.present).toBe(6);
+});

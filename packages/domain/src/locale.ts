@@ -28,6 +28,11 @@ export function formatDecimal(value: number, locale: Locale): string {
   return formatKg(Math.round(value * 1000), locale);
 }
 
+/** Writes cents as rand, with their sign: `R 241.84`. */
+export function formatRand(cents: number, locale: Locale): string {
+  return `R${GROUP_MARK}${formatDecimal(cents / 100, locale)}`;
+}
+
 /** Writes grams as whole kilograms, rounded down so that nothing looks reached before it is. */
 export function formatWholeKg(grams: number): string {
   return formatCount(Math.floor(grams / 1000));

@@ -23,7 +23,8 @@ export interface KeptMark extends Mark {
 /** The marks that stand on one instruction. */
 export interface RollCall<Kept extends Mark = Mark> {
   byWorker: ReadonlyMap<string, Kept>;
-  rainTime: string | null;
+  /** Its `endTime` is when rain stopped work, if it did. */
+  rain: Kept | null;
   /** A supervisor has marked somebody. */
   isTaken: boolean;
 }
@@ -32,6 +33,13 @@ export interface RollCall<Kept extends Mark = Mark> {
 export interface Attendance {
   start: string;
   end: string;
+  /** Somebody has said so, and it does not only follow from a bag. */
+  isMarked: boolean;
+  /**
+   * Until when the hours belong to this instruction. A worker who left it early, or was rained off
+   * it, did not go back to an earlier one, unless the office has set the time.
+   */
+  keptUntil: string;
 }
 
 export interface Workday {
@@ -54,13 +62,13 @@ export function byPrecedence(a: Mark, b: Mark): number {
 /** Settles counted marks, in whatever order they came. */
 export function callRoll<Kept extends Mark>(marks: Kept[], workerIdOf: WorkerIdOf): RollCall<Kept> {
   const byWorker = new Map<string, Kept>();
-  let rainTime: string | null = null;
+  let rain: Kept | null = null;
   for (const mark of [...marks].sort(byPrecedence)) {
-    if (mark.workerId === null) rainTime = mark.endTime;
+    if (mark.workerId === null) rain = mark;
     else byWorker.set(workerIdOf(mark.workerId), mark);
   }
   const isTaken = marks.some((mark) => mark.workerId !== null && mark.checkoutId !== null);
-  return { byWorker, rainTime, isTaken };
+  return { byWorker, rain, isTaken };
 }
 
 function earlier(time: string, other: string | null): string {
@@ -82,13 +90,16 @@ export function attendanceOf(
   hasBags: boolean,
 ): Attendance | null {
   const mark = roll.byWorker.get(workerId);
-  const times = mark?.present === true ? mark : { startTime: null, endTime: null };
-  if (mark?.present !== true && !(hasBags && roll.isTaken)) return null;
-  const isOffice = mark?.checkoutId === null;
-  const start = later(workdayStart, times.startTime);
-  const end = earlier(earlier(workdayEnd, roll.rainTime), times.endTime);
-  if (isOffice) return { start: times.startTime ?? start, end: times.endTime ?? end };
-  return { start, end: later(start, end) };
+  const isMarked = mark?.present === true;
+  if (!isMarked && !(hasBags && roll.isTaken)) return null;
+  const [startTime, endTime] = isMarked ? [mark.startTime, mark.endTime] : [null, null];
+  const [officeStart, officeEnd] = mark?.checkoutId === null ? [startTime, endTime] : [null, null];
+  const start = officeStart ?? later(workdayStart, startTime);
+  const end = later(
+    start,
+    officeEnd ?? earlier(earlier(workdayEnd, roll.rain?.endTime ?? null), endTime),
+  );
+  return { start, end, isMarked, keptUntil: officeEnd === null ? later(end, workdayEnd) : end };
 }
 
 /** A new mark counts if a bag of its sender's would. If not, it is kept for the office to decide. */

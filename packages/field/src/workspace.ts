@@ -70,6 +70,7 @@ export async function openWorkspace(options: WorkspaceOptions): Promise<Workspac
     user,
     calendar,
     undoWindows,
+    wakeSync,
     clock: ports.clock,
     deviceId: preferences.deviceId,
     userId: user.value.id,
@@ -108,7 +109,7 @@ export async function openWorkspace(options: WorkspaceOptions): Promise<Workspac
     recording,
     bins: createBins(ports, days.active, wakeSync),
     ownBags: createOwnBags(parts),
-    rollCall: createRollCall({ ...parts, onMarked: wakeSync }),
+    rollCall: createRollCall(parts),
     queue: createQueue({ ...parts, sync }),
     handIn: createHandIn({ ...parts, sync, recording }),
     async close() {

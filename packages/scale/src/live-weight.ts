@@ -2,6 +2,10 @@ import type { Reading } from './reading.ts';
 import type { Timers } from './timers.ts';
 
 const STABLE_AFTER_MS = 1000;
+/** A slow scale's two frames can both be cut in the same place. */
+const LEAST_STABLE_FRAMES = 3;
+/** A fall in weight is believed after three frames, or after two that are this far apart. */
+const FALL_MS = 300;
 const READING_EXPIRES_MS = 2000;
 const SINGLE_VALUE_EXPIRES_MS = 10_000;
 /** Frames agree when they lie within one division of an ordinary hanging scale. */
@@ -54,11 +58,35 @@ function createStabiliser(timers: Timers): (reading: Reading) => LiveWeight {
       Math.abs(earlier.grams - grams) > AGREEMENT_GRAMS || earlier.net !== net;
     run = [...run.slice(run.findLastIndex(differs) + 1), { ...reading, atMs }];
     const oldest = run.findLastIndex((frame) => atMs - frame.atMs >= STABLE_AFTER_MS);
-    if (oldest === -1) return { kind: 'weight', grams, net, stable: false, weighing: null };
-    run = run.slice(oldest);
+    if (oldest === -1 || run.length < LEAST_STABLE_FRAMES)
+      return { kind: 'weight', grams, net, stable: false, weighing: null };
+    run = run.slice(Math.min(oldest, run.length - LEAST_STABLE_FRAMES));
     // The median, so that one frame with a wrong last digit changes nothing.
     const median = run.map((frame) => frame.grams).sort((a, b) => a - b)[(run.length - 1) >> 1];
     return { kind: 'weight', grams: median ?? grams, net, stable: true, weighing: null };
+  };
+}
+
+/**
+ * Keeps showing the heaviest of the last few frames. The tail of a cut frame reads as `0 kg`, and a
+ * scale that seemed emptied would let the bag on it be saved a second time.
+ */
+function createFallGuard(timers: Timers): (live: LiveWeight) => LiveWeight {
+  let recent: { live: LiveWeight; grams: number; atMs: number }[] = [];
+  return (live) => {
+    if (live.kind !== 'weight' && live.kind !== 'underload') return live;
+    const now = {
+      live,
+      grams: live.kind === 'weight' ? live.grams : -Infinity,
+      atMs: timers.elapsedMs(),
+    };
+    const isSlow = now.atMs - (recent.at(-1)?.atMs ?? 0) >= FALL_MS;
+    recent = [...recent.slice(isSlow ? -1 : -2), now];
+    const [heaviest = now] = [...recent].sort((a, b) => (a.grams < b.grams ? 1 : -1));
+    const hasFallen = heaviest.grams - now.grams > AGREEMENT_GRAMS;
+    return hasFallen && heaviest.live.kind === 'weight'
+      ? { ...heaviest.live, stable: false }
+      : live;
   };
 }
 
@@ -69,7 +97,7 @@ export function trackWeight(
   show: (weight: LiveWeight) => void,
 ): WeightTracker {
   const silence: LiveWeight = { kind: isSingle ? 'waiting' : 'none' };
-  let stabilise = createStabiliser(timers);
+  let [stabilise, guardFall] = [createStabiliser(timers), createFallGuard(timers)];
   let burstFromMs: number | null = null;
   let cancel = (): void => undefined;
 
@@ -80,7 +108,7 @@ export function trackWeight(
 
   function reset(): void {
     cancel();
-    stabilise = createStabiliser(timers);
+    [stabilise, guardFall] = [createStabiliser(timers), createFallGuard(timers)];
     burstFromMs = null;
     show(silence);
   }
@@ -95,7 +123,7 @@ export function trackWeight(
   return {
     reset,
     take(reading) {
-      const streamed = stabilise(reading);
+      const streamed = guardFall(stabilise(reading));
       const nowMs = timers.elapsedMs();
       burstFromMs ??= nowMs;
       // A scale that was paired for its Print key may since have been set to stream.

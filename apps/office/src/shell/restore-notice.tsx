@@ -20,7 +20,7 @@ export function RestoreNotice(): ReactNode {
   return (
     <Box mb="md">
       <Notice tone="waiting">
-        {t`The database was restored to ${moment}. Phones bring their own bags back. Whatever the office did after that must be done again: decisions in Review, corrections, paper bags, rates, closed pay sheets, workers, instructions, accounts and revoked phones.`}
+        {t`The database was restored to ${moment}. Phones bring their own bags back, once each supervisor has signed in again on every phone that they used since then. Whatever the office did after that must be done again: decisions in Review, corrections, paper bags, hours, rates, closed pay sheets, instructions, passwords and revoked phones. Add lost workers under the same number, and lost accounts under the same e-mail address.`}
         {isAdministrator && (
           <Button
             display="block"

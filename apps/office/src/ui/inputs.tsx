@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
-import { NumberInput, PasswordInput, TextInput } from '@mantine/core';
-import type { NumberInputProps, PasswordInputProps, TextInputProps } from '@mantine/core';
+import { PasswordInput, TextInput } from '@mantine/core';
+import type { PasswordInputProps, TextInputProps } from '@mantine/core';
 import type { ReactNode } from 'react';
 
 import { useFormat } from './use-format.ts';
@@ -17,17 +17,11 @@ export function ReasonInput(props: TextInputProps): ReactNode {
   );
 }
 
-/** A number field that takes a decimal comma or a point. */
-export function DecimalInput(props: NumberInputProps): ReactNode {
-  return (
-    <NumberInput
-      hideControls
-      allowNegative={false}
-      decimalScale={2}
-      decimalSeparator={useFormat().decimalMark}
-      {...props}
-    />
-  );
+/** A field for `numberOf`. Mantine's own number field drops a pasted comma, and so makes 450 of 4,50. */
+export function DecimalInput({ value, ...props }: TextInputProps): ReactNode {
+  const { decimalMark } = useFormat();
+  const shown = typeof value === 'number' ? String(value).replace('.', decimalMark) : value;
+  return <TextInput inputMode="decimal" autoComplete="off" value={shown} {...props} />;
 }
 
 /** A password field that can show what is typed. */

@@ -1,4 +1,11 @@
-import { DECIMAL_MARKS, farmDate, farmTime, formatDecimal, type Locale } from '@harvest/domain';
+import {
+  DECIMAL_MARKS,
+  farmDate,
+  farmTime,
+  formatDecimal,
+  formatRand,
+  type Locale,
+} from '@harvest/domain';
 import { useLingui } from '@lingui/react/macro';
 import dayjs from 'dayjs';
 
@@ -40,7 +47,7 @@ export function useFormat(): Format {
     decimalMark: DECIMAL_MARKS[locale],
     decimal,
     round,
-    rand: (cents) => `R\u00a0${decimal(cents / 100)}`,
+    rand: (cents) => formatRand(cents, locale),
     weight: (kg) =>
       kg < 1000
         ? `${round(Math.floor(kg))} kg`

@@ -9,6 +9,7 @@ import type { z } from 'zod';
 function issueWords(issue: z.core.$ZodIssue, value: unknown): MessageDescriptor {
   if (issue.path[0] === 'breakEnd') return msg`Give both times, in order and inside the workday.`;
   if (value === '' || value === null) return msg`Fill this in.`;
+  if (issue.code === 'not_multiple_of') return msg`Use whole cents.`;
   if (issue.code === 'too_small') {
     const least = Number(issue.minimum);
     return issue.origin === 'string'
@@ -31,9 +32,11 @@ export function orNull<Value>(value: Value): Value | null {
   return String(value).trim() === '' ? null : value;
 }
 
-/** What a number field holds, which is text while it is empty or ends in a zero. */
+/** What a number field holds, with a decimal comma or a point. Anything else is NaN, which no schema takes. */
 export function numberOf(value: string | number): number | null {
-  return value === '' ? null : Number(value);
+  const digits = String(value).replace(/\s/g, '').replace(',', '.');
+  if (digits === '') return null;
+  return /^\d*\.?\d*$/.test(digits) ? Number(digits) : NaN;
 }
 
 export interface Submission<Values> {

@@ -1,7 +1,8 @@
 import { PERMISSIONS } from '@harvest/domain';
 import { officeRoutes, type Account } from '@harvest/domain/office';
 
-import { newId, type Context } from '../context.ts';
+import type { Context } from '../context.ts';
+import { lastingIds } from '../database/lasting-ids.ts';
 import { updateOwned } from '../database/owned.ts';
 import type { UserRow } from '../database/tables.ts';
 import { transact } from '../database/writing.ts';
@@ -59,18 +60,16 @@ export function serveAccounts(api: OfficeApi, context: Context): void {
   api.serve(officeRoutes.listAccounts, (_input, { orgId }) => listAccounts(context, orgId));
 
   api.serve(officeRoutes.addAccount, async ({ body }, { orgId, locale }) => {
-    const row = {
-      orgId,
-      id: newId(context),
-      locale,
-      passwordHash: await hashPassword(context, body.password),
-      ...fieldsOf(body),
-    };
-    await transact(context, async (within) => {
+    const passwordHash = await hashPassword(context, body.password);
+    return transact(context, async (within) => {
       await requireFreeEmail(within, body.email);
-      await within.db.insertInto('users').values(row).execute();
+      const id = (await lastingIds(within, 'users', orgId))(body.email);
+      await within.db
+        .insertInto('users')
+        .values({ orgId, id, locale, passwordHash, ...fieldsOf(body) })
+        .execute();
+      return { id };
     });
-    return { id: row.id };
   });
 
   api.serve(officeRoutes.editAccount, ({ params: { id }, body }, { orgId }) =>

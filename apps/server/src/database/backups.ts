@@ -1,4 +1,4 @@
-import { existsSync } from 'node:fs';
+import { existsSync, statSync } from 'node:fs';
 import { mkdir, open, readdir, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join, resolve } from 'node:path';
 import { backup, DatabaseSync } from 'node:sqlite';
@@ -46,12 +46,28 @@ function stamp(path: string, name: string, value: number): void {
   database.prepare('insert or replace into server values (?, ?)').run(name, String(value));
 }
 
+function holdsFarm(database: DatabaseSync): boolean {
+  return database.prepare('select 1 from organisations').get() !== undefined;
+}
+
+function isBackup(file: string): boolean {
+  try {
+    using database = new DatabaseSync(file, { readOnly: true });
+    return database.prepare('select 1 from server where name = ?').get(TAKEN_AT) !== undefined;
+  } catch {
+    return false;
+  }
+}
+
 /** Writes a consistent copy of the folder's database as one file, while a server may be using it. */
 export async function backUp(folder: string, file: string, nowMs: number): Promise<void> {
   const path = resolve(folder, DATABASE_FILE);
   if (!existsSync(path)) throw new Error(`There is no database in ${folder}.`);
   if (['', ...JOURNALS].some((ending) => resolve(file) === path + ending))
     throw new Error('That is the database itself. Name another file.');
+  if (!existsSync(dirname(resolve(file)))) throw new Error(`There is no folder ${dirname(file)}.`);
+  if (existsSync(file) && statSync(file).size > 0 && !isBackup(file))
+    throw new Error(`${file} exists and is not a backup. Name another file.`);
   using source = new DatabaseSync(path, { readOnly: true, timeout: 10_000 });
   await copyInto(source, file, (draft) => stamp(draft, TAKEN_AT, nowMs));
 }
@@ -61,6 +77,12 @@ export async function keepDailyBackups(folder: string, keep: number, nowMs: numb
   const daily = join(folder, 'backups');
   const today = join(daily, `harvest-${new Date(nowMs).toISOString().slice(0, 10)}.db`);
   if (keep === 0 || existsSync(today)) return;
+  // A new server's first backup waits for its farm, or it would stand empty for the whole day.
+  using database = new DatabaseSync(join(folder, DATABASE_FILE), {
+    readOnly: true,
+    timeout: 10_000,
+  });
+  if (!holdsFarm(database)) return;
   await mkdir(daily, { recursive: true, mode: 0o700 });
   await backUp(folder, today, nowMs);
   const names = (await readdir(daily)).sort();
@@ -74,6 +96,7 @@ function checkBackup(source: DatabaseSync): number {
   const value = (sql: string): unknown => Object.values(source.prepare(sql).get() ?? {})[0];
   if (value('pragma integrity_check(1)') !== 'ok') throw new Error('It is damaged.');
   checkVersion(Number(value('select count(*) from versions')));
+  if (!holdsFarm(source)) throw new Error('It holds no farm.');
   const takenAt = value(`select value from server where name = '${TAKEN_AT}'`);
   // A database that was copied by hand has no stamp, and was last seen alive by a session.
   return Number(takenAt ?? value('select coalesce(max("lastHeardAtMs"), 0) from sessions'));

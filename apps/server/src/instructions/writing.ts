@@ -15,7 +15,7 @@ export const NO_RATE = { hourlyCents: null, perKgCents: null };
 export interface Locked extends Context {
   instruction: InstructionRow;
   /** How many more rows the revision that this transaction has started can take. */
-  roomInRevision?: number;
+  roomInRevision: number;
 }
 
 /** A page of the feed ends with a revision, so none may hold more than a phone can fetch. */
@@ -38,7 +38,11 @@ export function lockInstruction<Value>(
       .selectAll();
     // SQLite has one writer at a time as it is.
     const locking = within.dialect === 'postgres' ? row.forUpdate() : row;
-    return work({ ...within, instruction: orNotFound(await locking.executeTakeFirst()) });
+    return work({
+      ...within,
+      instruction: orNotFound(await locking.executeTakeFirst()),
+      roomInRevision: 0,
+    });
   });
 }
 
@@ -71,11 +75,11 @@ export async function raiseRevision(
 
 /** The revision for so many rows that are about to be written: this transaction's own, while it has room. */
 export async function revisionFor(locked: Locked, rows: number): Promise<number> {
-  if ((locked.roomInRevision ?? 0) < rows) {
+  if (locked.roomInRevision < rows) {
     await raiseRevision(locked);
     locked.roomInRevision = ROWS_PER_REVISION;
   }
-  locked.roomInRevision = (locked.roomInRevision ?? 0) - rows;
+  locked.roomInRevision -= rows;
   return locked.instruction.revision;
 }
 

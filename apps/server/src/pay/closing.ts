@@ -1,4 +1,3 @@
-import { farmDate } from '@harvest/domain';
 import type { Period } from '@harvest/domain/office';
 
 import { lockFarm } from '../accounts/organisations.ts';
@@ -19,9 +18,8 @@ export function closeSheet(
 ): Promise<undefined> {
   const { orgId } = caller;
   return lockFarm(context, orgId, async (within) => {
-    if (from > to || to > farmDate(within.nowMs(), caller.organisation.timeZone))
-      throw new Problem('cannot_close');
     const payroll = await openPayroll(within, orgId);
+    if (from > to || to > payroll.today) throw new Problem('cannot_close');
     const sheet = await readSheet(payroll, { from, to });
     if (sheet.state !== 'open') throw new Problem('period_closed');
     if (sheet.outstanding.some(({ blocksClosing }) => blocksClosing))

@@ -1,5 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 
+import { farmDate } from '@harvest/domain';
 import { minimumWageOn, wageOf, workdayMinutes } from '@harvest/domain/office';
 import type { MinimumWage, Wage, Work } from '@harvest/domain/office';
 
@@ -13,6 +14,7 @@ import { rateOf, readMinimumWages } from './rates.ts';
 /** What all of a farm's days are worked out with. */
 export interface Payroll extends Context {
   orgId: string;
+  today: string;
   people: People;
   minimumWages: MinimumWage[];
 }
@@ -38,7 +40,9 @@ export interface PayDate {
 /** Reads what all of a farm's days are worked out with. */
 export async function openPayroll(context: Context, orgId: string): Promise<Payroll> {
   const people = await readPeople(context, orgId);
-  return { ...context, orgId, people, minimumWages: await readMinimumWages(context, orgId) };
+  const farm = context.db.selectFrom('organisations').where('id', '=', orgId).select('timeZone');
+  const today = farmDate(context.nowMs(), (await farm.executeTakeFirstOrThrow()).timeZone);
+  return { ...context, orgId, today, people, minimumWages: await readMinimumWages(context, orgId) };
 }
 
 /** One of a worker's shifts of a day, as the wage rules take it. */
@@ -54,9 +58,10 @@ export function workOf(shift: Shift, sameDay: Shift[]): PaidShift {
   };
 }
 
-/** Whether a worker's bags lack hours: on their own instruction, or in the whole day. */
-export function lacksHours({ shift }: PaidShift, { wage }: WorkerDay): boolean {
-  return shift.bags > 0 && (shift.attendance === null || wage.minutes === 0);
+/** Whether a worker's bags lack hours: in the whole day, or on their own instruction where an hourly rate turns on it. */
+export function lacksHours({ shift, minutes }: PaidShift, { wage, works }: WorkerDay): boolean {
+  const isHourly = works.some(({ rate }) => rate?.basis === 'hourly');
+  return shift.bags > 0 && (shift.attendance === null || (isHourly ? minutes : wage.minutes) === 0);
 }
 
 /** Works out whole dates, one at a time, so that a season's memory stays flat and uploads go on. */

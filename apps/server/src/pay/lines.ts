@@ -39,13 +39,16 @@ function lineOf(row: PayLineRow): Line {
 export function freshLines({ people }: Payroll, { date, minimumWage, workers }: PayDate): Line[] {
   return workers.map(({ workerId, works, wage }) => {
     const { workerNumber = '', name = '?' } = people.get(workerId) ?? {};
-    const parts = works.map(({ shift: { instruction }, minutes, grams, rate }) => ({
-      instructionId: instruction.id,
-      blockName: instruction.blockName,
-      minutes,
-      grams,
-      rate,
-    }));
+    const parts = works.map(
+      ({ shift: { instruction }, minutes, grams, rate, targetGrams, workdayMinutes }) => ({
+        targetGrams: Math.round((targetGrams * minutes) / workdayMinutes),
+        instructionId: instruction.id,
+        blockName: instruction.blockName,
+        minutes,
+        grams,
+        rate,
+      }),
+    );
     const working = { minimumHourlyCents: minimumWage?.hourlyCents ?? 0, parts };
     return { workerId, workerNumber, name, date, isAdjustment: false, wage, working };
   });

@@ -21,8 +21,8 @@ async function mattersOfMuster(
   { workers }: PayDate,
   muster: Muster,
 ): Promise<PayMatter[]> {
-  const { instruction, shifts, marks } = muster;
-  if (instruction.status === 'open' && shifts.length === 0) return [];
+  const { instruction, shifts, marks, roll } = muster;
+  if (instruction.date > payroll.today && shifts.length === 0) return [];
   const place = {
     instructionId: instruction.id,
     date: instruction.date,
@@ -33,6 +33,7 @@ async function mattersOfMuster(
   const hourless = workers.filter((day) =>
     day.works.some((work) => work.shift.instruction === instruction && lacksHours(work, day)),
   );
+  const paid = new Set(workers.map(({ workerId }) => workerId));
   const isUnrated = rateOf(instruction) === null && shifts.length > 0;
   const hasBags = shifts.some(({ bags }) => bags > 0);
   const unknown = shifts.filter(({ attendance }) => attendance === null);
@@ -43,6 +44,14 @@ async function mattersOfMuster(
       ...unknown,
       ...(await readUnmarked(payroll, muster, payroll.people)),
     ]),
+    ...counted(
+      'no_time',
+      shifts.filter(({ workerId }) => !paid.has(workerId)),
+    ),
+    ...counted(
+      'absent_with_bags',
+      shifts.filter(({ workerId }) => roll.byWorker.get(workerId)?.present === false),
+    ),
     ...counted('disputed_marks', disputesAmong(marks, payroll.people)),
   ];
 }
@@ -57,13 +66,19 @@ export async function mattersOfDate(payroll: Payroll, payDate: PayDate): Promise
   return matters;
 }
 
-/** What could still change a sheet, apart from what its dates lack. */
+/** The dates before a sheet that no closed sheet has paid, although an earlier one has been closed. */
+export function mattersOfGaps(dates: string[]): PayMatter[] {
+  return dates.map((date) => matter('not_closed', { date }));
+}
+
+/** What could still change a sheet, apart from what its dates lack. From `since` on, it would come as an adjustment. */
 export async function mattersOfSheet(
   payroll: Payroll,
-  period: Period,
+  { from, to }: Period,
+  since: string,
   lines: Line[],
 ): Promise<PayMatter[]> {
-  const scope = { ...period, orgId: payroll.orgId };
+  const scope = { from: since, to, orgId: payroll.orgId };
   const { phones, heldBags } = await readOutstanding(payroll, scope);
   const withHeldMarks = await instructionsIn(payroll, scope)
     .where('id', 'in', heldMarks(payroll, payroll.orgId).select('instructionId'))
@@ -77,9 +92,11 @@ export async function mattersOfSheet(
   const isRestored = (await unseenRestoreMs(payroll, payroll.orgId)) !== null;
   return [
     ...(isRestored ? [matter('restore')] : []),
-    ...phones.map(({ supervisorName: name, unverified, ...place }) =>
-      matter(unverified ? 'unverified' : 'not_handed_in', { ...place, name }),
-    ),
+    ...phones
+      .filter(({ date, unverified }) => date >= from || !unverified)
+      .map(({ supervisorName: name, unverified, ...place }) =>
+        matter(unverified ? 'unverified' : 'not_handed_in', { ...place, name }),
+      ),
     ...(heldBags > 0 ? [matter('held_bags', { count: heldBags })] : []),
     ...withHeldMarks.map((place) => matter('held_marks', place)),
     ...Array.from(spares, ({ workerNumber }) => matter('spare_tag', { name: workerNumber })),

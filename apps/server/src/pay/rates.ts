@@ -7,6 +7,7 @@ import {
 } from '@harvest/domain/office';
 
 import { changeFarm, lockFarm } from '../accounts/organisations.ts';
+import type { Caller } from '../accounts/sessions.ts';
 import type { Context } from '../context.ts';
 import { byName } from '../database/owned.ts';
 import type { InstructionRow } from '../database/tables.ts';
@@ -15,6 +16,7 @@ import type { OfficeApi } from '../http/office-api.ts';
 import { instructionsIn } from '../instructions/scope.ts';
 import { lockInstruction, raiseRevision, type Locked } from '../instructions/writing.ts';
 import { Problem } from '../problem.ts';
+import { audit, listNames } from '../review/audit.ts';
 import { isWithin, readClosed } from './periods.ts';
 
 /** The farm's minimum wages, oldest first. */
@@ -31,6 +33,17 @@ export function rateOf({ hourlyCents, perKgCents }: InstructionRow): Rate | null
     : { basis: 'hourly', hourlyCents, perKgCents };
 }
 
+/** The trail is read by people who may not see wages, so it says who changed one and not to what. */
+function auditPay(
+  within: Context,
+  caller: Caller,
+  action: 'rate' | 'minimum_wage',
+  instructionId: string | null,
+  subject: string,
+): Promise<undefined> {
+  return audit(within, caller, { action, instructionId, subject, reason: '', bags: [] });
+}
+
 /** A bag that turns up for a closed date, on an instruction that had no rate, still has to get one. */
 function isFrozen(instruction: InstructionRow, closed: Period[]): boolean {
   return (
@@ -40,11 +53,19 @@ function isFrozen(instruction: InstructionRow, closed: Period[]): boolean {
   );
 }
 
-/** A wage can only have changed inside a period on its first day, or on a day from which a wage runs. */
-function changesClosed(before: MinimumWage[], after: MinimumWage[], closed: Period[]): boolean {
-  return [...closed, ...before, ...after].some(({ from: date }) => {
+async function changesClosed(
+  within: Context,
+  orgId: string,
+  before: MinimumWage[],
+  after: MinimumWage[],
+): Promise<boolean> {
+  const paid = within.db
+    .selectFrom('instructions')
+    .where('orgId', '=', orgId)
+    .where('paidRevision', 'is not', null);
+  return (await paid.select('date').distinct().execute()).some(({ date }) => {
     const [was, is] = [before, after].map((wages) => minimumWageOn(wages, date)?.hourlyCents);
-    return was !== undefined && was !== is && isWithin(closed, date);
+    return was !== undefined && was !== is;
   });
 }
 
@@ -64,8 +85,7 @@ export async function setMinimumWages(
       await insertRows(within, 'minimumWages', [{ orgId, fromDate, hourlyCents }]);
   }
   const after = await readMinimumWages(within, orgId);
-  if (changesClosed(before, after, await readClosed(within, orgId)))
-    throw new Problem('period_closed');
+  if (await changesClosed(within, orgId, before, after)) throw new Problem('period_closed');
   await within.db
     .updateTable('organisations')
     .set({ usesPay: Number(after.length > 0) })
@@ -74,10 +94,16 @@ export async function setMinimumWages(
   return undefined;
 }
 
-async function setRate(locked: Locked, rate: Rate, closed: Period[]): Promise<void> {
+async function setRate(
+  locked: Locked,
+  caller: Caller,
+  rate: Rate,
+  closed: Period[],
+): Promise<void> {
   if (isFrozen(locked.instruction, closed)) throw new Problem('period_closed');
   const hourlyCents = rate.basis === 'hourly' ? rate.hourlyCents : null;
   await raiseRevision(locked, { hourlyCents, perKgCents: rate.perKgCents });
+  await auditPay(locked, caller, 'rate', locked.instruction.id, '');
 }
 
 /** The minimum wage, and what each instruction pays. */
@@ -87,8 +113,17 @@ export function serveRates(api: OfficeApi, context: Context): void {
     closed: await readClosed(context, orgId),
   }));
 
-  api.serve(officeRoutes.setMinimumWages, ({ body }, { orgId }) =>
-    changeFarm(context, orgId, (within) => setMinimumWages(within, orgId, body.wages)),
+  api.serve(officeRoutes.setMinimumWages, ({ body: { wages } }, caller) =>
+    changeFarm(context, caller.orgId, async (within) => {
+      await setMinimumWages(within, caller.orgId, wages);
+      return auditPay(
+        within,
+        caller,
+        'minimum_wage',
+        null,
+        listNames(wages.map(({ from }) => from)),
+      );
+    }),
   );
 
   api.serve(officeRoutes.listRates, async ({ query }, { orgId }) => {
@@ -104,12 +139,13 @@ export function serveRates(api: OfficeApi, context: Context): void {
       });
   });
 
-  api.serve(officeRoutes.setRate, ({ body }, { orgId }) =>
-    lockFarm(context, orgId, async (within) => {
+  api.serve(officeRoutes.setRate, ({ body }, caller) =>
+    lockFarm(context, caller.orgId, async (within) => {
+      const { orgId } = caller;
       const closed = await readClosed(within, orgId);
       for (const id of new Set(body.instructionIds))
         await lockInstruction(within, { orgId, id }, (locked) =>
-          setRate(locked, body.rate, closed),
+          setRate(locked, caller, body.rate, closed),
         );
       return undefined;
     }),

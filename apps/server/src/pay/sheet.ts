@@ -14,7 +14,7 @@ import type { InstructionRow } from '../database/tables.ts';
 import { instructionsIn } from '../instructions/scope.ts';
 import { payDates, type Payroll } from './days.ts';
 import { adjustmentsOf, freshLines, readClosedLines, type Line } from './lines.ts';
-import { mattersOfDate, mattersOfSheet } from './outstanding.ts';
+import { mattersOfDate, mattersOfGaps, mattersOfSheet } from './outstanding.ts';
 import { closedPartsOf, isWithin, openPartsOf, readClosed } from './periods.ts';
 
 export interface PaySheet extends Period {
@@ -31,28 +31,25 @@ export interface WorkerSheet extends Named {
   lines: Line[];
 }
 
-/** Every instruction of each closed date, before this one, on which anything has changed since it was paid. */
-async function readChanged(
-  payroll: Payroll,
-  closed: Period[],
-  before: string,
-): Promise<InstructionRow[]> {
-  const { orgId } = payroll;
-  const changed = await instructionsIn(payroll, {
-    orgId,
-    from: closed[0]?.from ?? before,
-    to: before,
+/** The dates, from the first closed one on, with an instruction that no closed sheet has as it is now. */
+async function readUnpaidDates(payroll: Payroll, closed: Period[], to: string): Promise<string[]> {
+  const rows = await instructionsIn(payroll, {
+    orgId: payroll.orgId,
+    from: closed[0]?.from ?? to,
+    to,
   })
     .where(sql<boolean>`coalesce("paidRevision", -1) <> revision`)
     .select('date')
     .distinct()
+    .orderBy('date')
     .execute();
-  const instructions: InstructionRow[] = [];
-  for (const { date } of changed.filter((each) => isWithin(closed, each.date)))
-    instructions.push(
-      ...(await instructionsIn(payroll, { orgId, from: date, to: date }).selectAll().execute()),
-    );
-  return instructions;
+  return rows.map(({ date }) => date);
+}
+
+function readInstructions(payroll: Payroll, period: Period): Promise<InstructionRow[]> {
+  return instructionsIn(payroll, { ...period, orgId: payroll.orgId })
+    .selectAll()
+    .execute();
 }
 
 function stateOf({ from, to }: Period, [firstOpen]: Period[]): PaySheet['state'] {
@@ -62,31 +59,39 @@ function stateOf({ from, to }: Period, [firstOpen]: Period[]): PaySheet['state']
 
 /**
  * The pay sheet of any dates. Closed ones are as they were closed, and the others are worked out
- * afresh. What has changed on a closed date is an adjustment on each later sheet, until one is closed.
+ * afresh. What has changed on a closed date is an adjustment on the sheet of the next open workday.
  */
 export async function readSheet(payroll: Payroll, { from, to }: Period): Promise<PaySheet> {
-  const { orgId } = payroll;
-  const closed = await readClosed(payroll, orgId);
+  const closed = await readClosed(payroll, payroll.orgId);
   const open = openPartsOf({ from, to }, closed);
   const lastOpen = open.at(-1)?.to;
-  const instructions = lastOpen === undefined ? [] : await readChanged(payroll, closed, lastOpen);
-  for (const part of open)
-    instructions.push(
-      ...(await instructionsIn(payroll, { orgId, ...part })
-        .selectAll()
-        .execute()),
-    );
+  const unpaid = lastOpen === undefined ? [] : await readUnpaidDates(payroll, closed, lastOpen);
+  const gaps = unpaid.filter((date) => date < from && !isWithin(closed, date));
+  const changed = unpaid.filter((date) => isWithin(closed, date) && date > (gaps.at(-1) ?? ''));
+  const read = await readInstructions(payroll, { from, to });
+  for (const date of changed.filter((each) => each < from))
+    read.push(...(await readInstructions(payroll, { from: date, to: date })));
+  const isDue = (date: string): boolean => changed.includes(date) || !isWithin(closed, date);
+
   const parts: Line[][] = [];
   for (const part of closedPartsOf({ from, to }, closed))
     parts.push(await readClosedLines(payroll, part));
   const matters: PayMatter[] = [];
-  for await (const payDate of payDates(payroll, instructions)) {
-    const isClosed = isWithin(closed, payDate.date);
-    parts.push(isClosed ? await adjustmentsOf(payroll, payDate) : freshLines(payroll, payDate));
-    matters.push(...(await mattersOfDate(payroll, payDate)));
+  for await (const payDate of payDates(payroll, read)) {
+    const { date } = payDate;
+    if (changed.includes(date)) parts.push(await adjustmentsOf(payroll, payDate));
+    else if (isDue(date)) parts.push(freshLines(payroll, payDate));
+    for (const matter of await mattersOfDate(payroll, payDate))
+      matters.push({ ...matter, blocksClosing: matter.blocksClosing && isDue(date) });
   }
+  const instructions = read.filter(({ date }) => isDue(date));
+  const first = closed[0]?.from ?? from;
+  const since = lastOpen !== undefined && first < from ? first : from;
   const lines = parts.flat().sort((a, b) => Date.parse(a.date) - Date.parse(b.date));
-  matters.push(...(await mattersOfSheet(payroll, { from, to }, lines)));
+  matters.push(
+    ...mattersOfGaps(gaps),
+    ...(await mattersOfSheet(payroll, { from, to }, since, lines)),
+  );
   const outstanding = matters.sort((a, b) => Number(b.blocksClosing) - Number(a.blocksClosing));
   return { from, to, state: stateOf({ from, to }, open), lines, outstanding, instructions };
 }

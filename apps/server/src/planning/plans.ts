@@ -1,4 +1,4 @@
-import { gramsFromKg } from '@harvest/domain';
+import { gramsFromKg, kgFromGrams } from '@harvest/domain';
 import {
   officeRoutes,
   type InstructionFields,
@@ -28,6 +28,7 @@ import {
 } from '../instructions/writing.ts';
 import type { InstructionKey, Locked, NewInstruction } from '../instructions/writing.ts';
 import { Problem } from '../problem.ts';
+import { audit } from '../review/audit.ts';
 import { marksOf } from '../roll-call/marks.ts';
 import { readTeams } from '../workers/teams.ts';
 
@@ -109,14 +110,41 @@ async function isInUse(locked: Locked): Promise<boolean> {
   return found.some((rows) => rows.length > 0);
 }
 
+function payTermsOf({
+  workdayStart,
+  workdayEnd,
+  breakStart,
+  breakEnd,
+  targetGrams,
+}: Terms): string {
+  const unpaid = breakStart && breakEnd ? ` (${breakStart}–${breakEnd})` : '';
+  return `${workdayStart}–${workdayEnd}${unpaid}, ${kgFromGrams(targetGrams)} kg`;
+}
+
+/** Hours and target decide wages, so a change to them is audited once work has begun, and refused once it is paid. */
+async function guardPayTerms(locked: Locked, caller: Caller, terms: Terms): Promise<void> {
+  const { id: instructionId, paidRevision } = locked.instruction;
+  const [before, after] = [payTermsOf(locked.instruction), payTermsOf(terms)];
+  if (!caller.usesPay || before === after) return;
+  if (paidRevision !== null) throw new Problem('period_closed');
+  await audit(locked, caller, {
+    action: 'terms',
+    instructionId,
+    subject: `${before} → ${after}`,
+    reason: '',
+    bags: [],
+  });
+}
+
 /** Until it is used, an instruction's teams are copied afresh. After that, those that stay keep their members. */
-async function edit(locked: Locked, fields: InstructionFields): Promise<undefined> {
+async function edit(locked: Locked, caller: Caller, fields: InstructionFields): Promise<undefined> {
   const { instruction } = locked;
   if (instruction.status === 'handed_in' && instruction.recovered === 0)
     throw new Problem('instruction_handed_in');
   const isUsed = await isInUse(locked);
   if (isUsed && (fields.date !== instruction.date || fields.blockId !== instruction.blockId))
     throw new Problem('instruction_in_use');
+  if (isUsed) await guardPayTerms(locked, caller, termsOf(fields));
   const had = await teamIdsOf(locked, instruction);
   const standing = (await readTeams(locked, instruction.orgId)).map((team) => team.id);
   const kept = had.filter(
@@ -135,7 +163,9 @@ async function edit(locked: Locked, fields: InstructionFields): Promise<undefine
   // Once the office has seen to a recovered instruction, its new bags count again.
   await changeDetails(locked, {
     ...termsOf(fields),
-    ...(isUsed ? { recovered: 0 } : await placeOf(locked, instruction.orgId, fields)),
+    ...(isUsed
+      ? { recovered: 0 }
+      : { ...(await placeOf(locked, instruction.orgId, fields)), paidRevision: null }),
   });
   return undefined;
 }
@@ -218,8 +248,8 @@ export function servePlans(api: OfficeApi, context: Context): void {
     return { id };
   });
 
-  api.serve(officeRoutes.editInstruction, ({ params: { id }, body }, { orgId }) =>
-    lockInstruction(context, { orgId, id }, (locked) => edit(locked, body)),
+  api.serve(officeRoutes.editInstruction, ({ params: { id }, body }, caller) =>
+    lockInstruction(context, { orgId: caller.orgId, id }, (locked) => edit(locked, caller, body)),
   );
 
   api.serve(officeRoutes.cancelInstruction, ({ params: { id } }, { orgId }) =>

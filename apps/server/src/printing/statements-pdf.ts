@@ -1,7 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 import { setImmediate } from 'node:timers/promises';
 
-import { formatDecimal, type Locale } from '@harvest/domain';
+import { formatDecimal, formatRand, type Locale } from '@harvest/domain';
 import type { PaySum } from '@harvest/domain/office';
 
 import type { Line } from '../pay/lines.ts';
@@ -9,8 +9,9 @@ import { sumOf, type PaySheet, type WorkerSheet } from '../pay/sheet.ts';
 import { PAY_WORDS } from '../pay/words.ts';
 import { drawFitted, newPdf, type Pdf } from './pdf.ts';
 
-const [LEFT, WIDTH, TABLE_TOP, TABLE_HEIGHT] = [40, 515, 160, 520];
+const [LEFT, WIDTH, TABLE_TOP, TABLE_HEIGHT] = [40, 515, 160, 500];
 const [DATE_WIDTH, FIGURE_WIDTH, TALLEST_ROW] = [95, 70, 26];
+const PAGE_BOTTOM = 815;
 const MAX_ROWS = 36;
 /** How much of a date names a row: its day, its month, its year, or nothing. */
 const DATE_LENGTHS = [10, 7, 4, 0];
@@ -55,11 +56,24 @@ function drawRow(pdf: Pdf, y: number, height: number, label: string, cells: stri
     .stroke('#999999');
 }
 
+/** Each rate that the lines were paid at. */
+function ratesOf(lines: Line[], locale: Locale): string {
+  const words = PAY_WORDS[locale];
+  const rand = (cents: number): string => formatRand(cents, locale);
+  const parts = lines.flatMap(({ working }) => working.parts);
+  const rates = parts.flatMap(({ blockName, rate }) => {
+    if (rate === null) return [];
+    const perKg = rand(rate.perKgCents);
+    return rate.basis === 'piece'
+      ? `${blockName}: ${perKg} ${words.perKg}`
+      : `${blockName}: ${rand(rate.hourlyCents)} ${words.perHour} + ${perKg} ${words.aboveTarget}`;
+  });
+  return [...new Set(rates)].join('; ');
+}
+
 function notesOf({ sheet, locale }: Statement, lines: Line[], sum: PaySum): string[] {
   const words = PAY_WORDS[locale];
-  const wages = new Set(
-    lines.map(({ working }) => `R ${formatDecimal(working.minimumHourlyCents / 100, locale)}`),
-  );
+  const wages = new Set(lines.map(({ working }) => formatRand(working.minimumHourlyCents, locale)));
   return [
     sum.overtimeHours !== 0 &&
       `${words.overtimeHours}: ${formatDecimal(sum.overtimeHours, locale)}`,
@@ -68,6 +82,7 @@ function notesOf({ sheet, locale }: Statement, lines: Line[], sum: PaySum): stri
     `${words.topUpMeans} ${[...wages].join('; ')}`,
     words.notPayslip,
     sheet.state !== 'closed' && words.open,
+    ratesOf(lines, locale),
   ].filter((note) => note !== false);
 }
 
@@ -83,7 +98,7 @@ function drawStatement(
   };
   line(`${words.statement} · ${farmName} · ${sheet.from} – ${sheet.to}`, 40, 12);
   line(`${workerNumber} · ${name}`, 62, 24);
-  line(`R ${formatDecimal(sum.totalCents / 100, locale)}`, 96, 40);
+  line(formatRand(sum.totalCents, locale), 96, 40);
   const height = Math.min(TALLEST_ROW, TABLE_HEIGHT / (rows.length + 2));
   const table: [string, string[]][] = [
     [words.day, [words.hours, 'kg', words.earned, words.bonus, words.topUp, words.total]],
@@ -93,9 +108,11 @@ function drawStatement(
   for (const [index, [label, cells]] of table.entries())
     drawRow(pdf, TABLE_TOP + index * height, height, label, cells);
   const notes = notesOf(statement, lines, sum).join('\n');
+  const y = TABLE_TOP + table.length * height + 14;
+  // With a height, what does not fit is cut off, and never runs on to a second page.
   pdf
     .fontSize(10)
-    .text(notes, LEFT, TABLE_TOP + table.length * height + 14, { width: WIDTH, lineGap: 4 });
+    .text(notes, LEFT, y, { width: WIDTH, height: PAGE_BOTTOM - y, ellipsis: true, lineGap: 3 });
 }
 
 /** An A4 page for each worker, mostly numbers. */

@@ -90,8 +90,8 @@ export async function readUnmarked(
 }
 
 function stintsOf(shifts: Shift[]): Stint[] {
-  return shifts.flatMap(({ instruction: timetable, attendance }) =>
-    attendance === null ? [] : [{ timetable, attendance }],
+  return shifts.flatMap(({ instruction: timetable, attendance, grams }) =>
+    attendance === null ? [] : [{ timetable, attendance, grams }],
   );
 }
 

@@ -1,6 +1,11 @@
-import { namedOf, sortByWorkerNumber } from '@harvest/domain';
-import type { RouteInput, RouteReply } from '@harvest/domain';
-import { officeRoutes, type Attendee, type OfficeRoutes } from '@harvest/domain/office';
+import { callRoll, namedOf, sortByWorkerNumber } from '@harvest/domain';
+import type { Mark, RouteInput, RouteReply } from '@harvest/domain';
+import {
+  hasFittingBreak,
+  officeRoutes,
+  type Attendee,
+  type OfficeRoutes,
+} from '@harvest/domain/office';
 
 import type { Caller } from '../accounts/sessions.ts';
 import { newId, type Context } from '../context.ts';
@@ -9,6 +14,7 @@ import { chunks } from '../database/writing.ts';
 import type { OfficeApi } from '../http/office-api.ts';
 import { getInstruction, instructionsOn } from '../instructions/reading.ts';
 import {
+  changeDetails,
   lockInstruction,
   revisionFor,
   ROWS_PER_REVISION,
@@ -18,9 +24,11 @@ import { orNotFound, Problem } from '../problem.ts';
 import { audit, listNames } from '../review/audit.ts';
 import { readPeople, readUserNames } from '../workers/worker-rows.ts';
 import { minutesOfShift, readMuster, readUnmarked, shiftsByWorker } from './attendance.ts';
-import { writeMarks } from './marks.ts';
+import { readCountedMarks, writeMarks } from './marks.ts';
 
-type Body<Name extends 'correctHours' | 'decideMarks'> = RouteInput<OfficeRoutes[Name]>['body'];
+type Body<Name extends 'correctHours' | 'correctDay' | 'decideMarks'> = RouteInput<
+  OfficeRoutes[Name]
+>['body'];
 
 async function listHours(
   context: Context,
@@ -52,7 +60,53 @@ async function listHours(
       markedBy: mark && !isByBag ? (userNames.get(mark.markedBy) ?? '?') : null,
     };
   });
-  return { rainTime: own.roll.rainTime, workers: attendees };
+  return { rainTime: own.roll.rain?.endTime ?? null, workers: attendees };
+}
+
+/** A mark of the office's, which stands over the one that it is given. */
+function overrule(
+  locked: Locked,
+  standing: Mark | null | undefined,
+  said: Pick<Mark, 'workerId' | 'present' | 'startTime' | 'endTime'>,
+): Mark {
+  const markedAtMs = Math.max(
+    locked.nowMs(),
+    standing?.checkoutId === null ? standing.markedAtMs + 1 : 0,
+  );
+  return { ...said, id: newId(locked), checkoutId: null, markedAtMs };
+}
+
+async function correctDay(
+  locked: Locked,
+  caller: Caller,
+  { rainTime, reason, ...unpaid }: Body<'correctDay'>,
+): Promise<undefined> {
+  const { instruction } = locked;
+  if (!hasFittingBreak({ ...instruction, ...unpaid }))
+    throw new Problem('invalid_request', 'The break does not lie inside the workday.');
+  const { rain } = callRoll(await readCountedMarks(locked, instruction), (id) => id);
+  await changeDetails(locked, unpaid);
+  // With no rain on either side, a supervisor can still mark it later in the day.
+  const marks =
+    rain === null && rainTime === null
+      ? []
+      : [
+          overrule(locked, rain, {
+            workerId: null,
+            present: true,
+            startTime: null,
+            endTime: rainTime,
+          }),
+        ];
+  await writeMarks(locked, { markedBy: caller.id, status: 'counted' }, marks);
+  const subject = `${unpaid.breakStart ?? ''}–${unpaid.breakEnd ?? ''}; ${rainTime ?? '–'}`;
+  return audit(locked, caller, {
+    action: 'day',
+    reason,
+    instructionId: instruction.id,
+    subject,
+    bags: [],
+  });
 }
 
 async function correctHours(
@@ -68,18 +122,18 @@ async function correctHours(
     throw new Problem('has_bags');
   const marks = Array.from(workers, ({ id: workerId }) => {
     const standing = roll.byWorker.get(workerId);
-    const afterMs = standing?.checkoutId === null ? standing.markedAtMs + 1 : 0;
-    return {
-      ...(hours.present ? hours : { present: false, startTime: null, endTime: null }),
-      id: newId(locked),
+    const timeOf = (edge: 'startTime' | 'endTime'): string | null =>
+      hours.present ? (hours[edge] ?? standing?.[edge] ?? null) : null;
+    return overrule(locked, standing, {
       workerId,
-      checkoutId: null,
-      markedAtMs: Math.max(locked.nowMs(), afterMs),
-    };
+      present: hours.present,
+      startTime: timeOf('startTime'),
+      endTime: timeOf('endTime'),
+    });
   });
   await writeMarks(locked, { markedBy: caller.id, status: 'counted' }, marks);
   const names = listNames(Array.from(workers, ({ name }) => name));
-  const subject = `${names}: ${hours.present ? `${hours.startTime}–${hours.endTime}` : '0 h'}`;
+  const subject = `${names}: ${hours.present ? `${hours.startTime ?? '…'}–${hours.endTime ?? '…'}` : '0 h'}`;
   const instructionId = locked.instruction.id;
   return audit(locked, caller, { action: 'hours', reason, instructionId, subject, bags: [] });
 }
@@ -125,6 +179,12 @@ export function serveHours(api: OfficeApi, context: Context): void {
   api.serve(officeRoutes.correctHours, ({ params: { id }, body }, caller) =>
     lockInstruction(context, { orgId: caller.orgId, id }, (locked) =>
       correctHours(locked, caller, body),
+    ),
+  );
+
+  api.serve(officeRoutes.correctDay, ({ params: { id }, body }, caller) =>
+    lockInstruction(context, { orgId: caller.orgId, id }, (locked) =>
+      correctDay(locked, caller, body),
     ),
   );
 

@@ -11,21 +11,21 @@ import { adjustForMerge } from '../pay/closing.ts';
 import { Problem } from '../problem.ts';
 import { audit } from '../review/audit.ts';
 import { countedBags } from '../watching/counted-bags.ts';
-import { newTagCode, newWorker, readWorkers, tagFields } from './worker-rows.ts';
+import { newTagCode, readWorkers, tagFields, workerMaker } from './worker-rows.ts';
 import { getWorker } from './workers.ts';
 
 /** Spare tags are numbered S1, S2 and so on, around any such numbers that workers have. */
-function newSpares(
+async function newSpares(
   context: Context,
   orgId: string,
   workers: WorkerRow[],
   count: number,
-): WorkerRow[] {
+): Promise<WorkerRow[]> {
+  const newWorker = await workerMaker(context, orgId);
   const taken = new Set(workers.map((worker) => worker.numberKey));
   const spares: WorkerRow[] = [];
   for (let number = 1; spares.length < count; number += 1) {
-    if (!taken.has(`S${number}`))
-      spares.push({ ...newWorker(context, orgId, `S${number}`), spare: 1 });
+    if (!taken.has(`S${number}`)) spares.push({ ...newWorker(`S${number}`), spare: 1 });
   }
   return spares;
 }
@@ -70,7 +70,7 @@ export function serveTags(api: OfficeApi, context: Context): void {
 
   api.serve(officeRoutes.addSpareTags, ({ body }, { orgId }) =>
     changeFarm(context, orgId, async (within) => {
-      const spares = newSpares(within, orgId, await readWorkers(within, orgId), body.count);
+      const spares = await newSpares(within, orgId, await readWorkers(within, orgId), body.count);
       await insertRows(within, 'workers', spares);
       return { ids: spares.map((spare) => spare.id) };
     }),

@@ -1,6 +1,7 @@
 import { normaliseCode, sortByWorkerNumber } from '@harvest/domain';
 
-import { newId, type Context, type Nature } from '../context.ts';
+import type { Context, Nature } from '../context.ts';
+import { lastingIds } from '../database/lasting-ids.ts';
 import type { WorkerRow } from '../database/tables.ts';
 
 /** No letter here can be taken for a digit, or is typed differently on another keyboard. */
@@ -54,18 +55,24 @@ export function tagFields(tagCode: string): Pick<WorkerRow, 'tagCode' | 'tagKey'
   return { tagCode, tagKey: normaliseCode(tagCode) };
 }
 
-/** An active worker with no team and a new tag, whose name is still their number. */
-export function newWorker(nature: Nature, orgId: string, workerNumber: string): WorkerRow {
-  const number = { workerNumber, numberKey: normaliseCode(workerNumber) };
-  return {
-    orgId,
-    id: newId(nature),
-    ...number,
-    ...tagFields(newTagCode(nature)),
-    name: workerNumber,
-    teamId: null,
-    active: 1,
-    spare: 0,
-    mergedInto: null,
+/** Makes an active worker with no team and a new tag, whose name is still their number. */
+export type NewWorker = (workerNumber: string) => WorkerRow;
+
+/** The maker of one farm's new workers. */
+export async function workerMaker(context: Context, orgId: string): Promise<NewWorker> {
+  const idFor = await lastingIds(context, 'workers', orgId);
+  return (workerNumber) => {
+    const numberKey = normaliseCode(workerNumber);
+    const unset = { teamId: null, active: 1, spare: 0, mergedInto: null };
+    const tag = tagFields(newTagCode(context));
+    return {
+      orgId,
+      id: idFor(numberKey),
+      workerNumber,
+      numberKey,
+      ...tag,
+      name: workerNumber,
+      ...unset,
+    };
   };
 }

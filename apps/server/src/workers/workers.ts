@@ -9,7 +9,7 @@ import { chunks } from '../database/writing.ts';
 import type { OfficeApi } from '../http/office-api.ts';
 import { Problem } from '../problem.ts';
 import { readTeams } from './teams.ts';
-import { newWorker, readWorkers } from './worker-rows.ts';
+import { readWorkers, workerMaker } from './worker-rows.ts';
 
 type Fields = Pick<FarmWorker, 'workerNumber' | 'name' | 'teamId' | 'active'>;
 
@@ -60,7 +60,8 @@ export function serveWorkers(api: OfficeApi, context: Context): void {
 
   api.serve(officeRoutes.addWorker, ({ body }, { orgId }) =>
     changeFarm(context, orgId, async (within) => {
-      const row = await withFields(within, newWorker(within, orgId, body.workerNumber), body);
+      const newWorker = await workerMaker(within, orgId);
+      const row = await withFields(within, newWorker(body.workerNumber), body);
       await within.db.insertInto('workers').values(row).execute();
       return { id: row.id };
     }),

@@ -62,16 +62,35 @@ export const attendingRoutes = {
       .object({
         workerIds: idsSchema,
         present: z.boolean(),
-        startTime: timeSchema,
-        endTime: timeSchema,
+        startTime: timeSchema.nullable().describe("Null keeps each worker's own."),
+        endTime: timeSchema.nullable(),
         reason: reasonSchema,
       })
-      .refine(({ present, startTime, endTime }) => !present || startTime < endTime, {
-        path: ['endTime'],
-        error: 'is not after the start',
-      }),
+      .refine(
+        ({ present, startTime, endTime }) =>
+          !present || !startTime || !endTime || startTime < endTime,
+        {
+          path: ['endTime'],
+          error: 'is not after the start',
+        },
+      ),
     reply: done,
     problems: ['not_found', 'has_bags'],
+  },
+  correctDay: {
+    method: 'POST',
+    path: '/office/api/instructions/:id/day',
+    summary: 'Sets the unpaid break and when rain stopped work, also after hand-in.',
+    access: CORRECT,
+    params: byId,
+    body: z.object({
+      breakStart: timeSchema.nullable(),
+      breakEnd: timeSchema.nullable(),
+      rainTime: timeSchema.nullable(),
+      reason: reasonSchema,
+    }),
+    reply: done,
+    problems: ['not_found'],
   },
   decideMarks: {
     method: 'POST',

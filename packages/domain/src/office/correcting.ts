@@ -32,6 +32,10 @@ export const AUDIT_ACTIONS = [
   'hours',
   'accept_marks',
   'dismiss_marks',
+  'day',
+  'terms',
+  'rate',
+  'minimum_wage',
 ] as const;
 
 const CORRECT = ['harvest.correct'] as const;

@@ -12,12 +12,13 @@ export interface Timetable extends Workday {
 export interface Stint {
   timetable: Timetable;
   attendance: Attendance;
+  grams: number;
 }
 
 /** Minutes from midnight. */
 type Span = [start: number, end: number];
 
-function spanOf({ start, end }: Attendance): Span {
+function spanOf({ start, end }: Pick<Attendance, 'start' | 'end'>): Span {
   return [minutesOf(start), minutesOf(end)];
 }
 
@@ -34,15 +35,37 @@ function minutesOutside([start, end]: Span, cuts: Span[]): number {
   return minutes + Math.max(0, end - from);
 }
 
+/** Whether there is no break, or one that lies inside the workday. */
+export function hasFittingBreak(
+  times: Workday & Partial<Pick<Timetable, 'breakStart' | 'breakEnd'>>,
+): boolean {
+  const { workdayStart, workdayEnd, breakStart, breakEnd } = times;
+  if (!breakStart || !breakEnd) return !breakStart && !breakEnd;
+  return workdayStart < breakStart && breakStart < breakEnd && breakEnd < workdayEnd;
+}
+
 /** The paid minutes of an instruction's whole day. */
 export function workdayMinutes(timetable: Timetable): number {
   const { workdayStart: start, workdayEnd: end } = timetable;
   return minutesOutside(spanOf({ start, end }), breaksOf(timetable));
 }
 
-/** Of two instructions that start together, the one that the worker came to later counts as later. */
-function orderOf({ timetable, attendance }: Stint): string {
-  return timetable.workdayStart + attendance.start + timetable.id;
+/**
+ * Whether overlapping hours are the first stint's. A stray bag takes none from where the worker is
+ * marked. Of two that start together, it is the one that the worker came to later, or picked more on.
+ */
+function outranks(a: Stint, b: Stint): boolean {
+  const ranksOf = ({ timetable, attendance, grams }: Stint): number[] => [
+    Number(attendance.isMarked),
+    minutesOf(timetable.workdayStart),
+    minutesOf(attendance.start),
+    grams,
+  ];
+  const [ours, theirs] = [ranksOf(a), ranksOf(b)];
+  const lead = ours
+    .map((rank, place) => rank - (theirs[place] ?? 0))
+    .find((difference) => difference !== 0);
+  return lead === undefined ? a.timetable.id > b.timetable.id : lead > 0;
 }
 
 /**
@@ -51,8 +74,8 @@ function orderOf({ timetable, attendance }: Stint): string {
  */
 export function paidMinutes(stint: Stint, sameDay: Stint[], until = '24:00'): number {
   const taken = sameDay
-    .filter((other) => orderOf(other) > orderOf(stint))
-    .map(({ attendance }) => spanOf(attendance));
+    .filter((other) => other.timetable !== stint.timetable && outranks(other, stint))
+    .map(({ attendance: { start, keptUntil: end } }) => spanOf({ start, end }));
   const [start, end] = spanOf(stint.attendance);
   const span: Span = [start, Math.min(end, minutesOf(until))];
   return minutesOutside(span, [...taken, ...breaksOf(stint.timetable)]);

@@ -34,6 +34,7 @@ const workingSchema = z.object({
       blockName: z.string(),
       minutes: z.int(),
       grams: z.int(),
+      targetGrams: z.int().describe('For these minutes.'),
       rate: rateSchema.nullable(),
     }),
   ),

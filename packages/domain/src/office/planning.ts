@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { MAX_BAG_GRAMS, kgFromGrams } from '../weight.ts';
 import { idSchema, instructionSchema } from '../wire/model.ts';
+import { hasFittingBreak } from './hours.ts';
 import { byId, done, loadSchema, nameSchema, officeDateSchema, type OfficeRoute } from './route.ts';
 import { READS_FARM } from './workforce.ts';
 
@@ -42,13 +43,10 @@ const instructionFieldsSchema = z
     path: ['workdayEnd'],
     error: 'is not after the start',
   })
-  .refine(
-    ({ workdayStart, workdayEnd, breakStart, breakEnd }) =>
-      breakStart && breakEnd
-        ? workdayStart < breakStart && breakStart < breakEnd && breakEnd < workdayEnd
-        : !breakStart && !breakEnd,
-    { path: ['breakEnd'], error: 'does not end a break inside the workday' },
-  );
+  .refine(hasFittingBreak, {
+    path: ['breakEnd'],
+    error: 'does not end a break inside the workday',
+  });
 
 const plannedSchema = instructionSchema.extend({
   teams: z.array(z.object({ id: z.string(), name: z.string(), workers: z.int() })),
@@ -114,7 +112,7 @@ export const planningRoutes = {
     params: byId,
     body: instructionFieldsSchema,
     reply: done,
-    problems: ['not_found', 'instruction_in_use', 'instruction_handed_in'],
+    problems: ['not_found', 'instruction_in_use', 'instruction_handed_in', 'period_closed'],
   },
   copyInstructions: {
     method: 'POST',

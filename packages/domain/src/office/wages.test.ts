@@ -51,7 +51,7 @@ test('hours above nine and on Sundays are shown apart, and none in both', () => 
 });
 
 test('the minimum wage changes on 1 March, when the next one is due', () => {
-  const on = (date) => minimumWageOn([...NATIONAL_MINIMUM_WAGES], date);
+  const on = (date) => minimumWageOn(NATIONAL_MINIMUM_WAGES, date);
   expect([on('2026-02-28').hourlyCents, on('2026-03-01').hourlyCents, on('2023-02-28')]).toEqual([
     2879,
     3023,
@@ -91,7 +91,8 @@ test('no day falls below the floor without its bonus, and no top-up is a cent mo
 
 const stint = (id, [workdayStart, workdayEnd], [start, end] = [workdayStart, workdayEnd]) => ({
   timetable: { id, workdayStart, workdayEnd, breakStart: '12:00', breakEnd: '13:00' },
-  attendance: { start, end },
+  attendance: { start, end, isMarked: true, keptUntil: end },
+  grams: 0,
 });
 
 test('only the part of the break that a worker was there for is taken off', () => {

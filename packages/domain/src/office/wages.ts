@@ -134,7 +134,10 @@ export function figuresOf(wage: Wage): PayFigures {
 }
 
 /** The minimum wage in force on a date, from a list in order of date. */
-export function minimumWageOn(wages: MinimumWage[], date: string): MinimumWage | undefined {
+export function minimumWageOn(
+  wages: readonly MinimumWage[],
+  date: string,
+): MinimumWage | undefined {
   return wages.filter(({ from }) => from <= date).at(-1);
 }
 

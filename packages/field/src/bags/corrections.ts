@@ -85,10 +85,17 @@ interface OwnBagsOptions {
   user: ReadonlySignal<User>;
   activeDay: ReadonlySignal<Day | null>;
   undoWindows: UndoWindows;
+  wakeSync: () => void;
 }
 
 /** Corrections work with no signal, on bags that are uploaded or not. */
-export function createOwnBags({ ports, user, activeDay, undoWindows }: OwnBagsOptions): OwnBags {
+export function createOwnBags({
+  ports,
+  user,
+  activeDay,
+  undoWindows,
+  wakeSync,
+}: OwnBagsOptions): OwnBags {
   async function correct(
     bagId: string,
     decide: (day: Day, bag: LocalBag) => DayChange | CorrectionRefusal,
@@ -99,8 +106,8 @@ export function createOwnBags({ ports, user, activeDay, undoWindows }: OwnBagsOp
       const bag = day.ledger.value.bags.get(bagId);
       return bag !== undefined && isCorrectable(day, bag) ? decide(day, bag) : 'not_correctable';
     });
-    // This also wakes the upload.
     if (result.ok) undoWindows.end(bagId);
+    wakeSync();
     return result;
   }
 

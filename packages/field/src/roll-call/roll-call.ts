@@ -26,6 +26,7 @@ export interface RollCallView {
   unmarked: number;
   absent: number;
   rainTime: string | null;
+  isRainCorrected: boolean;
 }
 
 export type MarkRefusal = 'not_recording' | 'storage_failed';
@@ -47,7 +48,7 @@ interface RollCallOptions {
   user: ReadonlySignal<User>;
   activeDay: ReadonlySignal<Day | null>;
   isHandingIn: ReadonlySignal<boolean>;
-  onMarked: () => void;
+  wakeSync: () => void;
 }
 
 const ALL_DAY: Marking = { present: true, startTime: null, endTime: null };
@@ -69,6 +70,7 @@ function attendeesOf(day: Day): Attendee[] {
 
 function viewOf(day: Day): RollCallView {
   const attendees = attendeesOf(day);
+  const { rain } = day.plan.value.roll;
   const count = (wanted: Attendee['state']): number =>
     attendees.filter(({ state }) => state === wanted).length;
   const teams = [...day.plan.value.teams, null].map((team) => ({
@@ -80,8 +82,18 @@ function viewOf(day: Day): RollCallView {
     present: count('present'),
     unmarked: count('unmarked'),
     absent: count('absent'),
-    rainTime: day.plan.value.roll.rainTime,
+    rainTime: rain?.endTime ?? null,
+    isRainCorrected: rain?.checkoutId === null,
   };
+}
+
+/** An outsider is present by her bag alone, so that a mistyped number costs no wage once the bag is moved. */
+function restOf(day: Day): Worker[] {
+  const { byWorker, isTaken } = day.plan.value.roll;
+  const rest = attendeesOf(day)
+    .map(({ worker }) => worker)
+    .filter(({ id }) => !byWorker.has(id));
+  return isTaken || rest.some(isInTeam) ? rest.filter(isInTeam) : rest;
 }
 
 /** The roll call of one workspace. */
@@ -113,7 +125,7 @@ export function createRollCall(options: RollCallOptions): RollCall {
       }));
       return { marks: made.map((mark) => unsentMark(mark, day.id)) };
     });
-    options.onMarked();
+    options.wakeSync();
     return written;
   }
 
@@ -124,13 +136,9 @@ export function createRollCall(options: RollCallOptions): RollCall {
     }),
     markRestPresent: (teamId) =>
       write((day) =>
-        attendeesOf(day)
-          .filter(
-            ({ worker }) =>
-              !day.plan.value.roll.byWorker.has(worker.id) &&
-              worker.teamId === (teamId ?? worker.teamId),
-          )
-          .map(({ worker }) => ({ ...ALL_DAY, workerId: worker.id })),
+        restOf(day)
+          .filter((worker) => worker.teamId === (teamId ?? worker.teamId))
+          .map(({ id }) => ({ ...ALL_DAY, workerId: id })),
       ),
     mark: (workerId, { present, startTime, endTime }) =>
       write(() => [{ workerId, present, startTime, endTime }]),

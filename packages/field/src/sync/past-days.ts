@@ -35,6 +35,8 @@ export async function checkPastDay(
   if (!reply.ok && reply.code !== 'not_found') return reply;
   // A cursor that the server knows proves that it has everything up to it, the hand-in included.
   if (!reply.ok || 'reset' in reply.value) return accept(await days.load(id));
+  // Asking again from here costs less, and proves no less.
+  past.cursor = reply.value.cursor;
   if (context.serverTimeMs() - past.handedInAtMs > KEEP_HANDED_IN_MS) await days.prune(id);
   return accept(null);
 }

@@ -9,6 +9,8 @@ import { createUpload, leavesBagsPending } from './upload.ts';
 
 /** An open check-out that is not on screen is pulled at every twelfth poll. */
 const IDLE_POLLS = 12;
+/** The last day that was handed in is asked after about every quarter of an hour. */
+const PAST_POLLS = 32;
 
 export interface RoundsContext extends SyncContext, PastDays {
   store: Store;
@@ -35,6 +37,8 @@ export function createRounds(context: RoundsContext): Rounds {
   const duePulls = new Set(days.loaded.value);
   const watchers = new Set<{ day: Day }>();
   let uncheckedPast: SettledDay[] | null = null;
+  let lastHandedIn: SettledDay | undefined;
+  let isPastDue = false;
   let polls = 0;
 
   const upload = createUpload(context);
@@ -42,7 +46,7 @@ export function createRounds(context: RoundsContext): Rounds {
     ...context,
     upload,
     onRestore() {
-      uncheckedPast = null;
+      [uncheckedPast, lastHandedIn] = [null, undefined];
       for (const day of days.loaded.value) duePulls.add(day);
     },
   };
@@ -62,9 +66,18 @@ export function createRounds(context: RoundsContext): Rounds {
     return pulled;
   }
 
+  /** A restore that has lost any handed-in day has lost the last one, so only that is asked after. */
+  async function queueLastHandedIn(unchecked: SettledDay[]): Promise<void> {
+    isPastDue = false;
+    const [last] = await store.readSettledDays();
+    if (last?.handedInAtMs !== lastHandedIn?.handedInAtMs) lastHandedIn = last;
+    if (lastHandedIn !== undefined && unchecked.length === 0) unchecked.push(lastHandedIn);
+  }
+
   /** One a round, so that a month of them never keeps a new bag waiting. */
   async function checkOnePastDay(): Promise<ApiResult<unknown>> {
     const unchecked = (uncheckedPast ??= await store.readSettledDays());
+    if (isPastDue) await queueLastHandedIn(unchecked);
     const [past] = unchecked;
     if (past === undefined || !context.mayPull()) return accept(undefined);
     const checked = await checkPastDay(context, past);
@@ -100,6 +113,7 @@ export function createRounds(context: RoundsContext): Rounds {
     pullSoon: (day) => void duePulls.add(day),
     poll() {
       polls += 1;
+      isPastDue ||= polls % PAST_POLLS === 0;
       for (const day of days.loaded.value) {
         const isIdleTurn = polls % IDLE_POLLS === 0 && !day.state.value.settled;
         if (day === days.active.value || !isAllOnServer(day) || isIdleTurn) duePulls.add(day);

@@ -8,7 +8,7 @@ import { repeat } from '../repeat.ts';
 import { createRetryLoop } from './retry-loop.ts';
 import { createRounds, type RoundsContext } from './rounds.ts';
 
-/** With an upload and a round trip on top, the ranking is never more than 30 s old. */
+/** With an upload and a round trip on top, the ranking is never more than 30 s behind the server. */
 const POLL_INTERVAL_MS = 27_000;
 /** The line is busy once so many bags have come in so long. */
 const BUSY_LINE = { bags: 6, withinMs: 10 * 60_000 };

@@ -195,3 +195,36 @@ test.each(STREAMING)('%s throws at no bytes, keeps few of them, and recovers', (
     { seed: 6, numRuns: 40 },
   );
 });
+
+/** What the tracker shows of these frames, when they come so far apart. */
+function shownOf(protocol, frames, gapMs) {
+  const [decoder, shown] = [createDecoder(protocol), []];
+  let nowMs = 0;
+  const timers = { elapsedMs: () => nowMs, after: () => () => undefined };
+  const tracker = trackWeight(timers, false, (live) => shown.push(live));
+  for (const bytes of frames) {
+    nowMs += gapMs;
+    decoder.push(Uint8Array.from(bytes)).forEach(tracker.take);
+  }
+  return shown;
+}
+
+test.each(STREAMING)('one spoilt %s frame never makes a loaded scale look empty', (protocol) => {
+  const frame = bytesOf(PROTOCOLS[protocol].frame(12_400, true));
+  const good = Array(4).fill(frame);
+  fc.assert(
+    fc.property(mishap, fc.constantFrom(100, 500, 1000), (spoil, gapMs) => {
+      const shown = shownOf(protocol, [...good, spoil(frame), ...good], gapMs);
+      expect(shown.filter(({ kind, grams }) => kind === 'underload' || grams < 12_380)).toEqual([]);
+    }),
+    { seed: 8, numRuns: 300 },
+  );
+});
+
+test('two frames of a slow scale that are cut alike are not a stable weight', () => {
+  const frames = ['12.40', '12.40', '12.40', '12.40', '2.40', '2.40'].map((kg) =>
+    bytesOf(`${kg} kg\r\n`),
+  );
+  const stable = shownOf('plain', frames, 1000).filter((live) => live.stable);
+  expect([...new Set(stable.map(({ grams }) => grams))]).toEqual([12_400]);
+});

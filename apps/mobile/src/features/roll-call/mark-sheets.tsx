@@ -1,4 +1,4 @@
-import type { Attendee, Marking } from '@harvest/field';
+import type { Attendee, Marking, RollCallView } from '@harvest/field';
 import { useLingui } from '@lingui/react/macro';
 import { useState, type ReactNode } from 'react';
 
@@ -15,6 +15,16 @@ import { TimeChooser, useTime } from './time-chooser.tsx';
 interface Props {
   attendee: Attendee;
   onClose: () => void;
+}
+
+function SetByOffice(): ReactNode {
+  const { t } = useLingui();
+  return (
+    <Notice
+      tone="plain"
+      text={t`The office has set these hours. Only the office can change them.`}
+    />
+  );
 }
 
 function TimeSheet({
@@ -81,12 +91,7 @@ export function MarkSheet({ attendee, onClose }: Props): ReactNode {
   );
   return (
     <Sheet title={worker.name} onClose={onClose} actions={!isCorrected && choices}>
-      <Notice
-        tone="plain"
-        text={
-          isCorrected ? t`The office has set these hours. Only the office can change them.` : null
-        }
-      />
+      {isCorrected && <SetByOffice />}
       {failure}
     </Sheet>
   );
@@ -94,10 +99,10 @@ export function MarkSheet({ attendee, onClose }: Props): ReactNode {
 
 /** When rain stopped everybody's work. */
 export function RainSheet({
-  rainTime,
+  view: { rainTime, isRainCorrected },
   onClose,
 }: {
-  rainTime: string | null;
+  view: RollCallView;
   onClose: () => void;
 }): ReactNode {
   const { t } = useLingui();
@@ -119,9 +124,15 @@ export function RainSheet({
     </>
   );
   return (
-    <Sheet title={t`Rain stopped work`} onClose={onClose} actions={actions}>
-      <Text muted>{t`Everybody's hours end at this time.`}</Text>
-      <TimeChooser chosen={chosen} />
+    <Sheet title={t`Rain stopped work`} onClose={onClose} actions={!isRainCorrected && actions}>
+      {isRainCorrected ? (
+        <SetByOffice />
+      ) : (
+        <>
+          <Text muted>{t`Everybody's hours end at this time.`}</Text>
+          <TimeChooser chosen={chosen} />
+        </>
+      )}
       {failure}
     </Sheet>
   );

@@ -16,6 +16,7 @@ import { Tap } from '@/ui/tap.tsx';
 import { Text } from '@/ui/text.tsx';
 
 import { WorkerSearch } from '../bags/worker-search.tsx';
+import { useFormat } from '../wording/use-format.ts';
 import { MarkSheet, RainSheet } from './mark-sheets.tsx';
 import { useMarking } from './marking.tsx';
 
@@ -102,8 +103,15 @@ function TeamLine({
 function Standing({ view, onRain }: { view: RollCallView; onRain: () => void }): ReactNode {
   const { t } = useLingui();
   const { present, absent, rainTime: time } = view;
+  const { date: workDate } = useDay().instruction;
+  const isToday = useSnapshot(useWorkspace().today) === workDate;
+  const date = useFormat().date(workDate);
   return (
     <>
+      <Notice
+        tone="waiting"
+        text={isToday ? null : t`This is the roll call of ${date}, not of today.`}
+      />
       <Row>
         <Text role="status" variant="strong" fill>{t`${present} present, ${absent} absent`}</Text>
         {time === null && <Button icon={CloudRainIcon} label={t`Rain`} onPress={onRain} />}
@@ -173,7 +181,7 @@ export function RollCallScreen(): ReactNode {
           />
         </Actions>
       )}
-      {sheet === 'rain' && <RainSheet rainTime={view.rainTime} onClose={close} />}
+      {sheet === 'rain' && <RainSheet view={view} onClose={close} />}
       {sheet !== null && sheet !== 'rain' && <MarkSheet attendee={sheet} onClose={close} />}
     </>
   );

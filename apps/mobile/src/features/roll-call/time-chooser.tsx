@@ -7,21 +7,24 @@ import { Button } from '@/ui/button.tsx';
 import { Column, Row } from '@/ui/stack.tsx';
 import { Text } from '@/ui/text.tsx';
 
-const STEPS_MINUTES = [60, 15, 5] as const;
+const LEAST_STEP = 5;
+const STEPS_MINUTES = [60, 15, LEAST_STEP] as const;
 
 export type ChosenTime = [time: string, step: (minutes: number) => void];
 
-/** A time that stays between two others. It starts at the one given, or else at about now. */
-export function useTime(given: string | null, earliest: string, latest: string): ChosenTime {
+/** A time that stays inside two others, so that some hours are left. It starts at the one given, or at about now. */
+export function useTime(given: string | null, after: string, before: string): ChosenTime {
   const { clock } = useEngine().ports;
   const { timeZone } = useDay().instruction;
-  const within = (minutes: number): number =>
-    Math.max(minutesOf(earliest), Math.min(minutes, minutesOf(latest)));
+  const [earliest, latest] = [minutesOf(after) + LEAST_STEP, minutesOf(before) - LEAST_STEP];
+  const within = (minutes: number): number => Math.max(earliest, Math.min(minutes, latest));
   const [minutes, setMinutes] = useState(() => {
-    const now = minutesOf(farmTime(clock.nowMs(), timeZone));
-    return within(given === null ? Math.round(now / 5) * 5 : minutesOf(given));
+    const now = Math.round(minutesOf(farmTime(clock.nowMs(), timeZone)) / LEAST_STEP) * LEAST_STEP;
+    const midway = Math.round((earliest + latest) / 120) * 60;
+    const guess = now === within(now) ? now : midway;
+    return within(given === null ? guess : minutesOf(given));
   });
-  return [timeOf(minutes), (step) => setMinutes((before) => within(before + step))];
+  return [timeOf(minutes), (step) => setMinutes((shown) => within(shown + step))];
 }
 
 /** A time of day, set with keys that a glove can hit. */

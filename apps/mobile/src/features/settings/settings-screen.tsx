@@ -65,11 +65,22 @@ function Biometrics(): ReactNode {
 function SignOut(): ReactNode {
   const { t } = useLingui();
   const account = useAccount();
-  const waiting = useSnapshot(useWorkspace().queue.unsavedCount);
+  const { queue, isSessionExpired } = useWorkspace();
+  const waiting = useSnapshot(queue.unsavedCount);
+  const isUnchecked = useSnapshot(isSessionExpired);
   const { run, isBusy, refusal } = useAction<'bags_waiting' | 'storage_failed'>();
   const reason = t`${plural(waiting, { one: '# bag must be uploaded first', other: '# bags must be uploaded first' })}`;
   return (
     <Actions>
+      <Notice
+        slim
+        tone="waiting"
+        text={
+          isUnchecked
+            ? t`Sign in again before you sign out, so that this phone can check that the server still has your bags.`
+            : null
+        }
+      />
       <Notice
         slim
         tone="bad"

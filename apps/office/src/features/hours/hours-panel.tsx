@@ -10,7 +10,7 @@ import { DataTable } from '../../ui/data-table.tsx';
 import { useDialog } from '../../ui/dialogs.tsx';
 import { Loaded, Pill } from '../../ui/page.tsx';
 import { useFormat } from '../../ui/use-format.ts';
-import { HoursDialog } from './hours-dialog.tsx';
+import { DayDialog, HoursDialog } from './hours-dialog.tsx';
 
 const STATES = {
   present: { tone: 'good', label: msg`Present` },
@@ -30,18 +30,10 @@ function Hours({ instruction, rainTime, workers }: Props): ReactNode {
   const mayCorrect = useMay('harvest.correct');
   const [chosenIds, setChosenIds] = useState<string[]>([]);
   const [dialog, open] = useDialog();
-  const { id, workdayStart, workdayEnd, breakStart, breakEnd } = instruction;
+  const { id, breakStart, breakEnd } = instruction;
   const chosen = workers.filter(({ workerId }) => chosenIds.includes(workerId));
   const correct = (some: Attendee[]): (() => void) =>
-    open((onClose) => (
-      <HoursDialog
-        instructionId={id}
-        workers={some}
-        startTime={some[0]?.start ?? workdayStart}
-        endTime={some[0]?.end ?? rainTime ?? workdayEnd}
-        onClose={onClose}
-      />
-    ));
+    open((onClose) => <HoursDialog instructionId={id} workers={some} onClose={onClose} />);
   return (
     <Stack gap="sm">
       <Group gap="xs" mih={36}>
@@ -49,6 +41,15 @@ function Hours({ instruction, rainTime, workers }: Props): ReactNode {
           {breakStart && breakEnd ? t`Unpaid break ${breakStart}–${breakEnd}` : t`No unpaid break`}
         </Text>
         {rainTime !== null && <Pill tone="waiting">{t`Rain stopped work at ${rainTime}`}</Pill>}
+        {mayCorrect && (
+          <Button
+            variant="default"
+            size="compact-md"
+            onClick={open((onClose) => (
+              <DayDialog instruction={instruction} rainTime={rainTime} onClose={onClose} />
+            ))}
+          >{t`Break and rain`}</Button>
+        )}
         {chosen.length > 0 && (
           <Button ml="auto" onClick={correct(chosen)}>{t`Correct hours`}</Button>
         )}

@@ -13,8 +13,8 @@ import { useFormat } from '../../ui/use-format.ts';
 
 const FIRST_SHOWN = 5;
 
-const toRates = ({ date }: PayMatter): string =>
-  `/pay/rates${periodQuery({ from: date ?? '', to: date ?? '' })}`;
+const ofDate = ({ date }: PayMatter): string => periodQuery({ from: date ?? '', to: date ?? '' });
+const toRates = (matter: PayMatter): string => `/pay/rates${ofDate(matter)}`;
 const toTab =
   (tab: string) =>
   ({ instructionId }: PayMatter) =>
@@ -26,6 +26,12 @@ const KINDS: Record<PayMatter['kind'], [MessageDescriptor, (matter: PayMatter) =
   no_rate: [msg`No rate`, toRates],
   no_hours: [msg`Workers with bags and no hours`, toTab('hours')],
   no_roll_call: [msg`Workers not in a roll call`, toTab('hours')],
+  no_time: [msg`Workers who were present for no time, and so get nothing`, toTab('hours')],
+  absent_with_bags: [
+    msg`Workers who are marked absent and have a bag, and so get the whole day`,
+    toTab('hours'),
+  ],
+  not_closed: [msg`An earlier day is on no closed sheet`, (matter) => `/pay${ofDate(matter)}`],
   not_handed_in: [msg`Not handed in`, toTab('phones')],
   unverified: [msg`Closed by the office, unverified`, toTab('phones')],
   held_bags: [msg`Bags that wait in Review`, () => '/review'],

@@ -56,10 +56,23 @@ function Closing({ period, state, version, outstanding, total }: Sheet): ReactNo
     format.date(period.to),
     format.rand(total.totalCents),
   ];
+  const unnamed = outstanding
+    .flatMap(({ kind, name }) => (kind === 'spare_tag' && name) || [])
+    .join(', ');
+  const warnings = [
+    outstanding.length > 0 && t`It is not complete.`,
+    unnamed !== '' &&
+      t`Each spare tag with no name is paid as a worker of its own: ${unnamed}. Name or merge them first.`,
+  ];
   const close = open((onClose) => (
     <ConfirmDialog
       title={t`Close the pay sheet`}
-      text={t`${from} to ${to} is closed at ${amount}, with its rates. This cannot be undone. A later bag or correction goes on the next sheet as an adjustment.`}
+      text={[
+        t`${from} to ${to} is closed at ${amount}, with its rates. This cannot be undone. A later bag or correction goes on the next sheet as an adjustment.`,
+        ...warnings,
+      ]
+        .filter(Boolean)
+        .join(' ')}
       submitLabel={t`Close the pay sheet`}
       onClose={onClose}
       // The dates go into the address, or the page would move on to the next sheet before this one is exported.

@@ -13,22 +13,21 @@ import { useFormat } from '../../ui/use-format.ts';
 export function useFigureColumns(rows: PayFigures[]): (Column<PayFigures> | false)[] {
   const { t } = useLingui();
   const { decimal } = useFormat();
-  const column = (title: string, field: keyof PayFigures): Column<PayFigures> => ({
+  const column = (title: string, field: keyof PayFigures, unit = 1): Column<PayFigures> => ({
     title,
     numeric: true,
-    cell: (row) =>
-      row[field] === 0 ? '–' : decimal(row[field] / (field.endsWith('Cents') ? 100 : 1)),
+    cell: (row) => (row[field] === 0 ? '–' : decimal(row[field] / unit)),
   });
-  const ifAny = (title: string, field: keyof PayFigures): Column<PayFigures> | false =>
-    rows.some((row) => row[field] !== 0) && column(title, field);
+  const ifAny = (title: string, field: keyof PayFigures, unit = 1): Column<PayFigures> | false =>
+    rows.some((row) => row[field] !== 0) && column(title, field, unit);
   return [
     column(t`Hours`, 'hours'),
     ifAny(t`Above 9 a day`, 'overtimeHours'),
     ifAny(t`On Sundays`, 'sundayHours'),
     column('kg', 'kg'),
-    column(t`Earnings`, 'earnedCents'),
-    ifAny(t`Bonus`, 'bonusCents'),
-    column(t`Top-up`, 'topUpCents'),
+    column(t`Earnings`, 'earnedCents', 100),
+    ifAny(t`Bonus`, 'bonusCents', 100),
+    column(t`Top-up`, 'topUpCents', 100),
     {
       title: t`Total`,
       numeric: true,

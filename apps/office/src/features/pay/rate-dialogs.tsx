@@ -23,6 +23,7 @@ function randSchema(leastCents: number, mostCents: number): z.ZodType<number> {
     .number()
     .min(leastCents / 100)
     .max(mostCents / 100)
+    .multipleOf(0.01)
     .transform((rand) => Math.round(rand * 100));
 }
 

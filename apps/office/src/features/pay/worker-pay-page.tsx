@@ -39,7 +39,9 @@ function Working({ workerId, line: { working } }: { workerId: string; line: PayL
             </To>{' '}
             {t`${hours} h, ${kg} kg`}
             <Text c="dimmed" fz={14}>
-              {wordsOf(rate)}
+              {rate?.basis === 'hourly' && rate.perKgCents > 0
+                ? `${wordsOf(rate)} (${format.decimal(kgFromGrams(part.targetGrams))} kg)`
+                : wordsOf(rate)}
             </Text>
           </div>
         );

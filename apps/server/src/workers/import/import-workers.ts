@@ -7,7 +7,7 @@ import { nameKeyOf } from '../../database/owned.ts';
 import type { Tables, WorkerRow } from '../../database/tables.ts';
 import { chunks, insertRows } from '../../database/writing.ts';
 import type { OfficeApi } from '../../http/office-api.ts';
-import { newWorker, readWorkers, tagFields } from '../worker-rows.ts';
+import { readWorkers, tagFields, workerMaker } from '../worker-rows.ts';
 import type { Roster, RosterRow } from './read-roster.ts';
 
 type TeamRow = Tables['teams'];
@@ -72,6 +72,8 @@ async function planImport(context: Context, orgId: string, rows: RosterRow[]): P
     .execute();
   const teams = new Map(stored.map((team) => [team.nameKey, team]));
 
+  const newWorker = await workerMaker(context, orgId);
+
   function teamIdOf(name: string): string {
     const nameKey = nameKeyOf(name);
     const team = teams.get(nameKey) ?? { orgId, id: newId(context), name, nameKey };
@@ -81,7 +83,7 @@ async function planImport(context: Context, orgId: string, rows: RosterRow[]): P
 
   /** Tags that a farm already has mostly carry the worker's number, and then work at once. */
   function newcomer({ workerNumber }: RosterRow): WorkerRow {
-    const worker = newWorker(context, orgId, workerNumber);
+    const worker = newWorker(workerNumber);
     return tagKeys.has(worker.numberKey) ? worker : { ...worker, ...tagFields(workerNumber) };
   }
 
