@@ -109,3 +109,11 @@ export const figures = (line) => [
   line.topUpCents,
   line.totalCents,
 ];
+
+export const HOURLY = { basis: 'hourly', hourlyCents: 3100, perKgCents: 35 };
+export const [MON, TUE, WED, THU] = ['2026-12-21', '2026-12-22', '2026-12-23', '2026-12-24'];
+export const NEXT_MON = '2026-12-28';
+
+/** What a sheet has outstanding, with a `!` after whatever blocks closing. */
+export const kinds = ({ outstanding }) =>
+  outstanding.map(({ kind, blocksClosing }) => kind + (blocksClosing ? '!' : ''));

@@ -1,20 +1,7 @@
+import { COLOURS as colours, tones, type Tone } from '@harvest/domain/palette';
 import { createTheme, type CSSVariablesResolver, type MantineColorsTuple } from '@mantine/core';
 
-export const colours = {
-  ink: '#14201a',
-  muted: '#4a5850',
-  page: '#f6f8f4',
-  line: '#d5dcd4',
-} as const;
-
-export const tones = {
-  good: { colour: '#14632f', tint: '#e2f3e5', fill: '#14632f' },
-  waiting: { colour: '#8a4b00', tint: '#fff0d1', fill: '#c77700' },
-  bad: { colour: '#b3261e', tint: '#fde7e4', fill: '#b3261e' },
-  plain: { colour: colours.muted, tint: '#ecefeb', fill: '#85928a' },
-} as const;
-
-export type Tone = keyof typeof tones;
+export { colours, tones, type Tone };
 
 /** For telling instructions apart on the map. */
 export const SERIES = ['#14632f', '#c77700', '#1d5fa8', '#8e2f8f', '#b3261e', '#00747a'];

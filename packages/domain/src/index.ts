@@ -3,6 +3,7 @@ export * from './bag-file.ts';
 export * from './bag.ts';
 export * from './bins.ts';
 export * from './checkouts.ts';
+export * from './chunks.ts';
 export * from './farm-time.ts';
 export * from './lineage.ts';
 export * from './locale.ts';

@@ -1,23 +1,14 @@
+import { COLOURS } from '@harvest/domain/palette';
+
+export { tones, type Tone } from '@harvest/domain/palette';
+
 export const colours = {
-  ink: '#14201a',
-  muted: '#4a5850',
-  page: '#f6f8f4',
+  ...COLOURS,
   card: '#ffffff',
-  line: '#d5dcd4',
   track: '#dfe4de',
   night: '#252d29',
   scrim: 'rgba(20, 32, 26, 0.55)',
 } as const;
-
-/** A state's colour, the tint behind it, and the fill of its bars. */
-export const tones = {
-  good: { colour: '#14632f', tint: '#e2f3e5', fill: '#14632f' },
-  waiting: { colour: '#8a4b00', tint: '#fff0d1', fill: '#c77700' },
-  bad: { colour: '#b3261e', tint: '#fde7e4', fill: '#b3261e' },
-  plain: { colour: colours.muted, tint: '#ecefeb', fill: '#85928a' },
-} as const;
-
-export type Tone = keyof typeof tones;
 
 export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24 } as const;
 export const radius = { control: 12, card: 14, sheet: 20, round: 999 } as const;

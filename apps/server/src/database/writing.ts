@@ -1,3 +1,4 @@
+import { chunks as piecesOf } from '@harvest/domain';
 import { CompiledQuery, sql, type RawBuilder } from 'kysely';
 import pg from 'pg';
 
@@ -12,9 +13,7 @@ const MAX_TRIES = 4;
 
 /** Splits a list into pieces that fit one statement. */
 export function chunks<Item>(items: readonly Item[], size = ROWS_PER_STATEMENT): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
-    items.slice(index * size, (index + 1) * size),
-  );
+  return piecesOf(items, size);
 }
 
 /** Runs the work in a transaction, or in the one that the context is already in. */

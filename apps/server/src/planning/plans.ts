@@ -1,4 +1,4 @@
-import { gramsFromKg, kgFromGrams } from '@harvest/domain';
+import { gramsFromKg } from '@harvest/domain';
 import {
   officeRoutes,
   type InstructionFields,
@@ -27,8 +27,8 @@ import {
   NO_RATE,
 } from '../instructions/writing.ts';
 import type { InstructionKey, Locked, NewInstruction } from '../instructions/writing.ts';
+import { guardPayTerms } from '../pay/terms.ts';
 import { Problem } from '../problem.ts';
-import { audit } from '../review/audit.ts';
 import { marksOf } from '../roll-call/marks.ts';
 import { readTeams } from '../workers/teams.ts';
 
@@ -108,32 +108,6 @@ async function isInUse(locked: Locked): Promise<boolean> {
     await marksOf(locked, instruction).select('id').limit(1).execute(),
   ];
   return found.some((rows) => rows.length > 0);
-}
-
-function payTermsOf({
-  workdayStart,
-  workdayEnd,
-  breakStart,
-  breakEnd,
-  targetGrams,
-}: Terms): string {
-  const unpaid = breakStart && breakEnd ? ` (${breakStart}–${breakEnd})` : '';
-  return `${workdayStart}–${workdayEnd}${unpaid}, ${kgFromGrams(targetGrams)} kg`;
-}
-
-/** Hours and target decide wages, so a change to them is audited once work has begun, and refused once it is paid. */
-async function guardPayTerms(locked: Locked, caller: Caller, terms: Terms): Promise<void> {
-  const { id: instructionId, paidRevision } = locked.instruction;
-  const [before, after] = [payTermsOf(locked.instruction), payTermsOf(terms)];
-  if (!caller.usesPay || before === after) return;
-  if (paidRevision !== null) throw new Problem('period_closed');
-  await audit(locked, caller, {
-    action: 'terms',
-    instructionId,
-    subject: `${before} → ${after}`,
-    reason: '',
-    bags: [],
-  });
 }
 
 /** Until it is used, an instruction's teams are copied afresh. After that, those that stay keep their members. */

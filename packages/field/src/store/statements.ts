@@ -1,3 +1,4 @@
+import { chunks } from '@harvest/domain';
 import { CompiledQuery, type Compilable } from 'kysely';
 
 import type { DayChange } from '../day/records.ts';
@@ -5,13 +6,6 @@ import { rowOfBag, rowOfMark, type Database, type Tables } from './tables.ts';
 
 /** Keeps a statement far below SQLite's limit on parameters. */
 const ROWS_PER_STATEMENT = 200;
-
-/** Splits a list into pieces of at most that size. */
-export function chunks<Item>(items: readonly Item[], size: number): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
-    items.slice(index * size, (index + 1) * size),
-  );
-}
 
 /** Turns a change to one instruction into the statements that make it. */
 export type Statements = (instructionId: string, change: DayChange) => CompiledQuery[];

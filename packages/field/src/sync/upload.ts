@@ -2,6 +2,7 @@ import {
   accept,
   ancestorsOf,
   bagToWire,
+  chunks,
   isPassingFailure,
   markToWire,
   MAX_BATCH_BAGS,
@@ -20,7 +21,6 @@ import { pendingMarks } from '../day/mark-state.ts';
 import type { DayChange, LocalBag, LocalBin, LocalMark, OwnCheckout } from '../day/records.ts';
 import { binToWire, isUnconfirmed } from '../day/wire-bins.ts';
 import { REQUEST_TIMEOUT_MS } from '../services/http.ts';
-import { chunks } from '../store/statements.ts';
 import { replayCheckout } from './checkout-calls.ts';
 import type { SyncContext } from './context.ts';
 

@@ -9,6 +9,7 @@ import { call } from '../../api/client.ts';
 import { FormDialog, type Closable } from '../../ui/dialogs.tsx';
 import { ReasonInput } from '../../ui/inputs.tsx';
 import { orNull } from '../../ui/use-submission.ts';
+import { BreakFields } from './break-fields.tsx';
 
 interface Props extends Closable {
   instructionId: string;
@@ -100,16 +101,7 @@ export function DayDialog({
       {(form) => (
         <>
           <SimpleGrid cols={2}>
-            <TextInput
-              type="time"
-              label={t`Unpaid break starts`}
-              {...form.getInputProps('breakStart')}
-            />
-            <TextInput
-              type="time"
-              label={t`Unpaid break ends`}
-              {...form.getInputProps('breakEnd')}
-            />
+            <BreakFields propsOf={form.getInputProps} />
           </SimpleGrid>
           <TextInput
             type="time"

@@ -15,6 +15,7 @@ import { DateInput } from '../../ui/dates.tsx';
 import { ConfirmDialog, FormDialog, type Closable } from '../../ui/dialogs.tsx';
 import { DecimalInput } from '../../ui/inputs.tsx';
 import { numberOf, orNull } from '../../ui/use-submission.ts';
+import { BreakFields } from '../hours/break-fields.tsx';
 
 const { addInstruction, editInstruction, copyInstructions, cancelInstruction } = officeRoutes;
 
@@ -108,20 +109,7 @@ export function InstructionDialog({
             <DateInput label={t`Date`} disabled={isInUse} {...form.getInputProps('date')} />
             <TextInput type="time" label={t`Work starts`} {...form.getInputProps('workdayStart')} />
             <TextInput type="time" label={t`Work ends`} {...form.getInputProps('workdayEnd')} />
-            {usesPay && (
-              <>
-                <TextInput
-                  type="time"
-                  label={t`Unpaid break starts`}
-                  {...form.getInputProps('breakStart')}
-                />
-                <TextInput
-                  type="time"
-                  label={t`Unpaid break ends`}
-                  {...form.getInputProps('breakEnd')}
-                />
-              </>
-            )}
+            {usesPay && <BreakFields propsOf={form.getInputProps} />}
           </SimpleGrid>
           <SimpleGrid cols={{ base: 1, xs: 3 }}>
             <DecimalInput
