@@ -114,6 +114,8 @@ test("the demo farm takes a bag, exports it as XLSX, and prints its picker's tag
 
   const tags = await office('POST', '/tags', { ids: [picker.id], locale: 'en' });
   expect(await tags.text()).toMatch(/^%PDF-[^]*\+Inter-SemiBold[^]*\/FontFile2 /);
+  const statement = await office('GET', `/pay/statements?${query}`);
+  expect((await bytesOf(statement)).toString('latin1')).toMatch(/^%PDF[^]*\/Helvetica/);
 });
 
 test('a real farm is made, filled from a worker list, and backed up', async () => {

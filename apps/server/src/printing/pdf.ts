@@ -13,12 +13,14 @@ export interface Box {
 
 const SMALLEST_TYPE = 6;
 
-/** An empty document. PDF's own fonts lack letters that pickers' names have, so Inter is put in. */
+/** PDF's own fonts lack letters that pickers' names have, so Inter is put in. */
+export const FONT = fileURLToPath(
+  import.meta.resolve('@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf'),
+);
+
+/** An empty document. */
 export function newPdf(size: 'A4' | 'A5', title: string): Pdf {
-  const font = fileURLToPath(
-    import.meta.resolve('@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf'),
-  );
-  return new PdfDocument({ size, font, margin: 0, info: { Title: title } });
+  return new PdfDocument({ size, font: FONT, margin: 0, info: { Title: title } });
 }
 
 /** Draws a QR code as a square, with its quiet zone inside the box. */

@@ -7,7 +7,7 @@ import type { PaySum } from '@harvest/domain/office';
 import type { Line } from '../pay/lines.ts';
 import { sumOf, type PaySheet, type WorkerSheet } from '../pay/sheet.ts';
 import { PAY_WORDS } from '../pay/words.ts';
-import { drawFitted, newPdf, type Pdf } from './pdf.ts';
+import { drawFitted, FONT, newPdf, type Pdf } from './pdf.ts';
 
 const [LEFT, WIDTH, TABLE_TOP, TABLE_HEIGHT] = [40, 515, 160, 500];
 const [DATE_WIDTH, FIGURE_WIDTH, TALLEST_ROW] = [95, 70, 26];
@@ -42,10 +42,14 @@ function cellsOf(sum: PaySum, locale: Locale): string[] {
   );
 }
 
+/** The table is in PDF's own Helvetica, which has all its letters and is laid out far quicker than Inter. */
 function drawRow(pdf: Pdf, y: number, height: number, label: string, cells: string[]): void {
-  const top = y + height * 0.2;
-  pdf.fontSize(Math.min(11, height * 0.6)).text(label, LEFT, top, { lineBreak: false });
-  for (const [index, cell] of cells.entries()) {
+  const top = y + height * 0.33;
+  pdf
+    .font('Helvetica')
+    .fontSize(Math.min(11, height * 0.6))
+    .text(label, LEFT, top, { lineBreak: false });
+  for (const [index, cell] of cells.map((each) => each.replace('−', '-')).entries()) {
     const right = LEFT + DATE_WIDTH + (index + 1) * FIGURE_WIDTH;
     pdf.text(cell, right - pdf.widthOfString(cell), top, { lineBreak: false });
   }
@@ -108,6 +112,7 @@ function drawStatement(
   for (const [index, [label, cells]] of table.entries())
     drawRow(pdf, TABLE_TOP + index * height, height, label, cells);
   const notes = notesOf(statement, lines, sum).join('\n');
+  pdf.font(FONT);
   const y = TABLE_TOP + table.length * height + 14;
   // With a height, what does not fit is cut off, and never runs on to a second page.
   pdf

@@ -5,6 +5,7 @@ import {
   type Oddness,
   type PlacedBag,
 } from '@harvest/domain/office';
+import { sql } from 'kysely';
 
 import type { Context } from '../context.ts';
 import type { BagRow, InstructionRow } from '../database/tables.ts';
@@ -25,7 +26,20 @@ const CLOCK_TOLERANCE_MS = 10 * 60_000;
 
 type PhoneBag = ListedBag & Pick<BagRow, 'receivedAtMs'>;
 
-async function twoPhonePairs(bags: PhoneBag[], lister: BagLister): Promise<Oddness['twoPhones']> {
+/** Each search has the database sift the day's bags, since reading them all takes far longer. */
+function readInOrder(bags: Bags): Promise<PhoneBag[]> {
+  return bags
+    .select([...LISTED_COLUMNS, 'receivedAtMs'])
+    .orderBy('recordedAtMs')
+    .execute();
+}
+
+async function twoPhonePairs(ofPhones: Bags, lister: BagLister): Promise<Oddness['twoPhones']> {
+  const shared = ofPhones
+    .select('workerId')
+    .groupBy('workerId')
+    .having(sql<boolean>`min("checkoutId") <> max("checkoutId")`);
+  const bags = await readInOrder(ofPhones.where('workerId', 'in', shared));
   const lastOf = new Map<string, PhoneBag>();
   const pairs: [PlacedBag, PlacedBag][] = [];
   for (const bag of bags) {
@@ -44,12 +58,13 @@ async function twoPhonePairs(bags: PhoneBag[], lister: BagLister): Promise<Oddne
 }
 
 /** A phone that was given up for the day may come back with the bags that were also written down. */
-async function afterPaper(
-  context: Context,
-  orgId: string,
-  counted: Bags,
-  bags: PhoneBag[],
-): Promise<PhoneBag[]> {
+async function afterPaper(context: Context, orgId: string, counted: Bags): Promise<PhoneBag[]> {
+  const withPaper = counted.where('checkoutId', 'is', null).select('instructionId').distinct();
+  const ids = (await withPaper.execute()).map(({ instructionId }) => instructionId);
+  if (ids.length === 0) return [];
+  const bags = await readInOrder(
+    countedBags(context, orgId, ids).where('checkoutId', 'is not', null),
+  );
   const paperOf = await readPaper(context, orgId, counted);
   // Weighed before the paper was entered, and unknown to the office at the time.
   const overlaps = (bag: PhoneBag): boolean =>
@@ -77,20 +92,21 @@ async function repeatedBins(
 async function wrongClocks(
   context: Context,
   instruction: InstructionRow,
-  byCheckout: Map<string | null, PhoneBag[]>,
 ): Promise<Oddness['wrongClocks']> {
-  return (await readCheckouts(context, instruction)).flatMap(
-    ({ id, instructionId, supervisorName, checkedOutAt }) => {
-      const earliestMs = Date.parse(checkedOutAt) - CLOCK_TOLERANCE_MS;
-      const wrong = (byCheckout.get(id) ?? []).filter(
-        (bag) =>
-          bag.recordedAtMs < earliestMs || bag.recordedAtMs > bag.receivedAtMs + CLOCK_TOLERANCE_MS,
-      );
-      return wrong.length === 0
-        ? []
-        : [{ instructionId, blockName: instruction.blockName, supervisorName, bags: wrong.length }];
-    },
-  );
+  const { orgId, id: instructionId, blockName } = instruction;
+  const found: Oddness['wrongClocks'] = [];
+  for (const { id, supervisorName, checkedOutAt } of await readCheckouts(context, instruction)) {
+    const earliestMs = Date.parse(checkedOutAt) - CLOCK_TOLERANCE_MS;
+    const { bags } = await countedBags(context, orgId, [instructionId])
+      .where('checkoutId', '=', id)
+      .where(
+        sql<boolean>`"recordedAtMs" not between ${earliestMs} and "receivedAtMs" + ${sql.lit(CLOCK_TOLERANCE_MS)}`,
+      )
+      .select(({ fn }) => fn.countAll<number>().as('bags'))
+      .executeTakeFirstOrThrow();
+    if (bags > 0) found.push({ instructionId, blockName, supervisorName, bags });
+  }
+  return found;
 }
 
 /** What counts as it stands, but deserves a look. */
@@ -102,24 +118,18 @@ export function serveOddness(api: OfficeApi, context: Context): void {
       orgId,
       instructions.map(({ id }) => id),
     );
-    const bags = await counted
-      .where('checkoutId', 'is not', null)
-      .select([...LISTED_COLUMNS, 'receivedAtMs'])
-      .orderBy('recordedAtMs')
-      .execute();
+    const ofPhones = counted.where('checkoutId', 'is not', null);
+    const manual = await readInOrder(
+      ofPhones.where('source', '=', 'manual').limit(MAX_MATTERS_LISTED),
+    );
     const lister = await createBagLister(context, orgId);
-    const byCheckout = Map.groupBy(bags, (bag) => bag.checkoutId);
     return {
-      manual: await lister.list(
-        bags.filter((bag) => bag.source === 'manual').slice(0, MAX_MATTERS_LISTED),
-      ),
-      twoPhones: await twoPhonePairs(bags, lister),
-      afterPaper: await lister.list(await afterPaper(context, orgId, counted, bags)),
+      manual: await lister.list(manual),
+      twoPhones: await twoPhonePairs(ofPhones, lister),
+      afterPaper: await lister.list(await afterPaper(context, orgId, counted)),
       disputes: await readDisputes(context, { orgId, from: query.date, to: query.date }),
       repeatedBins: await repeatedBins(context, instructions),
-      wrongClocks: (
-        await Promise.all(instructions.map((row) => wrongClocks(context, row, byCheckout)))
-      ).flat(),
+      wrongClocks: (await Promise.all(instructions.map((row) => wrongClocks(context, row)))).flat(),
     };
   });
 }
