@@ -77,6 +77,7 @@ export function setUp({ build, bundle = false }) {
     ];
     Object.assign(process.env, {
       PATH: folders.join(delimiter),
+      NODE_COMPILE_CACHE: join(TOOLCHAIN, 'compile-cache'),
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
     });

@@ -28,6 +28,8 @@ function project(platform) {
     transform: { '\\.mjs$': babel, '\\.po$': '<rootDir>/testing/po-transformer.js' },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNCOMPILED.join('|')})`,
+      // React's own build is plain CommonJS, and the largest file by far.
+      '/Libraries/Renderer/implementations/',
       ...preset.transformIgnorePatterns.slice(1),
     ],
   };

@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { DatabaseSync } from 'node:sqlite';
 import { setTimeout } from 'node:timers/promises';
 
+import { seedDemoFolder } from '@harvest/server/testing';
 import { expect, test } from 'vitest';
 
 import { joinAsColleague } from '../support/colleague.ts';
@@ -14,6 +15,7 @@ test('every acknowledged bag outlives fifty kills of the server under upload', a
   onTestFinished,
 }) => {
   const folder = mkdtempSync(join(tmpdir(), 'harvest-kill-'));
+  await seedDemoFolder(folder, { workers: 120, historyDays: 0 });
   let server = await startServer(folder, '--demo');
   onTestFinished(() => server.stop().then(() => rmSync(folder, { recursive: true })));
   const phone = await joinAsColleague(server.origin);

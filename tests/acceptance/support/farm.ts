@@ -9,7 +9,7 @@ export const MANAGER = 'manager@demo.example';
 
 /** The real command serving a demo farm of its own, and what the office can see of it over HTTP. */
 export async function startFarm(dataFolder) {
-  const { origin, stop } = await startServer(dataFolder, '--demo');
+  const { origin, stop } = await startServer(dataFolder, '--demo', '--keep-backups', '0');
 
   async function request(method, path, token, body) {
     const response = await fetch(origin + path, {

@@ -1,4 +1,4 @@
-import { mkdtempSync, rmSync } from 'node:fs';
+import { cpSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -30,6 +30,7 @@ export const test = base.extend({
     rmSync(folder, { recursive: true, force: true, maxRetries: 5 });
   },
   async farm({ folder }, provide) {
+    cpSync(process.env.SEEDED_FARM, join(folder, 'farm'), { recursive: true });
     const farm = await startFarm(join(folder, 'farm'));
     await provide(farm);
     await farm.stop();

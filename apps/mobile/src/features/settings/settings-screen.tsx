@@ -69,7 +69,10 @@ function SignOut(): ReactNode {
   const waiting = useSnapshot(queue.unsavedCount);
   const isUnchecked = useSnapshot(isSessionExpired);
   const { run, isBusy, refusal } = useAction<'bags_waiting' | 'storage_failed'>();
-  const reason = t`${plural(waiting, { one: '# bag must be uploaded first', other: '# bags must be uploaded first' })}`;
+  const isOnlyRollCall = useSnapshot(queue.rollCalls).length >= waiting;
+  const reason = isOnlyRollCall
+    ? t`The roll call must be uploaded first`
+    : t`${plural(waiting, { one: '# bag must be uploaded first', other: '# bags must be uploaded first' })}`;
   return (
     <Actions>
       <Notice
