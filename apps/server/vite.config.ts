@@ -1,5 +1,5 @@
 // Bundles the command for the package, since Node does not strip types under node_modules.
-import { readFileSync } from 'node:fs';
+import { globSync, readFileSync } from 'node:fs';
 import { basename } from 'node:path';
 
 import { defineConfig, type Plugin, type Rolldown } from 'vite';
@@ -19,11 +19,21 @@ function carry(context: Rolldown.PluginContext, specifier: string): string {
   return `./${name}`;
 }
 
+/** pdfkit loads a standard font's measures from beside its own code, when the font is first used. */
+function carryHelvetica(context: Rolldown.PluginContext): void {
+  const folder = new URL('.', import.meta.resolve('pdfkit/standard-fonts/Helvetica'));
+  for (const name of globSync(['Helvetica.cjs', 'chunks/*.cjs'], { cwd: folder })) {
+    const source = readFileSync(new URL(name, folder));
+    context.emitFile({ type: 'asset', fileName: `${CHUNKS}/standard-fonts/${name}`, source });
+  }
+}
+
 /** A bundler follows only imports, and not the `import.meta.resolve` that finds the PDFs' font. */
 const carryFiles: Plugin = {
   name: 'carry-files',
   buildStart() {
     for (const specifier of COMPANIONS) carry(this, specifier);
+    carryHelvetica(this);
   },
   transform: {
     order: 'pre',

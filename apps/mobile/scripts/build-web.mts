@@ -5,6 +5,7 @@ import path from 'node:path';
 
 import { generateSW } from 'workbox-build';
 
+import { checkRelease } from './check-release.mts';
 import { APP_FOLDER, exportApp } from './export-app.mts';
 
 const SERVICE_WORKER = 'sw.js';
@@ -44,6 +45,7 @@ const built = path.join(staging, 'new');
 await mkdir(staging, { recursive: true });
 try {
   exportApp(built, ['--platform', 'web']);
+  checkRelease(built, 'web');
   await rm(path.join(built, 'metadata.json'));
   await addServiceWorker(built);
   if (existsSync(target)) await rename(target, path.join(staging, 'old'));
