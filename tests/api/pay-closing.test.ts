@@ -80,10 +80,9 @@ test('closing refuses an overlap, a day to come, and a sheet that has changed si
 });
 
 test('the sheet lists what is outstanding, and only bags with no hours or no rate block closing', async () => {
-  const { day, pay, close, office, setHours, team } = await startPayroll();
+  const { day, pay, close, office, setHours, spareTag, team } = await startPayroll();
   const phone = await day(MON, { rate: null });
-  await office.post('/spare-tags', { count: 1 });
-  const spare = (await office.read('/workers')).workers.find((worker) => worker.spare);
+  const spare = await spareTag();
   await phone.pick(team[0], 100);
   await phone.pick(spare, 20);
   await phone.pick({ id: 'nobody' }, 20);
@@ -105,6 +104,7 @@ test('the sheet lists what is outstanding, and only bags with no hours or no rat
 
 test('a spare tag that is merged after closing moves its day to its worker, with one floor', async () => {
   const {
+    spareTag,
     day,
     pay,
     close,
@@ -112,8 +112,7 @@ test('a spare tag that is merged after closing moves its day to its worker, with
     team: [ann],
   } = await startPayroll();
   const phone = await day(MON);
-  await office.post('/spare-tags', { count: 1 });
-  const spare = (await office.read('/workers')).workers.find((worker) => worker.spare);
+  const spare = await spareTag();
   await phone.mark([ann]);
   await phone.pick(spare, 100);
   await close(MON);
@@ -272,4 +271,46 @@ test('a new minimum wage can start inside a closed period, on days that had no w
   expect(
     (await office.put('/pay/minimum-wages', { wages: [{ from: WED, hourlyCents: 3200 }] })).status,
   ).toBe(204);
+});
+
+test('a minimum wage below the national one blocks closing', async () => {
+  const {
+    day,
+    pay,
+    close,
+    office,
+    team: [ann],
+  } = await startPayroll();
+  await (await day(MON)).mark([ann]);
+  await office.put('/pay/minimum-wages', { wages: [{ from: '2026-03-01', hourlyCents: 323 }] });
+  expect(kinds(await pay(MON))).toContain('low_minimum_wage!');
+  expect(await close(MON)).toMatchObject(refusal(409, 'cannot_close'));
+});
+
+test('an instruction that nobody worked on holds back no adjustment', async () => {
+  const {
+    day,
+    pay,
+    close,
+    team: [ann],
+  } = await startPayroll();
+  const monday = await day(MON);
+  await monday.mark([ann]);
+  await day(THU);
+  await close(MON, WED);
+  await monday.pick(ann, 700);
+  const next = await pay(NEXT_MON);
+  expect(next.adjustments.map(figures)).toEqual([[0, 700, 28_000, 0, -24_184, 3816]]);
+  expect(kinds(next)).not.toContain('not_closed');
+});
+
+test('a spare tag that is named after closing has that name on the closed sheet', async () => {
+  const { day, pay, close, office, spareTag } = await startPayroll();
+  const spare = await spareTag();
+  await (await day(MON)).mark([spare]);
+  await close(MON);
+  await office.put(`/workers/${spare.id}`, { ...spare, workerNumber: '0900', name: 'Lena Maart' });
+  expect((await pay(MON)).days).toMatchObject([
+    { workerNumber: '0900', name: 'Lena Maart', totalCents: 24_184 },
+  ]);
 });

@@ -48,10 +48,10 @@ export async function startPayroll(nowMs = NOW_MS) {
             ...{ markedAt: new Date(NOW_MS + (marked += 1)).toISOString(), ...fields },
           })),
         }),
-      async pick(worker, kg) {
+      async pick(worker, kg, recordedAt = new Date(NOW_MS).toISOString()) {
         const bags = weightsOf(kg).map((weightKg) => ({
           ...{ id: randomUUID(), workerId: worker.id, binId: randomUUID(), weightKg },
-          ...{ source: 'scale', identifiedBy: 'tag', recordedAt: new Date(NOW_MS).toISOString() },
+          ...{ source: 'scale', identifiedBy: 'tag', recordedAt },
         }));
         sent.push(...bags);
         await upload({ bags });
@@ -82,6 +82,10 @@ export async function startPayroll(nowMs = NOW_MS) {
       if (rate)
         expect((await office.put('/pay/rates', { instructionIds: [id], rate })).status).toBe(204);
       return { ...(await checkOut(id)), blockId: blocks[block].id };
+    },
+    async spareTag() {
+      await office.post('/spare-tags', { count: 1 });
+      return (await office.read('/workers')).workers.find((worker) => worker.spare);
     },
     pay: async (...dates) => (await admin.get(`/pay${query(...dates)}`)).body,
     sheet: (...dates) => office.read(`/pay/sheet${query(...dates)}`),

@@ -6,6 +6,7 @@ import { serveConsoleSessions } from './accounts/console-sessions.ts';
 import { servePhones } from './accounts/phones.ts';
 import type { Context } from './context.ts';
 import { createOfficeApi } from './http/office-api.ts';
+import { serveMinimumWages } from './pay/minimum-wages.ts';
 import { serveRates } from './pay/rates.ts';
 import { servePaySheets } from './pay/routes.ts';
 import { serveBlocks } from './planning/blocks.ts';
@@ -46,7 +47,7 @@ const PUTTING_RIGHT = [
   serveAudit,
 ];
 
-const PAYING = [serveHours, serveRates, servePaySheets];
+const PAYING = [serveHours, serveMinimumWages, serveRates, servePaySheets];
 
 /** The console's routes, in a scope of their own so that no other route reads cookies. */
 export async function serveOffice(

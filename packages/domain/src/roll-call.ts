@@ -35,11 +35,8 @@ export interface Attendance {
   end: string;
   /** Somebody has said so, and it does not only follow from a bag. */
   isMarked: boolean;
-  /**
-   * Until when the hours belong to this instruction. A worker who left it early, or was rained off
-   * it, did not go back to an earlier one, unless the office has set the time.
-   */
-  keptUntil: string;
+  /** Somebody has said when this worker left, and so has seen them there until then. */
+  isEndMarked: boolean;
 }
 
 export interface Workday {
@@ -59,24 +56,37 @@ export function byPrecedence(a: Mark, b: Mark): number {
   );
 }
 
-/** Settles counted marks, in whatever order they came. */
-export function callRoll<Kept extends Mark>(marks: Kept[], workerIdOf: WorkerIdOf): RollCall<Kept> {
-  const byWorker = new Map<string, Kept>();
-  let rain: Kept | null = null;
-  for (const mark of [...marks].sort(byPrecedence)) {
-    if (mark.workerId === null) rain = mark;
-    else byWorker.set(workerIdOf(mark.workerId), mark);
-  }
-  const isTaken = marks.some((mark) => mark.workerId !== null && mark.checkoutId !== null);
-  return { byWorker, rain, isTaken };
-}
-
 function earlier(time: string, other: string | null): string {
   return other !== null && other < time ? other : time;
 }
 
 function later(time: string, other: string | null): string {
   return other !== null && other > time ? other : time;
+}
+
+/** A worker who was also marked under a spare tag was there for the hours of both. */
+function joined<Kept extends Mark>(first: Kept, second: Kept): Kept {
+  if (!first.present || !second.present) return first.present ? first : second;
+  return {
+    ...second,
+    startTime: first.startTime && second.startTime && earlier(first.startTime, second.startTime),
+    endTime: first.endTime && second.endTime && later(first.endTime, second.endTime),
+  };
+}
+
+/** Settles counted marks, in whatever order they came. */
+export function callRoll<Kept extends Mark>(marks: Kept[], workerIdOf: WorkerIdOf): RollCall<Kept> {
+  const lasts = new Map([...marks].sort(byPrecedence).map((mark) => [mark.workerId, mark]));
+  const byWorker = new Map<string, Kept>();
+  for (const mark of [...lasts.values()].sort(byPrecedence)) {
+    if (mark.workerId === null) continue;
+    const workerId = workerIdOf(mark.workerId);
+    const isCorrection = mark.checkoutId === null && mark.workerId === workerId;
+    const other = isCorrection ? undefined : byWorker.get(workerId);
+    byWorker.set(workerId, other === undefined ? mark : joined(other, mark));
+  }
+  const isTaken = marks.some((mark) => mark.workerId !== null && mark.checkoutId !== null);
+  return { byWorker, rain: lasts.get(null) ?? null, isTaken };
 }
 
 /**
@@ -99,7 +109,7 @@ export function attendanceOf(
     start,
     officeEnd ?? earlier(earlier(workdayEnd, roll.rain?.endTime ?? null), endTime),
   );
-  return { start, end, isMarked, keptUntil: officeEnd === null ? later(end, workdayEnd) : end };
+  return { start, end, isMarked, isEndMarked: endTime !== null };
 }
 
 /** A new mark counts if a bag of its sender's would. If not, it is kept for the office to decide. */

@@ -15,6 +15,8 @@ import { colours } from '../theme.ts';
 import { Empty } from './page.tsx';
 
 const ROWS_PER_PAGE = 100;
+/** A row's menu stays in reach where a narrow window scrolls the table. */
+const PINNED = { pos: 'sticky', right: 0, bg: colours.card } as const;
 
 export interface Column<Row> {
   title: string;
@@ -130,7 +132,7 @@ export function DataTable<Row>({
                 </Table.Th>
               ))}
               {actionsOf && (
-                <Table.Th w={48} pos="relative">
+                <Table.Th w={48} {...PINNED}>
                   <VisuallyHidden>{t`Actions`}</VisuallyHidden>
                 </Table.Th>
               )}
@@ -146,7 +148,7 @@ export function DataTable<Row>({
                   </Table.Td>
                 ))}
                 {actionsOf && (
-                  <Table.Td py={0}>
+                  <Table.Td py={0} {...PINNED}>
                     <RowMenu name={nameOf(row)} actions={actionsOf(row)} />
                   </Table.Td>
                 )}

@@ -83,6 +83,11 @@ export function DateChooser(): ReactNode {
   );
 }
 
+/** The seven days that end with a date. */
+export function weekUpTo(to: string): Period {
+  return { from: addDays(to, -6), to };
+}
+
 /** The dates that the page is about, from its address. With none there, they are the usual ones. */
 export function usePeriod(usual: Period): Period {
   const [parameters] = useSearchParams();

@@ -78,7 +78,7 @@ export function Figures({ figures }: { figures: [figure: string, label: string][
     <SimpleGrid cols={{ base: 2, md: figures.length }} spacing={14}>
       {figures.map(([figure, label]) => (
         <Paper key={label} withBorder px={14} py={10}>
-          <Text fz={30} fw={700} lh={1.2}>
+          <Text fz={{ base: 21, xs: 30 }} fw={700} lh={1.2}>
             {figure}
           </Text>
           <Text c="dimmed" fz={15}>

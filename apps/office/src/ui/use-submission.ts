@@ -8,7 +8,7 @@ import type { z } from 'zod';
 
 function issueWords(issue: z.core.$ZodIssue, value: unknown): MessageDescriptor {
   if (issue.path[0] === 'breakEnd') return msg`Give both times, in order and inside the workday.`;
-  if (value === '' || value === null) return msg`Fill this in.`;
+  if (orNull(value) === null) return msg`Fill this in.`;
   if (issue.code === 'not_multiple_of') return msg`Use whole cents.`;
   if (issue.code === 'too_small') {
     const least = Number(issue.minimum);

@@ -5,6 +5,7 @@ import { MAX_IMPORT_BYTES, type RosterFault, type WorkerImport } from '@harvest/
 import { listOrganisations } from '../accounts/organisations.ts';
 import type { Context } from '../context.ts';
 import { Problem } from '../problem.ts';
+import { ignoredHeadings } from '../workers/import/headings.ts';
 import { importRoster } from '../workers/import/import-workers.ts';
 import { readRoster, type Roster } from '../workers/import/read-roster.ts';
 import { withStorage, type StorageFlags } from './storage.ts';
@@ -30,6 +31,7 @@ const FAULTS: Record<RosterFault['code'], (value: string) => string> = {
   extra_cells: () =>
     'There are more cells than headings. A name with a comma needs quotation marks.',
   no_number: (value) => `${value || 'The worker'} has no number.`,
+  not_a_number: (value) => `"${value}" is not a worker number. Remove the row if it is a remark.`,
   no_name: (value) => `Worker ${value} has no name.`,
   mangled_number: (value) =>
     `The spreadsheet has turned a number into ${value}. Format the column as text and type it again.`,
@@ -92,6 +94,8 @@ export async function importFile(path: string, flags: ImportFlags): Promise<void
   if ((await stat(path)).size > MAX_IMPORT_BYTES) throw new Problem('file_too_large');
   const roster = await readRoster(await readFile(path));
   refuseIfFaulty(roster.faults);
+  const ignored = ignoredHeadings(roster.top, roster.mapping);
+  if (ignored.length > 0) console.error(`These columns are left out: ${ignored.join(', ')}.`);
   await withStorage(flags, async (context) => {
     const outcome = await importRoster(
       context,

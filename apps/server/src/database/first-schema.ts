@@ -115,6 +115,7 @@ const INDEXES = [
   `binsOfNumber on bins (orgId, numberKey)`,
   `bagsInFeed on bags (orgId, instructionId, revision)`,
   `bagsThatReplace on bags (orgId, replaces) where replaces is not null`,
+  `bagsOfOffice on bags (orgId, instructionId, checkoutId) where checkoutId is null`,
   `bagsForReview on bags (orgId, receivedAtMs)
     where deleted = 0 and (status = 'held' or voidWish = 'open')`,
   `marksInFeed on marks (orgId, instructionId, revision)`,

@@ -9,11 +9,13 @@ import type { InstructionRow } from '../database/tables.ts';
 import { minutesOfShift, readMuster, shiftsByWorker } from '../roll-call/attendance.ts';
 import type { Muster, People, Shift } from '../roll-call/attendance.ts';
 import { readPeople } from '../workers/worker-rows.ts';
-import { rateOf, readMinimumWages } from './rates.ts';
+import { readMinimumWages } from './minimum-wages.ts';
+import { rateOf } from './rates.ts';
 
 /** What all of a farm's days are worked out with. */
 export interface Payroll extends Context {
   orgId: string;
+  timeZone: string;
   today: string;
   people: People;
   minimumWages: MinimumWage[];
@@ -41,8 +43,10 @@ export interface PayDate {
 export async function openPayroll(context: Context, orgId: string): Promise<Payroll> {
   const people = await readPeople(context, orgId);
   const farm = context.db.selectFrom('organisations').where('id', '=', orgId).select('timeZone');
-  const today = farmDate(context.nowMs(), (await farm.executeTakeFirstOrThrow()).timeZone);
-  return { ...context, orgId, today, people, minimumWages: await readMinimumWages(context, orgId) };
+  const { timeZone } = await farm.executeTakeFirstOrThrow();
+  const today = farmDate(context.nowMs(), timeZone);
+  const minimumWages = await readMinimumWages(context, orgId);
+  return { ...context, orgId, timeZone, today, people, minimumWages };
 }
 
 /** One of a worker's shifts of a day, as the wage rules take it. */

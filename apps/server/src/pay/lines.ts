@@ -11,6 +11,7 @@ import { sql } from 'kysely';
 
 import type { PayLineRow } from '../database/tables.ts';
 import { insertRows } from '../database/writing.ts';
+import type { People } from '../roll-call/attendance.ts';
 import type { PayDate, Payroll } from './days.ts';
 
 /** A line of a pay sheet: a worker's day, or the difference that has come to it since it was closed. */
@@ -21,8 +22,11 @@ export interface Line extends Named {
   working: Working;
 }
 
-function lineOf(row: PayLineRow): Line {
-  const { workerId, workerNumber, name, date } = row;
+function lineOf(people: People, row: PayLineRow): Line {
+  const { workerId, date } = row;
+  const now = people.get(workerId);
+  // A spare tag has its number for a name, and payroll has to know whom it has turned out to be.
+  const { workerNumber, name } = row.name === row.workerNumber && now?.id === workerId ? now : row;
   const working = JSON.parse(row.working) as Working;
   return {
     workerId,
@@ -56,7 +60,7 @@ export function freshLines({ people }: Payroll, { date, minimumWage, workers }: 
 
 /** What closed sheets show under those dates. */
 export async function readClosedLines(
-  { db, orgId }: Payroll,
+  { db, orgId, people }: Payroll,
   { from, to }: Period,
 ): Promise<Line[]> {
   const rows = db
@@ -64,11 +68,14 @@ export async function readClosedLines(
     .where('orgId', '=', orgId)
     .where('sheetDate', '>=', from)
     .where('sheetDate', '<=', to);
-  return (await rows.selectAll().execute()).map(lineOf);
+  return (await rows.selectAll().execute()).map((row) => lineOf(people, row));
 }
 
 /** All that has been paid for one date, by worker. The second condition is written as its index has it. */
-async function readPaid({ db, orgId }: Payroll, date: string): Promise<Map<string, Line[]>> {
+async function readPaid(
+  { db, orgId, people }: Payroll,
+  date: string,
+): Promise<Map<string, Line[]>> {
   const lines = db
     .selectFrom('payLines')
     .where('orgId', '=', orgId)
@@ -76,7 +83,10 @@ async function readPaid({ db, orgId }: Payroll, date: string): Promise<Map<strin
     .selectAll();
   const adjustments = lines.where(sql<boolean>`"sheetDate" <> date`);
   const rows = await lines.where('sheetDate', '=', date).unionAll(adjustments).execute();
-  return Map.groupBy(rows.map(lineOf), ({ workerId }) => workerId);
+  return Map.groupBy(
+    rows.map((row) => lineOf(people, row)),
+    ({ workerId }) => workerId,
+  );
 }
 
 /** How a closed date, worked out again, differs from all that has been paid for it. */

@@ -1,13 +1,15 @@
 import type { PayMatter } from '@harvest/domain';
-import { dueDateOf, type Period } from '@harvest/domain/office';
+import { dueDateOf, isBelowNational, type Period } from '@harvest/domain/office';
 
 import { unseenRestoreMs } from '../database/restore-notice.ts';
 import { instructionsIn } from '../instructions/scope.ts';
 import { readOutstanding } from '../reports/report.ts';
-import { readUnmarked, type Muster } from '../roll-call/attendance.ts';
+import { readAfterPaper } from '../review/paper.ts';
+import { readUnmarked, type Muster, type Shift } from '../roll-call/attendance.ts';
+import { isMovedByBag, readOutsideHours } from '../roll-call/doubts.ts';
 import { heldMarks } from '../roll-call/marks.ts';
 import { disputesAmong } from '../roll-call/review.ts';
-import { lacksHours, type PayDate, type Payroll } from './days.ts';
+import { lacksHours, type PayDate, type Payroll, type WorkerDay } from './days.ts';
 import type { Line } from './lines.ts';
 import { rateOf } from './rates.ts';
 
@@ -18,7 +20,7 @@ function matter(kind: PayMatter['kind'], facts: Partial<PayMatter> = {}): PayMat
 
 async function mattersOfMuster(
   payroll: Payroll,
-  { workers }: PayDate,
+  days: ReadonlyMap<string, WorkerDay>,
   muster: Muster,
 ): Promise<PayMatter[]> {
   const { instruction, shifts, marks, roll } = muster;
@@ -30,10 +32,12 @@ async function mattersOfMuster(
   };
   const counted = (kind: PayMatter['kind'], { length: count }: unknown[]): PayMatter[] =>
     count === 0 ? [] : [matter(kind, { ...place, count, blocksClosing: kind === 'no_hours' })];
-  const hourless = workers.filter((day) =>
-    day.works.some((work) => work.shift.instruction === instruction && lacksHours(work, day)),
-  );
-  const paid = new Set(workers.map(({ workerId }) => workerId));
+  const sameDayOf = ({ workerId }: Shift): Shift[] =>
+    days.get(workerId)?.works.map(({ shift }) => shift) ?? [];
+  const hourless = shifts.filter((shift) => {
+    const day = days.get(shift.workerId);
+    return day?.works.some((work) => work.shift === shift && lacksHours(work, day));
+  });
   const isUnrated = rateOf(instruction) === null && shifts.length > 0;
   const hasBags = shifts.some(({ bags }) => bags > 0);
   const unknown = shifts.filter(({ attendance }) => attendance === null);
@@ -46,23 +50,35 @@ async function mattersOfMuster(
     ]),
     ...counted(
       'no_time',
-      shifts.filter(({ workerId }) => !paid.has(workerId)),
+      shifts.filter(({ workerId }) => !days.has(workerId)),
     ),
     ...counted(
       'absent_with_bags',
       shifts.filter(({ workerId }) => roll.byWorker.get(workerId)?.present === false),
     ),
+    ...counted(
+      'moved_by_bag',
+      shifts.filter((shift) => isMovedByBag(shift, sameDayOf(shift))),
+    ),
+    ...counted('bags_outside_hours', await readOutsideHours(payroll, muster, payroll)),
+    ...counted('after_paper', await readAfterPaper(payroll, payroll.orgId, [instruction.id])),
     ...counted('disputed_marks', disputesAmong(marks, payroll.people)),
   ];
 }
 
+function wageFaultOf({ date, minimumWage, workers }: PayDate): PayMatter['kind'] | null {
+  if (workers.length === 0) return null;
+  if (minimumWage === undefined || date >= dueDateOf(minimumWage)) return 'no_minimum_wage';
+  return isBelowNational(date, minimumWage.hourlyCents) ? 'low_minimum_wage' : null;
+}
+
 /** What one date lacks. */
 export async function mattersOfDate(payroll: Payroll, payDate: PayDate): Promise<PayMatter[]> {
-  const { date, minimumWage, workers, musters } = payDate;
-  const lacksWage =
-    workers.length > 0 && (minimumWage === undefined || date >= dueDateOf(minimumWage));
-  const matters = lacksWage ? [matter('no_minimum_wage', { date, blocksClosing: true })] : [];
-  for (const muster of musters) matters.push(...(await mattersOfMuster(payroll, payDate, muster)));
+  const { date, workers, musters } = payDate;
+  const fault = wageFaultOf(payDate);
+  const matters = fault === null ? [] : [matter(fault, { date, blocksClosing: true })];
+  const days = new Map(workers.map((day) => [day.workerId, day]));
+  for (const muster of musters) matters.push(...(await mattersOfMuster(payroll, days, muster)));
   return matters;
 }
 

@@ -31,14 +31,23 @@ export interface WorkerSheet extends Named {
   lines: Line[];
 }
 
-/** The dates, from the first closed one on, with an instruction that no closed sheet has as it is now. */
+/** An instruction that nobody worked on owes nothing, and so needs no sheet. */
+const WAS_WORKED = sql<boolean>`(${sql.join(
+  [sql`totals where bags > 0`, sql`marks where status = 'counted' and present = 1`].map(
+    (rows) => sql`exists (select 1 from ${rows}
+      and "orgId" = instructions."orgId" and "instructionId" = instructions.id)`,
+  ),
+  sql` or `,
+)})`;
+
+/** The dates, from the first closed one on, with work that no closed sheet has as it is now. */
 async function readUnpaidDates(payroll: Payroll, closed: Period[], to: string): Promise<string[]> {
   const rows = await instructionsIn(payroll, {
     orgId: payroll.orgId,
     from: closed[0]?.from ?? to,
     to,
   })
-    .where(sql<boolean>`coalesce("paidRevision", -1) <> revision`)
+    .where(sql<boolean>`coalesce("paidRevision" <> revision, ${WAS_WORKED})`)
     .select('date')
     .distinct()
     .orderBy('date')

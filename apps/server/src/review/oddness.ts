@@ -8,7 +8,7 @@ import {
 import { sql } from 'kysely';
 
 import type { Context } from '../context.ts';
-import type { BagRow, InstructionRow } from '../database/tables.ts';
+import type { InstructionRow } from '../database/tables.ts';
 import type { OfficeApi } from '../http/office-api.ts';
 import { instructionsOn, readBins, readCheckouts } from '../instructions/reading.ts';
 import { readDisputes } from '../roll-call/review.ts';
@@ -19,19 +19,14 @@ import {
   type ListedBag,
 } from '../watching/bag-lists.ts';
 import { countedBags, type Bags } from '../watching/counted-bags.ts';
-import { readPaper } from './paper.ts';
+import { readAfterPaper } from './paper.ts';
 
 /** No phone's clock is exact, and this much changes nobody's day. */
 const CLOCK_TOLERANCE_MS = 10 * 60_000;
 
-type PhoneBag = ListedBag & Pick<BagRow, 'receivedAtMs'>;
-
 /** Each search has the database sift the day's bags, since reading them all takes far longer. */
-function readInOrder(bags: Bags): Promise<PhoneBag[]> {
-  return bags
-    .select([...LISTED_COLUMNS, 'receivedAtMs'])
-    .orderBy('recordedAtMs')
-    .execute();
+function readInOrder(bags: Bags): Promise<ListedBag[]> {
+  return bags.select(LISTED_COLUMNS).orderBy('recordedAtMs').execute();
 }
 
 async function twoPhonePairs(ofPhones: Bags, lister: BagLister): Promise<Oddness['twoPhones']> {
@@ -40,7 +35,7 @@ async function twoPhonePairs(ofPhones: Bags, lister: BagLister): Promise<Oddness
     .groupBy('workerId')
     .having(sql<boolean>`min("checkoutId") <> max("checkoutId")`);
   const bags = await readInOrder(ofPhones.where('workerId', 'in', shared));
-  const lastOf = new Map<string, PhoneBag>();
+  const lastOf = new Map<string, ListedBag>();
   const pairs: [PlacedBag, PlacedBag][] = [];
   for (const bag of bags) {
     const last = lastOf.get(bag.workerId);
@@ -55,23 +50,6 @@ async function twoPhonePairs(ofPhones: Bags, lister: BagLister): Promise<Oddness
       pairs.push([await lister.describe(last), await lister.describe(bag)]);
   }
   return pairs;
-}
-
-/** A phone that was given up for the day may come back with the bags that were also written down. */
-async function afterPaper(context: Context, orgId: string, counted: Bags): Promise<PhoneBag[]> {
-  const withPaper = counted.where('checkoutId', 'is', null).select('instructionId').distinct();
-  const ids = (await withPaper.execute()).map(({ instructionId }) => instructionId);
-  if (ids.length === 0) return [];
-  const bags = await readInOrder(
-    countedBags(context, orgId, ids).where('checkoutId', 'is not', null),
-  );
-  const paperOf = await readPaper(context, orgId, counted);
-  // Weighed before the paper was entered, and unknown to the office at the time.
-  const overlaps = (bag: PhoneBag): boolean =>
-    paperOf(bag).some(
-      ({ receivedAtMs }) => bag.recordedAtMs <= receivedAtMs && receivedAtMs <= bag.receivedAtMs,
-    );
-  return bags.filter(overlaps).slice(0, MAX_MATTERS_LISTED);
 }
 
 /** Every instruction has its own A1, but a scanned number names one bin on the whole farm. */
@@ -113,12 +91,9 @@ async function wrongClocks(
 export function serveOddness(api: OfficeApi, context: Context): void {
   api.serve(officeRoutes.listOddness, async ({ query }, { orgId }) => {
     const instructions = await instructionsOn(context, orgId, query.date);
-    const counted = countedBags(
-      context,
-      orgId,
-      instructions.map(({ id }) => id),
-    );
-    const ofPhones = counted.where('checkoutId', 'is not', null);
+    const ids = instructions.map(({ id }) => id);
+    const ofPhones = countedBags(context, orgId, ids).where('checkoutId', 'is not', null);
+    const afterPaper = await readAfterPaper(context, orgId, ids);
     const manual = await readInOrder(
       ofPhones.where('source', '=', 'manual').limit(MAX_MATTERS_LISTED),
     );
@@ -126,7 +101,7 @@ export function serveOddness(api: OfficeApi, context: Context): void {
     return {
       manual: await lister.list(manual),
       twoPhones: await twoPhonePairs(ofPhones, lister),
-      afterPaper: await lister.list(await afterPaper(context, orgId, counted)),
+      afterPaper: await lister.list(afterPaper.slice(0, MAX_MATTERS_LISTED)),
       disputes: await readDisputes(context, { orgId, from: query.date, to: query.date }),
       repeatedBins: await repeatedBins(context, instructions),
       wrongClocks: (await Promise.all(instructions.map((row) => wrongClocks(context, row)))).flat(),

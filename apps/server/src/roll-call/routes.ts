@@ -23,7 +23,13 @@ import {
 import { orNotFound, Problem } from '../problem.ts';
 import { audit, listNames } from '../review/audit.ts';
 import { readPeople, readUserNames } from '../workers/worker-rows.ts';
-import { minutesOfShift, readMuster, readUnmarked, shiftsByWorker } from './attendance.ts';
+import {
+  minutesOfShift,
+  readMuster,
+  readUnmarked,
+  shiftsByWorker,
+  type Shift,
+} from './attendance.ts';
 import { readCountedMarks, writeMarks } from './marks.ts';
 
 type Body<Name extends 'correctHours' | 'correctDay' | 'decideMarks'> = RouteInput<
@@ -109,6 +115,15 @@ async function correctDay(
   });
 }
 
+function hoursByWorker(shifts: Shift[]): Map<string, string | null> {
+  return new Map(
+    shifts.map(({ workerId, attendance }) => [
+      workerId,
+      attendance && `${attendance.start}–${attendance.end}`,
+    ]),
+  );
+}
+
 async function correctHours(
   locked: Locked,
   caller: Caller,
@@ -132,8 +147,14 @@ async function correctHours(
     });
   });
   await writeMarks(locked, { markedBy: caller.id, status: 'counted' }, marks);
-  const names = listNames(Array.from(workers, ({ name }) => name));
-  const subject = `${names}: ${hours.present ? `${hours.startTime ?? '…'}–${hours.endTime ?? '…'}` : '0 h'}`;
+  const corrected = await readMuster(locked, locked.instruction, people);
+  const [before, after] = [hoursByWorker(shifts), hoursByWorker(corrected.shifts)];
+  const subject = listNames(
+    Array.from(
+      workers,
+      ({ id, name }) => `${name} ${before.get(id) ?? '–'} → ${after.get(id) ?? '–'}`,
+    ),
+  );
   const instructionId = locked.instruction.id;
   return audit(locked, caller, { action: 'hours', reason, instructionId, subject, bags: [] });
 }

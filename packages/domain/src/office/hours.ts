@@ -51,13 +51,13 @@ export function workdayMinutes(timetable: Timetable): number {
 }
 
 /**
- * Whether overlapping hours are the first stint's. A stray bag takes none from where the worker is
- * marked. Of two that start together, it is the one that the worker came to later, or picked more on.
+ * Whether overlapping hours are the first stint's. Of two instructions that start together, it is
+ * the one where the worker is marked, or came later, or picked more.
  */
 function outranks(a: Stint, b: Stint): boolean {
   const ranksOf = ({ timetable, attendance, grams }: Stint): number[] => [
-    Number(attendance.isMarked),
     minutesOf(timetable.workdayStart),
+    Number(attendance.isMarked),
     minutesOf(attendance.start),
     grams,
   ];
@@ -68,6 +68,13 @@ function outranks(a: Stint, b: Stint): boolean {
   return lead === undefined ? a.timetable.id > b.timetable.id : lead > 0;
 }
 
+/** A worker who left the later instruction early went home, unless somebody saw them back on this one. */
+function takenFrom(stint: Stint, { attendance, timetable }: Stint): Span {
+  const [start, end] = spanOf(attendance);
+  const isBack = stint.attendance.isEndMarked;
+  return [start, isBack ? end : Math.max(end, minutesOf(timetable.workdayEnd))];
+}
+
 /**
  * The paid minutes of one of a worker's stints of a day, up to a time if one is given. Hours that
  * overlap belong to the instruction that starts later.
@@ -75,7 +82,7 @@ function outranks(a: Stint, b: Stint): boolean {
 export function paidMinutes(stint: Stint, sameDay: Stint[], until = '24:00'): number {
   const taken = sameDay
     .filter((other) => other.timetable !== stint.timetable && outranks(other, stint))
-    .map(({ attendance: { start, keptUntil: end } }) => spanOf({ start, end }));
+    .map((other) => takenFrom(stint, other));
   const [start, end] = spanOf(stint.attendance);
   const span: Span = [start, Math.min(end, minutesOf(until))];
   return minutesOutside(span, [...taken, ...breaksOf(stint.timetable)]);

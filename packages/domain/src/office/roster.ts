@@ -33,6 +33,7 @@ export const rosterFaultSchema = z.object({
     'half_name',
     'extra_cells',
     'no_number',
+    'not_a_number',
     'no_name',
     'mangled_number',
     'duplicate_number',

@@ -91,7 +91,7 @@ test('no day falls below the floor without its bonus, and no top-up is a cent mo
 
 const stint = (id, [workdayStart, workdayEnd], [start, end] = [workdayStart, workdayEnd]) => ({
   timetable: { id, workdayStart, workdayEnd, breakStart: '12:00', breakEnd: '13:00' },
-  attendance: { start, end, isMarked: true, keptUntil: end },
+  attendance: { start, end, isMarked: true, isEndMarked: true },
   grams: 0,
 });
 

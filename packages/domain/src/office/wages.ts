@@ -147,3 +147,8 @@ export function dueDateOf({ from }: MinimumWage): string {
   date.setUTCFullYear(date.getUTCFullYear() + 1);
   return date.toISOString().slice(0, 10);
 }
+
+/** Whether an amount for an hour on that date is less than the law allows, as far as it is known. */
+export function isBelowNational(date: string, hourlyCents: number): boolean {
+  return hourlyCents < (minimumWageOn(NATIONAL_MINIMUM_WAGES, date)?.hourlyCents ?? 0);
+}

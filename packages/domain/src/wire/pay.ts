@@ -18,11 +18,15 @@ const payDaySchema = namedSchema.extend({ date: z.string(), ...payFiguresSchema.
 const payMatterSchema = z.object({
   kind: z.enum([
     'no_minimum_wage',
+    'low_minimum_wage',
     'no_rate',
     'no_hours',
     'no_roll_call',
     'no_time',
     'absent_with_bags',
+    'moved_by_bag',
+    'bags_outside_hours',
+    'after_paper',
     'not_closed',
     'not_handed_in',
     'unverified',

@@ -9,10 +9,12 @@ import { call } from '../../api/client.ts';
 import { FormDialog, type Closable } from '../../ui/dialogs.tsx';
 import { ReasonInput } from '../../ui/inputs.tsx';
 import { orNull } from '../../ui/use-submission.ts';
+import { WorkerSelect } from '../workers/worker-select.tsx';
 import { BreakFields } from './break-fields.tsx';
 
 interface Props extends Closable {
   instructionId: string;
+  /** With none, the dialog asks whose. */
   workers: Named[];
 }
 
@@ -26,11 +28,10 @@ export function HoursDialog({ instructionId: id, workers, onClose }: Props): Rea
       title={t`Correct hours`}
       submitLabel={t`Save`}
       onClose={onClose}
-      initial={{ absent: false, startTime: '', endTime: '', reason: '' }}
+      initial={{ workerIds, absent: false, startTime: '', endTime: '', reason: '' }}
       schema={officeRoutes.correctHours.body}
-      toBody={({ absent, startTime, endTime, reason }) => ({
-        workerIds,
-        reason,
+      toBody={({ absent, startTime, endTime, ...rest }) => ({
+        ...rest,
         present: !absent,
         startTime: orNull(startTime),
         endTime: orNull(endTime),
@@ -39,11 +40,21 @@ export function HoursDialog({ instructionId: id, workers, onClose }: Props): Rea
     >
       {(form) => (
         <>
-          <Text fw={600}>
-            {count === 1
-              ? workers[0]?.name
-              : t`${plural(count, { one: '# worker', other: '# workers' })}`}
-          </Text>
+          {count === 0 ? (
+            <WorkerSelect
+              label={t`Worker`}
+              error={form.errors.workerIds}
+              onChange={(workerId) =>
+                form.setFieldValue('workerIds', workerId === null ? [] : [workerId])
+              }
+            />
+          ) : (
+            <Text fw={600}>
+              {count === 1
+                ? workers[0]?.name
+                : t`${plural(count, { one: '# worker', other: '# workers' })}`}
+            </Text>
+          )}
           <Text>{t`A time that you leave empty stays as it is. What you save stands, whatever a supervisor marks. The unpaid break is still taken off.`}</Text>
           <SimpleGrid cols={2}>
             <TextInput

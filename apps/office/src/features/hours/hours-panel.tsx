@@ -50,6 +50,13 @@ function Hours({ instruction, rainTime, workers }: Props): ReactNode {
             ))}
           >{t`Break and rain`}</Button>
         )}
+        {mayCorrect && (
+          <Button
+            variant="default"
+            size="compact-md"
+            onClick={correct([])}
+          >{t`Hours for somebody else`}</Button>
+        )}
         {chosen.length > 0 && (
           <Button ml="auto" onClick={correct(chosen)}>{t`Correct hours`}</Button>
         )}

@@ -15,6 +15,7 @@ const FIRST_SHOWN = 5;
 
 const ofDate = ({ date }: PayMatter): string => periodQuery({ from: date ?? '', to: date ?? '' });
 const toRates = (matter: PayMatter): string => `/pay/rates${ofDate(matter)}`;
+const toReview = ({ date }: PayMatter): string => `/review?date=${date ?? ''}`;
 const toTab =
   (tab: string) =>
   ({ instructionId }: PayMatter) =>
@@ -23,6 +24,7 @@ const toTab =
 /** Each kind in words, with the page on which it is put right. */
 const KINDS: Record<PayMatter['kind'], [MessageDescriptor, (matter: PayMatter) => string]> = {
   no_minimum_wage: [msg`No current minimum wage`, toRates],
+  low_minimum_wage: [msg`The minimum wage is below the national one`, toRates],
   no_rate: [msg`No rate`, toRates],
   no_hours: [msg`Workers with bags and no hours`, toTab('hours')],
   no_roll_call: [msg`Workers not in a roll call`, toTab('hours')],
@@ -31,15 +33,18 @@ const KINDS: Record<PayMatter['kind'], [MessageDescriptor, (matter: PayMatter) =
     msg`Workers who are marked absent and have a bag, and so get the whole day`,
     toTab('hours'),
   ],
-  not_closed: [msg`An earlier day is on no closed sheet`, (matter) => `/pay${ofDate(matter)}`],
+  moved_by_bag: [msg`Workers whose hours a bag alone has moved here`, toTab('hours')],
+  bags_outside_hours: [msg`Workers with bags from well outside their hours`, toTab('hours')],
+  after_paper: [msg`Bags that may also have been entered from paper`, toReview],
+  not_closed: [
+    msg`An earlier day is on no closed sheet, and older adjustments go with it`,
+    (matter) => `/pay${ofDate(matter)}`,
+  ],
   not_handed_in: [msg`Not handed in`, toTab('phones')],
   unverified: [msg`Closed by the office, unverified`, toTab('phones')],
   held_bags: [msg`Bags that wait in Review`, () => '/review'],
   held_marks: [msg`A roll call waits in Review`, () => '/review'],
-  disputed_marks: [
-    msg`Marks on which supervisors disagree`,
-    ({ date }) => `/review?date=${date ?? ''}`,
-  ],
+  disputed_marks: [msg`Marks on which supervisors disagree`, toReview],
   spare_tag: [msg`A spare tag with no name`, () => '/workers'],
   restore: [msg`A restore has not been acknowledged`, () => '/pay'],
 };

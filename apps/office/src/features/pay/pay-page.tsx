@@ -11,7 +11,7 @@ import { Link, useNavigate } from 'react-router';
 import { call, download } from '../../api/client.ts';
 import { useRead, useWho } from '../../api/hooks.ts';
 import { DataTable } from '../../ui/data-table.tsx';
-import { PeriodChooser, periodQuery, usePeriod } from '../../ui/dates.tsx';
+import { PeriodChooser, periodQuery, usePeriod, weekUpTo } from '../../ui/dates.tsx';
 import { ConfirmDialog, useDialog } from '../../ui/dialogs.tsx';
 import { ExportMenu } from '../../ui/export-menu.tsx';
 import { Failure, Loaded, Page, Panel, Pill, To } from '../../ui/page.tsx';
@@ -48,7 +48,8 @@ function Start(): ReactNode {
 function Closing({ period, state, version, outstanding, total }: Sheet): ReactNode {
   const { t } = useLingui();
   const format = useFormat();
-  const isOver = period.to <= useWho().today;
+  const { today } = useWho();
+  const isOver = period.to <= today;
   const navigate = useNavigate();
   const [dialog, open] = useDialog();
   const [from, to, amount] = [
@@ -61,6 +62,8 @@ function Closing({ period, state, version, outstanding, total }: Sheet): ReactNo
     .join(', ');
   const warnings = [
     outstanding.length > 0 && t`It is not complete.`,
+    outstanding.some(({ kind, date }) => kind === 'not_handed_in' && date === today) &&
+      t`Today is paid to the end of the workday, also the hours that have not been worked yet.`,
     unnamed !== '' &&
       t`Each spare tag with no name is paid as a worker of its own: ${unnamed}. Name or merge them first.`,
   ];
@@ -176,7 +179,7 @@ function ClosedSheets({ closed }: { closed: ClosedPeriod[] }): ReactNode {
 
 /** From the day after the last closed sheet, so that no day and no adjustment is passed over. */
 function usualPeriod(last: Period | undefined, today: string): Period {
-  if (last === undefined) return { from: addDays(today, -6), to: today };
+  if (last === undefined) return weekUpTo(today);
   return last.to < today
     ? { from: addDays(last.to, 1), to: today }
     : { from: last.from, to: last.to };

@@ -1,8 +1,7 @@
 import { addDays } from '@harvest/domain';
 import {
   dueDateOf,
-  minimumWageOn,
-  NATIONAL_MINIMUM_WAGES,
+  isBelowNational,
   officeRoutes,
   type MinimumWage,
   type RatedInstruction,
@@ -62,10 +61,9 @@ function MinimumWages({ wages }: { wages: MinimumWage[] }): ReactNode {
         >{t`Enter the next one`}</Button>
       }
     >
-      {wages.some(
-        ({ from, hourlyCents }) =>
-          hourlyCents < (minimumWageOn(NATIONAL_MINIMUM_WAGES, from)?.hourlyCents ?? 0),
-      ) && <Notice tone="bad">{t`One of these is below the national minimum wage.`}</Notice>}
+      {wages.some(({ from, hourlyCents }) => isBelowNational(from, hourlyCents)) && (
+        <Notice tone="bad">{t`One of these is below the national minimum wage.`}</Notice>
+      )}
       {next.from <= today && (
         <Notice tone="bad">{t`A new minimum wage was due on ${due}. Enter or confirm it before you close a pay sheet.`}</Notice>
       )}

@@ -1,4 +1,4 @@
-import { addDays, kgFromGrams, type RouteReply } from '@harvest/domain';
+import { kgFromGrams, type RouteReply } from '@harvest/domain';
 import {
   floorCentsOf,
   officeRoutes,
@@ -13,7 +13,7 @@ import { useParams } from 'react-router';
 
 import { useRead, useWho } from '../../api/hooks.ts';
 import { DataTable } from '../../ui/data-table.tsx';
-import { periodQuery, usePeriod } from '../../ui/dates.tsx';
+import { periodQuery, usePeriod, weekUpTo } from '../../ui/dates.tsx';
 import { Loaded, Page, Panel, Pill, To } from '../../ui/page.tsx';
 import { useFormat } from '../../ui/use-format.ts';
 import { PayTotals, StatementMenu, useFigureColumns } from './pay-parts.tsx';
@@ -105,7 +105,7 @@ function WorkerPay({
 export function WorkerPayPage(): ReactNode {
   const { id = '' } = useParams();
   const { today } = useWho();
-  const period = usePeriod({ from: addDays(today, -6), to: today });
+  const period = usePeriod(weekUpTo(today));
   return (
     <Loaded query={useRead(officeRoutes.getWorkerPay, { params: { id }, query: period })}>
       {(pay) => <WorkerPay {...pay} period={period} />}

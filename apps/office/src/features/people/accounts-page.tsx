@@ -31,7 +31,7 @@ const PERMISSION_NAMES: Record<Permission, MessageDescriptor> = {
   'harvest.report': msg`See reports`,
   'harvest.plan': msg`Plan workers, blocks and instructions`,
   'harvest.correct': msg`Review and correct`,
-  'harvest.pay': msg`See wages`,
+  'harvest.pay': msg`Set rates, see and close pay`,
   'org.admin': msg`Manage accounts and phones`,
 };
 

@@ -1,4 +1,4 @@
-import { addDays, formatCount, pathOf } from '@harvest/domain';
+import { formatCount, pathOf } from '@harvest/domain';
 import { officeRoutes, REPORT_GROUPS } from '@harvest/domain/office';
 import type {
   EXPORT_FORMATS,
@@ -10,19 +10,19 @@ import type {
 import { msg, plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { BarChart } from '@mantine/charts';
-import { Group, List, SegmentedControl } from '@mantine/core';
+import { Group, List, SegmentedControl, useMatches } from '@mantine/core';
 import type { ReactNode } from 'react';
 
 import { download, saveFrom } from '../../api/client.ts';
 import { useRead, useSeesPay, useWho } from '../../api/hooks.ts';
 import { colours, tones } from '../../theme.ts';
 import { DataTable } from '../../ui/data-table.tsx';
-import { PeriodChooser, useParameter, usePeriod } from '../../ui/dates.tsx';
+import { PeriodChooser, useParameter, usePeriod, weekUpTo } from '../../ui/dates.tsx';
 import { ExportMenu } from '../../ui/export-menu.tsx';
 import { Loaded, Notice, Page, Panel, To } from '../../ui/page.tsx';
 import { useFormat } from '../../ui/use-format.ts';
 
-const MAX_WORKER_BARS = 25;
+const MAX_WORKER_BARS = { base: 8, sm: 14, lg: 25 };
 const MAX_PHONES_NAMED = 6;
 /** The library's own tick has a transform, which would undo the slant. */
 const NAME_TICK = { fontSize: 12, fill: colours.muted };
@@ -108,8 +108,8 @@ function Report({
     by === 'day' ? format.date(label, 'ddd D MMM') : label || t`No team`;
   const pathOfRow = ({ id }: ReportRow): string | false =>
     by === 'day' ? `/today?date=${id}` : by === 'worker' && `/workers/${id}`;
-  const charted =
-    by === 'worker' ? rows.toSorted((a, b) => b.kg - a.kg).slice(0, MAX_WORKER_BARS) : rows;
+  const mostBars = useMatches(MAX_WORKER_BARS);
+  const charted = by === 'worker' ? rows.toSorted((a, b) => b.kg - a.kg).slice(0, mostBars) : rows;
   const [kg, bags] = [format.decimal(total.kg), total.bags];
   const chartTitle = by === 'worker' ? t`Top pickers` : t`Picked`;
   return (
@@ -173,7 +173,7 @@ function Report({
 export function ReportsPage(): ReactNode {
   const { t } = useLingui();
   const { today } = useWho();
-  const { from, to } = usePeriod({ from: addDays(today, -6), to: today });
+  const { from, to } = usePeriod(weekUpTo(today));
   const [wanted, setBy] = useParameter('by');
   const by = REPORT_GROUPS.find((group) => group === wanted) ?? 'worker';
   return (

@@ -22,6 +22,8 @@ const FAULTS: Record<RosterFault['code'], (value: string) => MessageDescriptor> 
   extra_cells: () =>
     msg`There are more cells than headings. A name with a comma needs quotation marks.`,
   no_number: (value) => msg`There is no worker number. ${value}`,
+  not_a_number: (value) =>
+    msg`“${value}” is not a worker number. Remove the row if it is a remark.`,
   no_name: (value) => msg`Worker ${value} has no name.`,
   mangled_number: (value) =>
     msg`The spreadsheet has turned a number into ${value}. Format the column as text and type it again.`,

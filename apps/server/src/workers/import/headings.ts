@@ -21,10 +21,10 @@ const HEADINGS: Record<RosterField, string> = {
   workerNumber: `${PERSON}(se)?${NUMBER}`,
   name: `${OWNER}(full|volle)?(names?|naam)|(name|naam)(of|van)${PERSON}|(names?|naam|initials|voorletters)${AND}(surname|van)|(surname|van)${AND}(names?|naam|initials|voorletters)`,
   firstName: `${OWNER}((first|given|fore)names?|voorna(am|me)|eerstenaam|noemnaam|knownas)`,
-  surname: `${OWNER}(surname|lastname|familyname|van)`,
-  team: `(team|span|crew|gang|group|groep|ploeg|plukspan)(name|naam|${NUMBER})?`,
+  surname: `${OWNER}(surname|lastname|familyname|familienaam|van)`,
+  team: `(pick(ing)?|harvest|work|pluk|oes|werk)?(team|span|crew|gang|group|groep|ploeg)(name|naam|${NUMBER})?`,
   tagCode: `(tag|card|badge|rfid|qr|kaart|kaartjie|etiket|plaatjie)${NUMBER}?|barcode|strepieskode`,
-  active: '(is)?(active|aktief)|status|employed|indiens',
+  active: `${OWNER}((is|still|nog)?(active|aktief|employed|indiens)|status)(yn|jn|yesno|janee|status)?`,
 };
 
 /** These can also head a mere count of rows or a lesser name, and so yield to a plainer heading. */
@@ -50,6 +50,11 @@ function fieldOf(cell: string, headings: Partial<Record<RosterField, string>>): 
   return fields.find(Boolean) ?? null;
 }
 
+/** Whether the heading of a name leaves open which part of it the column has. */
+function isBareName(heading = ''): boolean {
+  return !/full|volle|surname|van/i.test(heading);
+}
+
 function columnsOf(row: string[]): ColumnMapping['columns'] {
   const plain = row.map((cell) => fieldOf(cell, HEADINGS));
   const has = (field: RosterField | null): boolean =>
@@ -64,9 +69,8 @@ function columnsOf(row: string[]): ColumnMapping['columns'] {
   if (!plain.some(Boolean) && columns.filter(Boolean).length < 2) return plain;
   // `Naam` beside `Van` is a first name.
   const isSplit = columns.includes('surname') && !columns.includes('firstName');
-  const isBare = (index: number): boolean => !/full|volle|surname|van/i.test(row[index] ?? '');
   return columns.map((field, index) =>
-    isSplit && field === 'name' && isBare(index) ? 'firstName' : field,
+    isSplit && field === 'name' && isBareName(row[index]) ? 'firstName' : field,
   );
 }
 
@@ -84,9 +88,10 @@ export function recogniseColumns(sheet: Sheet): ColumnMapping {
 }
 
 /** What the headings leave in doubt, while some column that may hold the answer is not understood. */
-export function doubtsAbout(sheet: Sheet, { headingRow, columns }: ColumnMapping): RosterFault[] {
+export function doubtsAbout(sheet: Sheet, mapping: ColumnMapping): RosterFault[] {
+  if (ignoredHeadings(sheet, mapping).length === 0) return [];
+  const { headingRow, columns } = mapping;
   const headings = sheet[headingRow - 1] ?? [];
-  if (!headings.some((heading, index) => heading !== '' && !columns[index])) return [];
   const place = columns.indexOf('workerNumber');
   const numbers = sheet
     .slice(headingRow)
@@ -112,5 +117,12 @@ export function fitness(sample: Sheet): number {
   return (
     recognised(recogniseColumns(sample)) * sample.length +
     sample.filter((row) => row.length > 1).length
+  );
+}
+
+/** The headings of the columns that are left out. */
+export function ignoredHeadings(sheet: Sheet, { headingRow, columns }: ColumnMapping): string[] {
+  return (sheet[headingRow - 1] ?? []).filter(
+    (heading, index) => heading !== '' && !columns[index],
   );
 }

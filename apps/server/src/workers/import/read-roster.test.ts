@@ -32,6 +32,10 @@ async function read(bytes, mapping) {
 test.each([
   ['UTF-8 with commas', text(CLEAN, 'utf8', '\n')],
   ['a byte-order mark and a sep= line', text(['\ufeffsep=;', ...withLines(';')])],
+  ...['Nr,Naam,Werkspan,Aktief J/N', 'No,Name,Picking team,Active Yes/No'].map((headings) => [
+    `the headings ${headings}`,
+    text(CLEAN.with(0, headings)),
+  ]),
   ['old Mac line ends', text(CLEAN, 'utf8', '\r')],
   ['accents as two characters', text(CLEAN.map((line) => line.normalize('NFD')))],
   [
@@ -187,6 +191,11 @@ test.each([
   ['Nr;Voorletters;Van', '0043;Anna;Smit'],
   ['Nr;Voorletters;Noemnaam;Van', '0043;A.;Anna;Smit'],
   ['Nr;Employee Name;Employee Surname', '0043;Anna;Smit'],
+  ['Nr;Naam;Familienaam', '0043;Anna;Smit'],
+  ['Nr;Voornaam;Naam', '0043;Anna;Smit'],
+  ['Nr;First name;Full name', '0043;Anna;Anna Smit'],
+  ['Nr;Naam', '0043;Anna Smit\nAantal werkers;1\nPrinted by;Marike'],
+  ['Span;Nr;Naam', 'Total Labour;0043;Anna Smit\nTotal;1;'],
   ['Nr;Naam;Kaartjie', '0043;Anna Smit;N/A\n\nTotaal:;1;'],
 ])('the headings %s give the whole name under the right number', async (headings, row) => {
   const { rows, faults } = await readRoster(text([headings, row]));
@@ -199,6 +208,7 @@ test.each([
 test.each([
   ['row_count', ['Nr;ID;Naam', '1;0043;Anna', '2;0051;Jan']],
   ['half_name', ['Werkernommer;Roepnaam;Van', '43;Anna;Smit']],
+  ['not_a_number', ['Number,Name', '43,Anna', 'Checked by,Marike']],
   ['extra_cells', ['Number,Name,Team', '43,Smit, Jan,A']],
   ['bad_text', ['Number,Name,Team', '43,#N/A,A']],
   ['bad_text', ['Number,Name', '43,Zo‰']],

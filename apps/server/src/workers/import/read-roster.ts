@@ -7,15 +7,18 @@ import { doubtsAbout, fitness, recogniseColumns, TOP_ROWS } from './headings.ts'
 import { checkRowCount } from './limits.ts';
 import { readSheets, type Sheet } from './sheets.ts';
 
-const YES = /^(y|yes|j|ja|true|waar|1|x|active|aktief)$/i;
-const NO = /^(n|no|nee|false|onwaar|vals|0|inactive|not active|onaktief|nie aktief( nie)?)$/i;
+const YES = /^(y|yes|j|ja|true|waar|1|x|active|aktief)\.?$/i;
+const NO = /^(n|no|nee|false|onwaar|vals|0|inactive|not active|onaktief|nie aktief( nie)?)\.?$/i;
 /** What Excel makes of a long number, a fraction or something that looks like a date. */
 const MANGLED = /^(\d+([.,]\d+)?e[+-]\d+|\d+[.,]\d+|\d{4}[-/]\d\d[-/]\d\d|#.*[!?]|#N\/A)$/i;
 
 /** What a formula that has failed leaves, and what DOS or Mac accents become when read as Windows ones. */
 const BROKEN_TEXT = /^#(N\/A|[A-Z/0]+[!?])$|[\ufffd\p{Cc}‚ƒ„…†‡ˆ‰‹]/u;
 const NOTHING = /^([-–—]+|n\/?a|n\.?v\.?t\.?|none|geen)?$/i;
-const FOOTER = /^((grand |sub-?)?total|(groot|sub)?totaal)\b/i;
+const FOOTER =
+  /^((grand |sub-?)?total|(groot|sub)?totaal|count|number of|aantal|printed|gedruk|page|bladsy)\b/i;
+/** Words, where a worker's number should be. */
+const REMARK = /^\D*[ :]\D*$/;
 
 /** One row of a worker list. What the file does not say is undefined, and is left alone. */
 export interface RosterRow {
@@ -43,17 +46,27 @@ function codeText(cell: string): string {
     .replace(/^(\d{1,3}) (\d{3})$/, '$1$2');
 }
 
-/** A `Full name` beside a `Surname` may or may not have the surname in it. */
-function wholeName(
-  name: string | undefined,
-  surname: string | undefined,
-  mayBeWhole: boolean,
-): string | undefined {
-  if (name === undefined || surname === undefined) return name ?? surname;
-  const wordsOf = (text: string): string => ` ${text.toLowerCase().replaceAll(',', '')} `;
-  return mayBeWhole && wordsOf(name).includes(wordsOf(surname))
-    ? name
-    : `${name} ${surname}`.trim();
+type CellOf = (field: RosterField) => string | undefined;
+
+function cellsBy(columns: ColumnMapping['columns'], cells: string[]): CellOf {
+  return (field) => (columns.includes(field) ? (cells[columns.indexOf(field)] ?? '') : undefined);
+}
+
+/** A `Name` beside a first name or a surname may or may not have that in it. */
+function wholeName(cell: CellOf): string | undefined {
+  const [name, surname] = [cell('name'), cell('surname')];
+  const firstName = name !== undefined && surname !== undefined ? undefined : cell('firstName');
+  if ((name ?? firstName ?? surname) === undefined) return undefined;
+  const wordsOf = (text = ''): string => ` ${text.toLowerCase().replaceAll(',', '')} `;
+  const unlessInName = (part = ''): string => (wordsOf(name).includes(wordsOf(part)) ? '' : part);
+  return [unlessInName(firstName), name, unlessInName(surname)].filter(Boolean).join(' ');
+}
+
+/** A team can be called `Total Labour`, so a row with a number and a name is never one. */
+function isFooter(columns: ColumnMapping['columns'], cells: string[]): boolean {
+  if (!FOOTER.test(cells.find(Boolean) ?? '')) return false;
+  const cell = cellsBy(columns, cells);
+  return !/\d/.test(cell('workerNumber') ?? '') || !/\p{L}/u.test(wholeName(cell) ?? '');
 }
 
 function readRow(
@@ -64,19 +77,15 @@ function readRow(
 ): RosterRow {
   const fault = (code: RosterFault['code'], value = ''): void =>
     void faults.push({ code, rows: [row], value: value.slice(0, 40) });
-  const cell = (field: RosterField): string | undefined =>
-    columns.includes(field) ? (cells[columns.indexOf(field)] ?? '') : undefined;
-  const name = wholeName(
-    cell('name') ?? cell('firstName'),
-    cell('surname'),
-    columns.includes('name'),
-  );
+  const cell = cellsBy(columns, cells);
+  const name = wholeName(cell);
   const [workerNumber, tagCode] = [
     codeText(cell('workerNumber') ?? ''),
     codeText(cell('tagCode') ?? ''),
   ];
   const [team, active = ''] = [cell('team'), cell('active')];
   if (workerNumber === '') fault('no_number', name);
+  else if (REMARK.test(workerNumber)) fault('not_a_number', workerNumber);
   else if (name === '') fault('no_name', workerNumber);
   for (const code of [workerNumber, tagCode]) if (MANGLED.test(code)) fault('mangled_number', code);
   for (const text of [workerNumber, name, team, tagCode]) {
@@ -131,7 +140,7 @@ function readRows(
     // A printed list repeats its headings on each page.
     .filter(({ cells, row }) => row > headingRow && cells.join() !== headings)
     .filter(({ cells }) => cells.some((cell, index) => cell !== '' && columns[index]))
-    .filter(({ cells }) => !FOOTER.test(cells.find(Boolean) ?? ''));
+    .filter(({ cells }) => !isFooter(columns, cells));
   checkRowCount(filled.length);
   // An unquoted `Smit, Jan` pushes every later cell into the wrong column.
   const width = sheet[headingRow - 1]?.length ?? Infinity;

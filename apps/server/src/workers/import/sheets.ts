@@ -1,5 +1,5 @@
 import { MAX_IMPORT_BYTES, MAX_IMPORT_COLUMNS } from '@harvest/domain/office';
-import { analyse } from 'chardet';
+import { detect } from 'chardet';
 import Papa from 'papaparse';
 
 import { Problem } from '../../problem.ts';
@@ -8,8 +8,6 @@ import { workbookSheets } from './workbook.ts';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const SAMPLE_ROWS = 50;
-/** What Excel, LibreOffice and Notepad write in this part of the world. */
-const ENCODINGS = /^(UTF-8|UTF-16[LB]E|windows-1252|ISO-8859-1)$/;
 
 /** The cells as text. Row n of the spreadsheet is at n - 1. */
 export type Sheet = string[][];
@@ -26,9 +24,8 @@ function cellText(value: unknown): string {
 }
 
 function textSheet(bytes: Buffer, fitness: (sample: Sheet) => number): string[][] {
-  const encoding = analyse(bytes).find(({ name }) => ENCODINGS.test(name))?.name;
   // Excel does not show a `sep=` line, and so does not count it as a row.
-  const text = new TextDecoder(encoding ?? 'windows-1252')
+  const text = new TextDecoder(detect(bytes) ?? undefined)
     .decode(bytes)
     .replace(/^"?sep=."?\r?\n/i, '')
     .replace(/\r\n?/g, '\n');
