@@ -30,6 +30,7 @@ export default defineConfig({
           globalSetup: 'tests/support/postgres.ts',
         },
       },
+      { test: { ...shared, name: 'traced', include: ['tests/processes/*.traced.ts'] } },
       { test: { ...shared, name: 'package', include: ['tests/package/*.package.ts'] } },
     ],
   },

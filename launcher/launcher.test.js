@@ -44,20 +44,23 @@ test('work is done again when an input changes or it was cut short, and not when
   expect([await build('a.ts', 'two'), await build('a.ts', 'one')]).toEqual([2, 3]);
 });
 
-test('two launchers take turns, and the lock of a dead one is taken over', async () => {
-  const lock = join(scratch(), 'lock');
-  const dead = spawn(process.execPath, ['--version']);
-  await once(dead, 'exit');
-  writeFileSync(lock, String(dead.pid));
-  const events = [];
-  const work = async () => {
-    events.push('in');
-    await setTimeout(20);
-    events.push('out');
-  };
-  await Promise.all([alone(lock, work), alone(lock, work)]);
-  expect(events).toEqual(['in', 'out', 'in', 'out']);
-});
+test.each([true, false])(
+  "two launchers take turns, and take over a dead one's lock, empty or not: %s",
+  async (isEmpty) => {
+    const lock = join(scratch(), 'lock');
+    const dead = spawn(process.execPath, ['--version']);
+    await once(dead, 'exit');
+    writeFileSync(lock, isEmpty ? '' : String(dead.pid));
+    const events = [];
+    const work = async () => {
+      events.push('in');
+      await setTimeout(20);
+      events.push('out');
+    };
+    await Promise.all([alone(lock, work), alone(lock, work)]);
+    expect(events).toEqual(['in', 'out', 'in', 'out']);
+  },
+);
 
 test.each([
   ['', 0],

@@ -31,7 +31,10 @@ function contentOf(path) {
 /** @param {string} lock */
 function isAbandoned(lock) {
   try {
-    return !process.kill(Number(contentOf(lock)), 0);
+    const pid = Number(contentOf(lock));
+    // A full disk or a power cut leaves a lock with nothing in it.
+    if (!(pid > 0)) return Date.now() - statSync(lock).mtimeMs > LOCK_POLL_MS;
+    return !process.kill(pid, 0);
   } catch (error) {
     return error instanceof Error && 'code' in error && error.code === 'ESRCH';
   }

@@ -22,6 +22,13 @@ export const TESTS = {
       how: 'install PostgreSQL (on Debian: apt-get install postgresql)',
     },
   },
+  traced: {
+    command: vitest('traced'),
+    needs: {
+      find: () => findProgram('strace') && findPostgres(),
+      how: 'install strace and PostgreSQL (on Debian: apt-get install strace postgresql)',
+    },
+  },
   native: { command: ['npm', 'run', '-s', 'test:native', '-w', 'apps/mobile', '--'] },
   browser: {
     command: ['npm', 'exec', '--', 'playwright', 'test'],

@@ -96,3 +96,20 @@ test('the browser build can be installed, and asks to keep its storage', async (
   expect((await session.send('Page.getInstallabilityErrors')).installabilityErrors).toEqual([]);
   expect(await phone.page.evaluate(() => globalThis.askedToPersist)).toBe(true);
 });
+
+test('a manager whose bags cannot be fetched is told so, and is shown no totals', async ({
+  launchPhone,
+}) => {
+  const phone = await launchPhone('manager', { serviceWorkers: 'block' });
+  await phone.open();
+  await phone.signIn(MANAGER);
+  await phone.page.route(/\/bags\?/, (route) => route.abort());
+  await phone.tap('Previous day');
+  await expect(phone.text('Handed in').first()).toBeVisible();
+  await phone.buttonStarting('View').first().click();
+  await phone.openTab('Totals');
+  await expect(phone.text('The bags could not be fetched')).toBeVisible();
+  await expect(phone.page.getByText(/below the/)).toBeHidden();
+  await phone.page.unrouteAll();
+  await expect(phone.page.getByText(/below the/)).toBeVisible();
+});

@@ -186,3 +186,13 @@ test('a bin takes the number on its label', async ({ phone, farm }) => {
   await phone.tap('Open this bin');
   await expect.poll(async () => (await farm.details()).bins.at(-1).binNumber).toBe('006001');
 });
+
+test("a reader that types like a keyboard gives a bin's number too", async ({ phone }) => {
+  await phone.start();
+  await phone.openTab('Bins');
+  await phone.tap('Scan bin number');
+  await expect(phone.field('Bin number')).toBeVisible();
+  await phone.page.keyboard.type('K1234\n');
+  await phone.tap('Open this bin');
+  await expect(phone.text('Bin {number}', { number: 'K1234' })).toBeVisible();
+});

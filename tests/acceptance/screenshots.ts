@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 import { launchBrowser } from '../support/browser.ts';
-import { startFarm } from './support/farm.ts';
+import { seedMorningFarm, startFarm } from './support/farm.ts';
 import { openOffice } from './support/office.ts';
 import { tourEmptyOffice, tourOffice } from './support/office-tour.ts';
 import { operate } from './support/phone.ts';
@@ -60,6 +60,7 @@ async function shootOffice() {
   }
 }
 
+for (const name of ['phone-farm', 'office-farm']) await seedMorningFarm(join(scratch, name));
 const outcomes = await Promise.allSettled([shootPhone(), shootOffice()]);
 rmSync(scratch, { recursive: true, force: true });
 const failures = outcomes.filter(({ status }) => status === 'rejected');

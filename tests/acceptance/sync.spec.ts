@@ -82,6 +82,7 @@ test('check 8: hand-in is blocked by two pending bags, and shows the totals once
   await expect(figure(a.name)).toContainText('12.40 kg');
 
   await phone.tap('Confirm hand-in');
+  await phone.tap('Yes, close the day');
   await expect(phone.text('Handed in. You are done with this instruction.')).toBeVisible();
   expect((await farm.details()).instruction.status).toBe('handed_in');
   expect(await weights(farm)).toEqual([
@@ -151,4 +152,19 @@ test('check-out needs signal, and switching between two that are held does not',
   await phone.button('Sign out').click(A_MINUTE);
   await expect(phone.field('E-mail')).toHaveValue('');
   expect(await farm.bags()).toHaveLength(1);
+});
+
+test("taps in Save's place do not close the day before the workday has ended", async ({
+  phone,
+  farm,
+}) => {
+  await phone.start();
+  const { x, y, width, height } = await phone.buttonStarting('Save').boundingBox();
+  await phone.openTab('Hand in');
+  for (const name of ['Confirm hand-in', 'Keep recording']) {
+    await expect(phone.button(name)).toBeEnabled();
+    await phone.page.mouse.click(x + width / 2, y + height / 2);
+  }
+  await expect(phone.button('Enter number')).toBeVisible();
+  expect((await farm.details()).instruction.status).toBe('checked_out');
 });

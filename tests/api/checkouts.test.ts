@@ -171,3 +171,13 @@ test('a receipt makes a lost check-out again, and its instruction too, whose bag
     { status: 'held', reason: 'instruction_recovered' },
   ]);
 });
+
+test('a receipt puts back the date and block that an instruction had when it was checked out', async () => {
+  const rig = await startRig();
+  const { checkout, instruction, receipt, post } = await rig.phone();
+  const { db } = rig.server.context;
+  await db.deleteFrom('checkouts').execute();
+  await db.updateTable('instructions').set({ date: '2027-01-08', blockName: 'Other' }).execute();
+  const replay = { instruction_id: instruction.id, device_id: 'phone', id: checkout.id, receipt };
+  expect((await post('/checkouts', replay)).body.instruction).toEqual(instruction);
+});

@@ -177,6 +177,14 @@ describe('putting right', () => {
     expect((await phone.handIn([moved, voided, disputed, correction])).status).toBe(200);
   });
 
+  test('the void of a conflicting bag reaches the office, and outlasts a late retry', async () => {
+    const { phone, matters } = await inTheOffice();
+    const bag = phone.bag();
+    const other = { ...bag, weightKg: 20 };
+    await phone.upload([bag, other, { ...other, deleted: true }, other]);
+    expect(await matters()).toMatchObject([{ kg: 20, reason: 'voided_conflict' }]);
+  });
+
   test('a void that the office has refused does not come back with the next retry', async () => {
     const { phone, matters, decide } = await inTheOffice('supervisor2');
     const bag = phone.bag({ deleted: true });

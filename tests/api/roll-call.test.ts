@@ -70,7 +70,11 @@ test("the office's hours need a reason, are audited, and stand over rain and lat
   await phone.mark([ann, { present: false, markedAt: at(999) }], [null, { endTime: '10:00' }]);
   expect(await hours()).toEqual({ [ann.id]: 11, [ben.id]: 3 });
   expect((await office.read('/audit?page=1')).entries).toContainEqual(
-    expect.objectContaining({ action: 'hours', reason, subject: `${ann.name} 07:00–10:00 → 06:00–18:00` }),
+    expect.objectContaining({
+      action: 'hours',
+      reason,
+      subject: `${ann.name} 07:00–10:00 → 06:00–18:00`,
+    }),
   );
 });
 

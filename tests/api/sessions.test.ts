@@ -158,3 +158,24 @@ test('a permission that is taken away is gone at the next request, whatever the 
   ]);
   expect(await phone.handIn([])).toMatchObject(refusal(403, 'forbidden'));
 });
+
+test("a disabled account cannot close a colleague's bin", async () => {
+  const rig = await startRig();
+  const [phone, colleague] = [await rig.phone(), await rig.phone('supervisor2')];
+  await colleague.upload([]);
+  await (await rig.office()).editAccount('supervisor', { disabled: true });
+  await phone.upload([], [{ ...colleague.bin, status: 'full' }]);
+  expect((await colleague.details()).bins).toMatchObject([{ status: 'filling' }]);
+});
+
+test('revoking a phone also ends a session that only uploaded for it', async () => {
+  const rig = await startRig();
+  const [{ checkout }, later] = [await rig.phone(), await rig.signIn('supervisor')];
+  const upload = async () =>
+    (await later.put('/bags/batch', { checkoutId: checkout.id, bags: [] })).status;
+  expect(await upload()).toBe(200);
+  await (
+    await rig.office()
+  ).post('/phones/revoke', { userId: checkout.supervisorId, deviceId: 'phone' });
+  expect(await upload()).toBe(401);
+});

@@ -101,12 +101,15 @@ test("the server makes the day's backup, and keeps only the newest", async () =>
   expect(countIn(join(daily, today), 'none')).toBe(0);
 });
 
-test('a server with no farm yet takes no daily backup, and a backup with none is not restored', async () => {
+test('a server with no farm yet takes no daily backup, and such a database is neither backed up nor restored', async () => {
   const { run, serve, folder, data } = commandLine();
   await (await serve()).stop();
   expect(readdirSync(data)).not.toContain('backups');
-  await run(['backup', join(folder, 'empty.db')]);
-  expect((await run(['restore', join(folder, 'empty.db')])).stderr).toContain('It holds no farm.');
+  for (const words of [
+    ['backup', join(folder, 'empty.db')],
+    ['restore', join(data, 'harvest.db')],
+  ])
+    expect((await run(words)).stderr).toContain('It holds no farm.');
 });
 
 test('a backup replaces an earlier backup, and no other file', async () => {
@@ -120,4 +123,30 @@ test('a backup replaces an earlier backup, and no other file', async () => {
   expect((await run(['backup', join(folder, 'none', 'copy.db')])).stderr).toMatch(
     /^There is no folder/,
   );
+});
+
+test('a damaged database replaces no good backup, by hand or by the day', async () => {
+  const { run, serve, folder, data } = commandLine();
+  const [live, good, daily] = [
+    join(data, 'harvest.db'),
+    join(folder, 'good.db'),
+    join(data, 'backups'),
+  ];
+  await run(INIT);
+  await run(['backup', good]);
+  const before = readFileSync(good);
+  mkdirSync(daily);
+  writeFileSync(join(daily, 'harvest-2020-01-01.db'), before);
+  using copy = new DatabaseSync(good, { readOnly: true });
+  const { rootpage } = copy.prepare("select rootpage from sqlite_schema where name = 'bags'").get();
+  writeFileSync(live, readFileSync(live).fill(7, (rootpage - 1) * 4096, rootpage * 4096));
+  expect(await run(['backup', good])).toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining('no backup was replaced'),
+  });
+  await (await serve('--keep-backups', '1')).stop();
+  expect([readFileSync(good).equals(before), readdirSync(daily)]).toEqual([
+    true,
+    ['harvest-2020-01-01.db'],
+  ]);
 });

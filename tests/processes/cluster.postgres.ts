@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { callRoute, routes } from '@harvest/domain';
 import { valueOrThrow } from '@harvest/field/testing';
+import pg from 'pg';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { proofOf } from '../api/rig.ts';
@@ -50,6 +51,35 @@ test('every acknowledged bag outlives crashes of PostgreSQL, and the server carr
   await stopUploading();
   const stored = await follow(phone.instructionId)();
   expect(phone.acknowledged.filter((id) => !stored.has(id))).toEqual([]);
+}, 200_000);
+
+test("a server that freezes with an instruction's lock does not keep the other from it", async () => {
+  const {
+    postgres,
+    servers: [frozen, other],
+  } = await startCluster(2);
+  const [first, second] = [
+    await joinAsColleague(frozen.origin),
+    await joinAsColleague(other.origin),
+  ];
+  const database = new pg.Client(postgres.url);
+  await database.connect();
+  const holders = `select 1 from pg_sleep(0.1), pg_stat_activity
+    where state = 'idle in transaction' and backend_xid is not null`;
+  const stopFirst = uploadWithoutPause(first);
+  do {
+    process.kill(frozen.pid, 'SIGCONT');
+    await untilMoreBags(first);
+    process.kill(frozen.pid, 'SIGSTOP');
+  } while ((await database.query(holders)).rowCount === 0);
+  await database.end();
+  const stopSecond = uploadWithoutPause(second);
+  try {
+    await expect.poll(() => second.acknowledged.length, { timeout: 30_000 }).toBeGreaterThan(0);
+  } finally {
+    process.kill(frozen.pid, 'SIGCONT');
+    await Promise.all([stopFirst(), stopSecond()]);
+  }
 }, 200_000);
 
 test('200 phones on two servers end with exact totals, whole feeds and closed instructions', async () => {

@@ -99,17 +99,20 @@ async function endFaults(world, supervisors) {
   }
 }
 
+const inWords = ({ bags, kg }) => `${bags} bags, ${Math.round(kg * 1000)}`;
+
 async function checkAgreement({ stage, farm, oracle }, supervisors) {
   const totals = oracle.checkEnd(farm.rows);
   const standing = oracle.checkMarksAtEnd(await farm.readMarkRows());
-  for (const { name, org, handset } of supervisors) {
+  const wrong = await farm.readWrongTotals();
+  stage.check(wrong.length === 0, `${wrong.length} kept totals are not the sums of their bags.`);
+  for (const { name, org, email, handset } of supervisors) {
     const expected = (totals.get(org) ?? [0, 0]).join(' bags, ');
-    const kept = await farm.totalsOf(org);
-    const onServer = [kept.bags ?? 0, kept.grams ?? 0].join(' bags, ');
+    const onServer = inWords((await farm.totalsOf(org, email)) ?? { bags: 0, kg: 0 });
     stage.check(onServer === expected, `The server's total is ${onServer} g, not ${expected} g.`);
     const shown = handset.app?.handIn.view.value?.totals;
     if (shown === undefined) continue;
-    const onPhone = [shown.bags, Math.round(shown.kg * 1000)].join(' bags, ');
+    const onPhone = inWords(shown);
     stage.check(onPhone === expected, `${name} shows ${onPhone} g, not ${expected} g.`);
     const attendees = handset.app.rollCall.view.value.teams.flatMap((team) => team.attendees);
     for (const { worker, startTime } of attendees) {
@@ -122,7 +125,6 @@ async function checkAgreement({ stage, farm, oracle }, supervisors) {
 async function play(world) {
   const { stage, farm } = world;
   world.restore = async () => {
-    world.restores += 1;
     await farm.restore();
     for (const supervisor of supervisors) supervisor.checkStore();
   };
@@ -168,7 +170,7 @@ export async function simulate(server, seed, tamper = (services) => services) {
   const oracle = createOracle(stage);
   const folder = mkdtempSync(join(tmpdir(), 'harvest-simulation-'));
   const farm = await openFarm(server, stage, oracle);
-  await play({ stage, farm, oracle, folder, tamper, restores: 0, handingIn: new Set() });
+  await play({ stage, farm, oracle, folder, tamper, handingIn: new Set() });
   rmSync(folder, { recursive: true });
   const { fired, trace } = stage;
   return {

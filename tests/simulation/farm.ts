@@ -1,3 +1,5 @@
+import { StatementSync } from 'node:sqlite';
+
 import { startTestServer } from '@harvest/server/testing';
 import { CompiledQuery } from 'kysely';
 
@@ -31,18 +33,20 @@ async function readRecords({ context }, table, columns) {
   return (await context.db.executeQuery(CompiledQuery.raw(query))).rows;
 }
 
-/** Until the result is called, every query from the nth on fails, as if the process had died there. */
-function crashAt({ context }, nth) {
-  const { db } = context;
-  let queries = 0;
-  context.db = db.withPlugin({
-    transformQuery({ node }) {
-      if ((queries += 1) >= nth) throw new Error('The server crashed.');
-      return node;
-    },
-    transformResult: async ({ result }) => result,
-  });
-  return () => (context.db = db);
+/** Until the result is called, the server's statements fail from the nth on, as if it had died there. */
+function crashAt({ nth, countsReads }) {
+  const { all, run } = StatementSync.prototype;
+  let count = 0;
+  const failing = (execute) =>
+    function (...values) {
+      // No phone's table has this column, and nor has the rollback that a restart would bring.
+      if (!this.sourceSQL.includes('orgId')) return execute.apply(this, values);
+      count += Number(countsReads || !this.sourceSQL.startsWith('select'));
+      if (count >= nth) throw new Error('The server crashed.');
+      return execute.apply(this, values);
+    };
+  Object.assign(StatementSync.prototype, { all: failing(all), run: failing(run) });
+  return () => Object.assign(StatementSync.prototype, { all, run });
 }
 
 /** The server and its office, for one seed. */
@@ -93,9 +97,9 @@ export async function openFarm({ server, nature, first }, stage, oracle) {
     },
     readMarkRows: () => stage.inTurn(() => readRecords(server, 'marks', 'startTime, markedAtMs')),
     instructionIds: { 'Neighbour Farm': neighbours.id },
-    answer: (request, crashAtQuery) =>
+    answer: (request, crash) =>
       stage.inTurn(async () => {
-        const revive = crashAtQuery && crashAt(server, crashAtQuery);
+        const revive = crash && crashAt(crash);
         const reply = await server.inject(request).finally(revive || undefined);
         if (request.method === 'PUT') await look();
         const [, handedIn] = /^\/checkouts\/(.+)\/hand-in/.exec(request.url) ?? [];
@@ -160,15 +164,29 @@ export async function openFarm({ server, nature, first }, stage, oracle) {
           }
         }
       }),
-    totalsOf: (org) =>
-      stage.inTurn(() =>
-        server.context.db
-          .selectFrom('totals')
-          .where('instructionId', '=', farm.instructionIds[org])
-          .where('kind', '=', 'worker')
-          .select(({ fn }) => [fn.sum('bags').as('bags'), fn.sum('grams').as('grams')])
-          .executeTakeFirst(),
-      ),
+    /** What the server tells a phone of the organisation's instruction. */
+    totalsOf: (org, email) =>
+      stage.inTurn(async () => {
+        const login = {
+          method: 'POST',
+          url: '/auth/login',
+          payload: { email, password: PASSWORD },
+        };
+        const authorization = `Bearer ${(await server.inject(login)).json().accessToken}`;
+        const url = `/instructions/${farm.instructionIds[org]}/summary`;
+        return (await server.inject({ url, headers: { authorization } })).json().totals;
+      }),
+    /** The workers and bins whose kept total is not the sum of their bags. */
+    readWrongTotals: () =>
+      stage.inTurn(async () => {
+        const bags = `weightGrams from bags where status = 'counted' and deleted = 0`;
+        const query = `select subjectId from (
+            select instructionId, subjectId, -bags as bags, -grams as grams from totals
+            union all select instructionId, workerId, 1, ${bags}
+            union all select instructionId, binId, 1, ${bags})
+          group by instructionId, subjectId having sum(bags) <> 0 or sum(grams) <> 0`;
+        return (await server.context.db.executeQuery(CompiledQuery.raw(query))).rows;
+      }),
   };
   // Made after the first backup, so that a restore can lose it.
   farm.instructionIds['Demo Farm'] = (await office('POST', '/instructions', plan)).id;

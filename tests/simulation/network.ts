@@ -28,7 +28,11 @@ const MISHAPS = {
   'status 429': () => problem(429, 'rate_limited'),
   'status 5xx': () => answer(502, '<h1>Bad Gateway</h1>'),
   'server crashed before its commit': async ({ deliver, dice }) => (
-    await deliver({ crashAtQuery: 1 + dice.below(14) }),
+    await deliver({
+      crash: dice.chance(0.7)
+        ? { nth: 1 + dice.below(6) }
+        : { nth: 1 + dice.below(14), countsReads: true },
+    }),
     LOST
   ),
   'server crashed after its commit': async ({ deliver }) => {
@@ -50,9 +54,9 @@ export function createLink({ stage, farm, oracle, name, mishapShare, restore }) 
     const json = headers['content-encoding'] ? gunzipSync(payload) : payload;
     if (json !== undefined) oracle.leftPhone(JSON.parse(json).bags ?? []);
 
-    async function deliver({ isCut, crashAtQuery } = {}) {
+    async function deliver({ isCut, crash } = {}) {
       const sent = isCut ? payload?.subarray(0, payload.length / 2) : payload;
-      const reply = await farm.answer({ method, url: path, headers, payload: sent }, crashAtQuery);
+      const reply = await farm.answer({ method, url: path, headers, payload: sent }, crash);
       stage.note(`${name} ${method} ${path} ${reply.status} ${reply.text.slice(0, 60)}`);
       return reply;
     }

@@ -9,6 +9,7 @@ export function createOracle({ check }) {
   const marks = new Map();
   let restores = 0;
   let voidedRows = new Set();
+  const handedIn = new Map();
   const counts = (row) => row.status === 'counted' && row.deleted === 0;
 
   return {
@@ -136,6 +137,7 @@ export function createOracle({ check }) {
 
     /** At the moment that the server grants a hand-in, it holds just the bags that the phone has proved. */
     checkHandIn(checkoutId, { bagDigest }, rows) {
+      handedIn.set(checkoutId, restores);
       const ids = rows.filter((row) => row.checkoutId === checkoutId).map(({ id }) => id);
       check(
         hash('sha256', ids.sort().join('\n')) === bagDigest,
@@ -143,9 +145,17 @@ export function createOracle({ check }) {
       );
     },
 
-    checkHandedIn(name, phoneIds, serverIds) {
+    /** A phone that says so has handed in its very bags, unless a restore has come since. */
+    checkHandedIn(name, own, rows) {
+      const checkoutId = own[0]?.checkoutId;
+      if (handedIn.get(checkoutId) < restores) return;
+      const idsOf = (some) =>
+        some
+          .map(({ id }) => id)
+          .sort()
+          .join();
       check(
-        phoneIds.toSorted().join() === serverIds.toSorted().join(),
+        idsOf(own) === idsOf(rows.filter((row) => row.checkoutId === checkoutId)),
         `${name} handed in with other bags than the server has.`,
       );
     },

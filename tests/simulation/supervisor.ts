@@ -106,18 +106,13 @@ export function createSupervisor(world, { name, email, org }) {
 
   async function handIn({ handIn: end, queue, ownBags }) {
     if (queue.hasFailed.value) await attempt(queue.leaveWithOffice);
-    const restores = world.restores;
     const outcome = handset.app && (await attempt(end.confirm));
     stage.note(`${name} hand-in ${outcome?.code ?? String(outcome?.ok)}`);
-    if (outcome?.ok !== true || restores !== world.restores) return;
-    const own = ownBags.all.value.map(({ bag }) => bag);
-    const onServer = farm.rows.filter((row) =>
-      own.some((bag) => bag.checkoutId === row.checkoutId),
-    );
+    if (outcome?.ok !== true) return;
     oracle.checkHandedIn(
       name,
-      own.map(({ id }) => id),
-      onServer.map(({ id }) => id),
+      ownBags.all.value.map(({ bag }) => bag),
+      farm.rows,
     );
   }
 
@@ -133,6 +128,7 @@ export function createSupervisor(world, { name, email, org }) {
   return {
     name,
     org,
+    email,
     handset,
     getIn,
     isOut: () => ['open', 'closed_by_office'].includes(holding()),

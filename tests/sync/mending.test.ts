@@ -122,3 +122,33 @@ test('a void on a busy line does not wait for the poll', async () => {
   await world.advance(100);
   expect((await world.serverView(phone)).totals.bags).toBe(9);
 });
+
+test('an account that is disabled after a restore still brings its bags back, as held', async () => {
+  const world = await createWorld();
+  const phone = await world.phoneAtScale();
+  const restore = await world.rig.server.backUp();
+  await phone.record('1', 10);
+  await world.advance(40_000);
+  await restore();
+  await (await world.rig.office()).editAccount('supervisor', { disabled: true });
+  await world.advance(60_000);
+  expect(await bagsOnServer(world)).toEqual([{ status: 'held', weightGrams: 10_000 }]);
+});
+
+test('if that restore has lost its check-out too, they come once the account is enabled again', async () => {
+  const world = await createWorld();
+  const phone = await world.newPhone();
+  await phone.signIn();
+  const restore = await world.rig.server.backUp();
+  await phone.checkOut();
+  await phone.record('1', 10);
+  await world.advance(40_000);
+  await restore();
+  await (await world.rig.office()).editAccount('supervisor', { disabled: true });
+  await world.advance(60_000);
+  expect(phone.app.isSessionExpired.value).toBe(true);
+  await (await world.rig.office()).editAccount('supervisor', { disabled: false });
+  await phone.signIn();
+  await world.advance(60_000);
+  expect(await bagsOnServer(world)).toEqual([{ status: 'counted', weightGrams: 10_000 }]);
+});

@@ -72,7 +72,11 @@ export async function buildApp(
     throw new Problem('not_found');
   });
   logRequests(app);
-  await app.register(compress, { encodings: ['gzip'], requestEncodings: ['gzip'], threshold: 250 });
+  await app.register(compress, {
+    encodings: ['gzip'],
+    requestEncodings: ['gzip', 'identity'],
+    threshold: 250,
+  });
   await describeRoutes(app);
 
   const api = createPhoneApi(app, context);

@@ -7,7 +7,8 @@ import manifest from '../package.json' with { type: 'json' };
 import type { ImportFlags } from './commands/import-workers.ts';
 import type { InitFlags } from './commands/init.ts';
 import type { ServeFlags } from './commands/serve.ts';
-import { messageOf, type StorageFlags } from './commands/storage.ts';
+import type { StorageFlags } from './commands/storage.ts';
+import { messageOf } from './problem.ts';
 
 const HIGHEST_PORT = 65_535;
 

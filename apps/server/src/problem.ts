@@ -20,3 +20,9 @@ export function orNotFound<Row>(row: Row | undefined): Row {
   if (row === undefined) throw new Problem('not_found');
   return row;
 }
+
+/** What went wrong, in one line. A failure to connect has only a code. */
+export function messageOf(error: unknown): string {
+  if (!(error instanceof Error)) return String(error);
+  return error.message === '' && 'code' in error ? String(error.code) : error.message;
+}

@@ -36,7 +36,7 @@ export interface Admission {
   /** Only `deleted` and `voidRequested` ever differ. */
   changed: { before: KeptBag; after: KeptBag }[];
   /** Other content under a known id, for the office to decide. */
-  conflicts: Bag[];
+  conflicts: (Bag & Pick<KeptBag, 'voidRequested'>)[];
 }
 
 interface Book extends Circumstances {
@@ -158,7 +158,7 @@ export function admitBags(circumstances: Circumstances, sent: readonly SentBag[]
     const known = book.bags.get(bag.id);
     if (known !== undefined && !isSameBag(book, known, bag)) {
       const reason = heldReason(book, bag) ?? 'conflict';
-      admission.conflicts.push(bag);
+      admission.conflicts.push({ ...bag, voidRequested: sentBag.deleted === true });
       admission.results.push({ id: sentBag.id, status: 'held', deleted: false, reason });
       continue;
     }

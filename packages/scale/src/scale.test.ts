@@ -311,6 +311,20 @@ describe('pairing', () => {
     expect(scale.confirm()).toMatchObject({ protocol: 'plain', isSingle: true, ask: null });
   });
 
+  test.each([4000, 60_000])(
+    'Print pressed twice, %i ms into pairing, is no stream',
+    async (atMs) => {
+      const { scale, timers, choose, send } = bench();
+      await choose();
+      for (const waitMs of [atMs, 1500]) {
+        await timers.advance(waitMs);
+        send('   12.40 kg\r\n');
+      }
+      await timers.advance(3000);
+      expect(scale.confirm()).toMatchObject({ isSingle: true, ask: null });
+    },
+  );
+
   test('when the gross weight is not what the display shows, the net one is asked for', async () => {
     const replies = { G: 'G/W: + 12.90 kg\r\n', N: 'N/W: + 12.40 kg\r\n' };
     const { scale, timers, choose } = bench({ answer: (command) => replies[command] });

@@ -2,12 +2,12 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { startServer } from '../../support/server.ts';
+import { seedMorningFarm } from './farm.ts';
 
-/** Has the real command make the demo farm once, for each test to take a copy of. */
+/** Makes the demo farm once, for each test to take a copy of. */
 export default async function seedDemoFarm() {
   const folder = mkdtempSync(join(tmpdir(), 'harvest-seed-'));
-  await (await startServer(folder, '--demo', '--keep-backups', '0')).stop();
+  await seedMorningFarm(folder);
   process.env.SEEDED_FARM = folder;
   return () => rmSync(folder, { recursive: true });
 }

@@ -16,7 +16,7 @@ import { Empty } from './page.tsx';
 
 const ROWS_PER_PAGE = 100;
 /** A row's menu stays in reach where a narrow window scrolls the table. */
-const PINNED = { pos: 'sticky', right: 0, bg: colours.card } as const;
+const PINNED = { pos: 'sticky', right: 0, bg: 'white' } as const;
 
 export interface Column<Row> {
   title: string;

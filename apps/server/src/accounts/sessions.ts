@@ -57,6 +57,16 @@ export async function updateSession(
     .execute();
 }
 
+/** Ties a session that named no phone to the one that it works for, so that revoking that phone ends it. */
+export async function noteDevice(
+  context: Context,
+  { orgId, session }: Caller,
+  deviceId: string,
+): Promise<void> {
+  if (session.deviceId === null)
+    await updateSession(context, { orgId, sid: session.id }, { deviceId });
+}
+
 /** Ends all of a user's sessions, but for the one that is named. */
 export async function endSessionsOf(
   { db }: Context,

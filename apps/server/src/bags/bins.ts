@@ -23,7 +23,12 @@ function rowOf({ instruction }: Locked, openedBy: string, bin: SentBin): Omit<Bi
 }
 
 /** Stores the bins that are new, and closes those that are now full. Full is one-way. */
-export async function writeBins(locked: Locked, openedBy: string, sent: SentBin[]): Promise<void> {
+export async function writeBins(
+  locked: Locked,
+  openedBy: string,
+  sent: SentBin[],
+  closes: 'any' | 'own' = 'any',
+): Promise<void> {
   const { orgId, id: instructionId } = locked.instruction;
   for (const some of chunks(sent, ROWS_PER_REVISION)) {
     const rows = some.map((bin) => rowOf(locked, openedBy, bin));
@@ -36,12 +41,14 @@ export async function writeBins(locked: Locked, openedBy: string, sent: SentBin[
         'in',
         rows.map((row) => row.id),
       )
-      .select(['id', 'status'])
+      .select(['id', 'status', 'openedBy'])
       .execute();
     const statuses = new Map(stored.map((bin) => [bin.id, bin.status]));
+    const barred = stored.filter((bin) => closes === 'own' && bin.openedBy !== openedBy);
     const news = new Map<string, (typeof rows)[number]>();
     for (const row of rows) {
       if (statuses.get(row.id) === 'full' || statuses.get(row.id) === row.status) continue;
+      if (barred.some(({ id }) => id === row.id)) continue;
       statuses.set(row.id, row.status);
       news.set(row.id, row);
     }

@@ -1,8 +1,9 @@
 import { hash } from 'node:crypto';
 
 import { admitBags, markFromWire, markStatusOf, may, relatedBagIds, routes } from '@harvest/domain';
-import type { Admission, Bag, Circumstances, SentBag } from '@harvest/domain';
+import type { Admission, Circumstances, SentBag } from '@harvest/domain';
 
+import { noteDevice } from '../accounts/sessions.ts';
 import { findCheckout, lockCheckout } from '../checkouts/checkouts.ts';
 import type { Context } from '../context.ts';
 import type { BagRow, CheckoutRow, ConflictRow } from '../database/tables.ts';
@@ -35,7 +36,7 @@ async function readWorkers(locked: Locked, sent: SentBag[]): Promise<Circumstanc
 function conflictRow(
   locked: Locked,
   { orgId, id: checkoutId, instructionId }: CheckoutRow,
-  bag: Bag,
+  bag: Admission['conflicts'][number],
 ): ConflictRow {
   const content = [
     checkoutId,
@@ -86,8 +87,11 @@ export async function takeBags(
     ...admission.created.map((bag) => ({ after: newBagRow(locked, checkout.supervisorId, bag) })),
     ...admission.changed.map((change) => changeOf(related, change)),
   ]);
-  const conflicts = admission.conflicts.map((bag) => conflictRow(locked, checkout, bag));
-  await insertRows(locked, 'conflicts', conflicts, 'on conflict do nothing');
+  for (const bag of admission.conflicts) {
+    const ifKnown = bag.voidRequested ? 'update set json = excluded.json' : 'nothing';
+    const row = conflictRow(locked, checkout, bag);
+    await insertRows(locked, 'conflicts', [row], `on conflict ("orgId", id) do ${ifKnown}`);
+  }
   return admission;
 }
 
@@ -99,9 +103,15 @@ export function serveUpload(api: PhoneApi, context: Context): void {
     const mayDeliver = isOwn && !(caller.disabled && found.handedInAtMs !== null);
     if (!may(caller, 'harvest.record') && !mayDeliver) throw notPermitted(caller);
     if (found === undefined || !isOwn) throw new Problem(found ? 'forbidden' : 'not_found');
+    await noteDevice(context, caller, found.deviceId);
     return lockCheckout(context, found, async (locked, checkout) => {
       const heldFor = locked.instruction.recovered === 1 ? 'instruction_recovered' : null;
-      await writeBins(locked, caller.id, body.bins ?? []);
+      await writeBins(
+        locked,
+        caller.id,
+        body.bins ?? [],
+        may(caller, 'harvest.record') ? 'any' : 'own',
+      );
       const sender = { permissions: caller.permissions, heldFor } as const;
       const { results } = await takeBags(locked, checkout, sender, body.bags);
       if (body.marks === undefined) return { results };

@@ -1,6 +1,6 @@
 import { binLetter, routes, type RouteInput, type Routes } from '@harvest/domain';
 
-import { updateSession, type Caller } from '../accounts/sessions.ts';
+import { noteDevice, type Caller } from '../accounts/sessions.ts';
 import { newId, type Context } from '../context.ts';
 import type { CheckoutRow } from '../database/tables.ts';
 import type { PhoneApi } from '../http/phone-api.ts';
@@ -66,13 +66,7 @@ export function serveCheckOut(api: PhoneApi, context: Context): void {
   api.serve(routes.checkOut, async ({ body }, caller) => {
     const row = await checkOut(context, caller, body);
     if (row.supervisorId !== caller.id) throw new Problem('forbidden');
-    if (caller.session.deviceId === null) {
-      await updateSession(
-        context,
-        { orgId: caller.orgId, sid: caller.session.id },
-        { deviceId: row.deviceId },
-      );
-    }
+    await noteDevice(context, caller, row.deviceId);
     const instruction = await getInstruction(context, caller, row.instructionId);
     const details = await readDetails(context, caller, instruction);
     const checkout = orNotFound(details.checkouts.find(({ id }) => id === row.id));

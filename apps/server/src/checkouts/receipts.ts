@@ -4,7 +4,13 @@ import { sign, verify } from '../accounts/signing.ts';
 import type { Context } from '../context.ts';
 import type { CheckoutRow, InstructionRow } from '../database/tables.ts';
 import { transact } from '../database/writing.ts';
-import { createInstruction, lockInstruction, NO_RATE } from '../instructions/writing.ts';
+import { isInUse } from '../instructions/in-use.ts';
+import {
+  changeDetails,
+  createInstruction,
+  lockInstruction,
+  NO_RATE,
+} from '../instructions/writing.ts';
 import { addCheckout, findCheckout } from './checkouts.ts';
 
 const receiptSchema = z.object({
@@ -54,6 +60,7 @@ export function honourReceipt(
   { checkout, instruction }: Receipt,
 ): Promise<CheckoutRow> {
   const key = { orgId: checkout.orgId, id: checkout.instructionId };
+  const { date, blockId, blockName, crop } = instruction;
   return transact(context, async (within) => {
     const instructions = within.db
       .selectFrom('instructions')
@@ -64,6 +71,9 @@ export function honourReceipt(
     }
     return lockInstruction(within, key, async (locked) => {
       const known = await findCheckout(locked, checkout.orgId, checkout.id);
+      // The backup is from before the instruction was used, when its date and block could still change.
+      if (!(await isInUse(locked)))
+        await changeDetails(locked, { date, blockId, blockName, crop, paidRevision: null });
       const replayed = { ...checkout, handedInAtMs: null, unverified: 0, proof: null };
       if (known === undefined) await addCheckout(locked, replayed);
       return known ?? replayed;

@@ -2,16 +2,11 @@ import { resolve } from 'node:path';
 
 import type { Context } from '../context.ts';
 import { openContext, type Storage } from '../database/open.ts';
+import { messageOf } from '../problem.ts';
 
 export interface StorageFlags {
   data?: string;
   demo?: boolean;
-}
-
-/** What went wrong, in one line. A failure to connect has only a code. */
-export function messageOf(error: unknown): string {
-  if (!(error instanceof Error)) return String(error);
-  return error.message === '' && 'code' in error ? String(error.code) : error.message;
 }
 
 /** PostgreSQL if `DATABASE_URL` is set, and otherwise the embedded database. */

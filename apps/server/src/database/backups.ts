@@ -3,6 +3,8 @@ import { mkdir, open, readdir, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join, resolve } from 'node:path';
 import { backup, DatabaseSync } from 'node:sqlite';
 
+import { messageOf } from '../problem.ts';
+import { checkIntegrity } from './integrity.ts';
 import { checkVersion } from './migrations.ts';
 import { DATABASE_FILE } from './open.ts';
 import { RESTORED_TO } from './restore-notice.ts';
@@ -59,6 +61,24 @@ function isBackup(file: string): boolean {
   }
 }
 
+/** When the backup was taken. Throws unless it is whole, and one that this program can open. */
+async function checkBackup(file: string): Promise<number> {
+  await checkIntegrity(file);
+  using source = new DatabaseSync(file, { readOnly: true });
+  const value = (sql: string): unknown => Object.values(source.prepare(sql).get() ?? {})[0];
+  checkVersion(Number(value('select count(*) from versions')));
+  if (!holdsFarm(source)) throw new Error('It holds no farm.');
+  const takenAt = value(`select value from server where name = '${TAKEN_AT}'`);
+  // A database that was copied by hand has no stamp, and was last seen alive by a session.
+  return Number(takenAt ?? value('select coalesce(max("lastHeardAtMs"), 0) from sessions'));
+}
+
+function refusing(outcome: string): (cause: unknown) => never {
+  return (cause) => {
+    throw new Error(`${outcome}: ${messageOf(cause)}`, { cause });
+  };
+}
+
 /** Writes a consistent copy of the folder's database as one file, while a server may be using it. */
 export async function backUp(folder: string, file: string, nowMs: number): Promise<void> {
   const path = resolve(folder, DATABASE_FILE);
@@ -69,7 +89,10 @@ export async function backUp(folder: string, file: string, nowMs: number): Promi
   if (existsSync(file) && statSync(file).size > 0 && !isBackup(file))
     throw new Error(`${file} exists and is not a backup. Name another file.`);
   using source = new DatabaseSync(path, { readOnly: true, timeout: 10_000 });
-  await copyInto(source, file, (draft) => stamp(draft, TAKEN_AT, nowMs));
+  await copyInto(source, file, async (draft) => {
+    stamp(draft, TAKEN_AT, nowMs);
+    await checkBackup(draft);
+  }).catch(refusing(`The database in ${folder} was not backed up, and no backup was replaced`));
 }
 
 /** Makes the day's backup if there is none yet, and removes all but the newest `keep`. */
@@ -91,17 +114,6 @@ export async function keepDailyBackups(folder: string, keep: number, nowMs: numb
   for (const name of [...stale, ...unfinished]) await rm(join(daily, name));
 }
 
-/** When the backup was taken. Throws unless it is whole, and one that this program can open. */
-function checkBackup(source: DatabaseSync): number {
-  const value = (sql: string): unknown => Object.values(source.prepare(sql).get() ?? {})[0];
-  if (value('pragma integrity_check(1)') !== 'ok') throw new Error('It is damaged.');
-  checkVersion(Number(value('select count(*) from versions')));
-  if (!holdsFarm(source)) throw new Error('It holds no farm.');
-  const takenAt = value(`select value from server where name = '${TAKEN_AT}'`);
-  // A database that was copied by hand has no stamp, and was last seen alive by a session.
-  return Number(takenAt ?? value('select coalesce(max("lastHeardAtMs"), 0) from sessions'));
-}
-
 async function setAside(path: string, aside: string): Promise<void> {
   try {
     using database = new DatabaseSync(path);
@@ -116,31 +128,23 @@ async function setAside(path: string, aside: string): Promise<void> {
     await rename(path + ending, aside + ending);
 }
 
-function openBackup(file: string): { source: DatabaseSync; takenAtMs: number } {
-  try {
-    const source = new DatabaseSync(file, { readOnly: true });
-    return { source, takenAtMs: checkBackup(source) };
-  } catch (cause) {
-    const why = cause instanceof Error ? cause.message : '';
-    throw new Error(`${file} cannot be restored, and nothing was changed: ${why}`, { cause });
-  }
-}
-
 /** Puts a backup in the database's place. Gives its moment, and where the old database now is. */
 export async function restore(
   folder: string,
   file: string,
   nowMs: number,
 ): Promise<{ takenAtMs: number; aside: string | null }> {
-  const opened = openBackup(file);
-  using source = opened.source;
+  const takenAtMs = await checkBackup(file).catch(
+    refusing(`${file} cannot be restored, and nothing was changed`),
+  );
+  using source = new DatabaseSync(file, { readOnly: true });
   const path = resolve(folder, DATABASE_FILE);
   const moment = new Date(nowMs).toISOString().replaceAll(':', '');
   const aside = existsSync(path) ? resolve(folder, `replaced-${moment}.db`) : null;
   await mkdir(folder, { recursive: true, mode: 0o700 });
   await copyInto(source, path, async (draft) => {
-    stamp(draft, RESTORED_TO, opened.takenAtMs);
+    stamp(draft, RESTORED_TO, takenAtMs);
     if (aside !== null) await setAside(path, aside);
   });
-  return { takenAtMs: opened.takenAtMs, aside };
+  return { takenAtMs, aside };
 }

@@ -20,6 +20,7 @@ export function checkVersion(version: number): void {
 export async function migrate({ db, dialect }: Pick<Context, 'db' | 'dialect'>): Promise<void> {
   await db.transaction().execute(async (transaction) => {
     if (dialect === 'postgres') {
+      await sql`set local lock_timeout = 0`.execute(transaction);
       await sql`select pg_advisory_xact_lock(${sql.lit(MIGRATION_LOCK)})`.execute(transaction);
     }
     await sql`create table if not exists versions (version integer primary key)`.execute(

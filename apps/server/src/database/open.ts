@@ -13,6 +13,15 @@ import type { Database, Tables } from './tables.ts';
 export const DATABASE_FILE = 'harvest.db';
 const CONNECT_TIMEOUT_MS = 10_000;
 
+const POSTGRES_SETTINGS = [
+  // A host may have turned this off, but a reply promises that the bags are on disk.
+  `select set_config('synchronous_commit', 'on', false)
+    where current_setting('synchronous_commit') = 'off'`,
+  // A server that freezes must not keep the others from an instruction, by its lock or by its place in the queue.
+  `set idle_in_transaction_session_timeout = '10s'`,
+  `set lock_timeout = '9s'`,
+];
+
 export type Storage = { folder: string } | { url: string };
 
 const REAL_NATURE: Nature = { nowMs: Date.now, randomBytes };
@@ -32,11 +41,9 @@ function postgresDialect(url: string): Dialect {
   pool.on('connect', (client) => client.on('error', () => undefined));
   return new PostgresDialect({
     pool,
-    // A host may have turned this off, but a reply promises that the bags are on disk.
     async onCreateConnection(connection) {
-      const durable = `select set_config('synchronous_commit', 'on', false)
-        where current_setting('synchronous_commit') = 'off'`;
-      await connection.executeQuery(CompiledQuery.raw(durable));
+      for (const setting of POSTGRES_SETTINGS)
+        await connection.executeQuery(CompiledQuery.raw(setting));
     },
   });
 }

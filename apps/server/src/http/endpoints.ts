@@ -2,6 +2,10 @@ import { problemSchema, type Endpoint, type RouteInput, type RouteReply } from '
 import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
 
 import type { Caller } from '../accounts/sessions.ts';
+import { Problem } from '../problem.ts';
+
+/** No route's body goes deeper than 3. */
+const MAX_NESTING = 20;
 
 type Described = Endpoint & { summary: string };
 
@@ -25,6 +29,11 @@ export interface Guard<Admitted> {
   /** Runs before the body is read, and throws for whoever may not call the route. */
   admit: (request: FastifyRequest) => Promise<Admitted>;
   bodyLimit?: number;
+}
+
+function isDeeperThan(levels: number, value: unknown): boolean {
+  if (typeof value !== 'object' || value === null) return false;
+  return levels === 0 || Object.values(value).some((inner) => isDeeperThan(levels - 1, inner));
 }
 
 function schemaOf(route: Described, security: Guard<unknown>['security']): FastifySchema {
@@ -65,6 +74,14 @@ export function addEndpoint<Route extends Described, Admitted>(
     async onRequest(request, reply) {
       reply.header('cache-control', 'no-store');
       admissions.set(request, { admitted: await admit(request) });
+    },
+    preValidation(request, _reply, done) {
+      const message = `The body is nested more than ${MAX_NESTING} deep.`;
+      done(
+        isDeeperThan(MAX_NESTING, request.body)
+          ? new Problem('invalid_request', message)
+          : undefined,
+      );
     },
     async handler(request, reply) {
       const admission = admissions.get(request);

@@ -12,13 +12,8 @@ import { newId, type Context } from '../context.ts';
 import { getOwned } from '../database/owned.ts';
 import type { InstructionRow } from '../database/tables.ts';
 import type { OfficeApi } from '../http/office-api.ts';
-import {
-  instructionsOn,
-  readBins,
-  readCheckouts,
-  readDay,
-  summariseDay,
-} from '../instructions/reading.ts';
+import { isInUse } from '../instructions/in-use.ts';
+import { instructionsOn, readDay, summariseDay } from '../instructions/reading.ts';
 import {
   addTeams,
   changeDetails,
@@ -29,7 +24,6 @@ import {
 import type { InstructionKey, Locked, NewInstruction } from '../instructions/writing.ts';
 import { guardPayTerms } from '../pay/terms.ts';
 import { Problem } from '../problem.ts';
-import { marksOf } from '../roll-call/marks.ts';
 import { readTeams } from '../workers/teams.ts';
 
 type Terms = Pick<
@@ -97,17 +91,6 @@ async function dropTeams(
       .where('id', '=', teamId)
       .execute();
   }
-}
-
-/** Paper bags come with a bin, so an instruction with no check-out, bin or mark has nothing. */
-async function isInUse(locked: Locked): Promise<boolean> {
-  const { instruction } = locked;
-  const found = [
-    await readCheckouts(locked, instruction),
-    await readBins(locked, instruction),
-    await marksOf(locked, instruction).select('id').limit(1).execute(),
-  ];
-  return found.some((rows) => rows.length > 0);
 }
 
 /** Until it is used, an instruction's teams are copied afresh. After that, those that stay keep their members. */

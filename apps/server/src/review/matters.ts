@@ -1,4 +1,4 @@
-import { ancestorsOf, kgFromGrams, MAX_BAG_GRAMS, type Bag } from '@harvest/domain';
+import { ancestorsOf, kgFromGrams, MAX_BAG_GRAMS, type Admission } from '@harvest/domain';
 import { MAX_MATTERS_LISTED, officeRoutes, type Matter } from '@harvest/domain/office';
 import { sql, type SelectQueryBuilder } from 'kysely';
 
@@ -60,8 +60,10 @@ async function ofConflict(context: Context, conflict: ConflictRow): Promise<Wait
   const { orgId, instructionId, checkoutId } = conflict;
   const stored = await getOwned(context, 'bags', orgId, conflict.bagId);
   const supervisorId = (await findCheckout(context, orgId, checkoutId))?.supervisorId ?? '';
-  const sent = { ...(JSON.parse(conflict.json) as Bag), instructionId, checkoutId, supervisorId };
-  const bag: BagRow = { ...stored, ...sent, status: 'held', reason: 'conflict', deleted: 0 };
+  const { voidRequested, ...sent } = JSON.parse(conflict.json) as Admission['conflicts'][number];
+  const reason = voidRequested ? 'voided_conflict' : 'conflict';
+  const place = { instructionId, checkoutId, supervisorId };
+  const bag: BagRow = { ...stored, ...sent, ...place, status: 'held', reason, deleted: 0 };
   return { matterId: `conflict:${conflict.id}`, kind: 'conflict', bag, conflict };
 }
 

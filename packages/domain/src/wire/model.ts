@@ -20,7 +20,9 @@ export function textSchema(maxLength: number): z.ZodString {
 export const idSchema = textSchema(MAX_ID_LENGTH).min(1);
 export const dateSchema = z.iso.date();
 /** Years that no database or date library stumbles over. */
-export const officeDateSchema = z.iso.date().regex(/^2[01]\d\d-/);
+export const officeDateSchema = z.iso
+  .date()
+  .regex(/^2[01]\d\d-/, 'is outside the years 2000 to 2199');
 export const periodSchema = z.object({ from: officeDateSchema, to: officeDateSchema });
 export const timeSchema = z.iso.time({ precision: -1 });
 const momentSchema = z.iso.datetime({ offset: true }).refine((moment) => {

@@ -2,6 +2,7 @@ import { accept, isOpenCheckout, refuse, summarise } from '@harvest/domain';
 import type { ApiFailure, Result, Summary } from '@harvest/domain';
 import { computed, signal, type ReadonlySignal, type Signal } from '@preact/signals-core';
 
+import type { Calendar } from '../calendar.ts';
 import { isUnsent, isVoided, syncStateOf } from '../day/bag-state.ts';
 import type { Day } from '../day/day.ts';
 import { ownBags } from '../day/ledger.ts';
@@ -34,6 +35,8 @@ export interface HandInView extends Summary {
   ownBagCount: number;
   /** Who else still has the instruction checked out. With nobody, confirming closes the day. */
   stillOut: string[];
+  /** The workday has not ended, and rain has not stopped it. */
+  isEarly: boolean;
 }
 
 export type HandInRefusal = ApiFailure | 'bags_waiting' | 'storage_failed';
@@ -50,6 +53,7 @@ interface HandInOptions extends SyncContext {
   ports: Ports;
   activeDay: ReadonlySignal<Day | null>;
   sync: Sync;
+  calendar: Calendar;
   recording: Pick<Recording, 'written' | 'clear'>;
   undoWindows: UndoWindows;
   /** Stops saves, which would miss the proof and then be held. */
@@ -97,6 +101,7 @@ export function createHandIn(options: HandInOptions): HandIn {
       .filter((checkout) => isOpenCheckout(checkout) && !ledger.ownCheckoutIds.has(checkout.id))
       .map((checkout) => checkout.supervisorName);
     const isUnsure = ['checking', 'blocked', 'failed_bags'].includes(progress.stage);
+    const { endMs, roll } = day.plan.value;
     return {
       ...summarise(day.plan.value, ledger.tally),
       provisional: isUnsure || stillOut.length > 0,
@@ -105,6 +110,7 @@ export function createHandIn(options: HandInOptions): HandIn {
       ownBagCount: ownBags(ledger).filter((bag) => !isVoided(bag) && !ledger.replacedBy.has(bag.id))
         .length,
       stillOut: [...new Set(stillOut)],
+      isEarly: options.calendar.nowMs.value < endMs && !roll.rain?.endTime,
     };
   }
 

@@ -21,6 +21,15 @@ async function handsFree() {
   return { farm, phone, recording, show, saved };
 }
 
+async function withSingleValues() {
+  const line = await handsFree();
+  const { scale, device } = line.phone;
+  scale.setProtocol('sig-wss');
+  await device.preferences.demoScale.set({ ...scale.paired(), deviceId: 'shed' });
+  await line.farm.advance(6000);
+  return line;
+}
+
 test('tag and bag come in either order, and the bag saves itself', async () => {
   const { phone, show, saved, recording } = await handsFree();
   await show(['T0001'], 200);
@@ -135,10 +144,7 @@ test('a bag that could not be written waits for a tap, however long', async () =
 });
 
 test('each value from a scale that sends one for each weighing is one bag, equal or not', async () => {
-  const { farm, phone, recording, show, saved } = await handsFree();
-  phone.scale.setProtocol('sig-wss');
-  await phone.device.preferences.demoScale.set({ ...phone.scale.paired(), deviceId: 'shed' });
-  await farm.advance(6000);
+  const { farm, phone, recording, show, saved } = await withSingleValues();
   await phone.weigh(12.4);
   await farm.advance(1000);
   await show(['T0001'], 200);
@@ -189,10 +195,11 @@ test('a tag that runs out with its bag unsaved is refused aloud, and only it can
   const { farm, phone, recording, show, saved } = await handsFree();
   await show(['T0001'], 200);
   await phone.weigh(55);
+  expect(phone.hardware.cues).toEqual(['refused']);
   await farm.advance(4000);
   expect([recording.picker.value, phone.hardware.cues]).toMatchObject([
     { kind: 'lapsed' },
-    ['refused'],
+    ['refused', 'refused'],
   ]);
   phone.scale.load(30_000);
   await show(['T0001'], 2000);
@@ -227,4 +234,125 @@ test('the bag after a typed weight saves itself, although the scale lay empty al
   phone.scale.load(12_400);
   await show(['T0002'], 2000);
   expect(saved()).toEqual(['0001 10000', '0002 12400']);
+});
+
+test.each([
+  ['T0002', ['0002 9000']],
+  ['T0003', []],
+])('a tag that was shown during a question keeps its turn: %s then gives %j', async (tag, bags) => {
+  const { phone, recording, show, saved } = await handsFree();
+  for (const kg of [12, 11]) {
+    await phone.weigh(kg);
+    await show(['T0001'], 200);
+  }
+  await show(['T0002'], 1000);
+  await recording.confirm();
+  phone.scale.empty();
+  await show([tag], 400);
+  phone.scale.load(9000);
+  await show([tag], 2000);
+  expect(saved()).toEqual(['0001 12000', '0001 11000', ...bags]);
+});
+
+test.each(['stranger', 'T0006'])(
+  'the bag of the refused tag %s does not go to a bystander who was seen before it was hung',
+  async (refused) => {
+    const { phone, recording, show, saved } = await handsFree();
+    await show([refused], 400);
+    await show([refused, 'T0002'], 200);
+    await phone.weigh(12.4);
+    expect([saved(), recording.needsTap.value]).toEqual([[], true]);
+  },
+);
+
+test('undoing an earlier bag leaves the waiting picker at the scale, for a tap', async () => {
+  const { phone, recording, show, saved } = await handsFree();
+  await phone.weigh(12.4);
+  await show(['T0001'], 200);
+  phone.scale.empty();
+  await show(['T0002'], 1000);
+  await recording.undo(recording.undoable.value[0].bagId);
+  phone.scale.load(9000);
+  await show(['T0002'], 3000);
+  expect(saved()).toEqual([]);
+  await recording.save();
+  expect(saved()).toEqual(['0002 9000']);
+});
+
+test('a tag that is seen once more as its bag comes off is not told that no bag was saved', async () => {
+  const { farm, phone, recording, show } = await handsFree();
+  await show(['T0001'], 200);
+  await phone.weigh(12.4);
+  await show(['T0001'], 200);
+  phone.scale.empty();
+  await farm.advance(5200);
+  expect([recording.picker.value, phone.hardware.cues]).toEqual([null, ['saved']]);
+});
+
+test.each([
+  ['worker-0001', true],
+  ['worker-0002', false],
+])(
+  'a typed weight outlasts the question of who it is only for its own picker: %s',
+  async (id, isKept) => {
+    const { recording, show } = await handsFree();
+    await show(['T0001'], 200);
+    recording.enterWeight('12.4');
+    await show(['T0002'], 200);
+    recording.choose(id);
+    expect(recording.isWeightTyped.value).toBe(isKept);
+  },
+);
+
+test('an undone single value does not go to the next picker', async () => {
+  const { farm, phone, recording, show, saved } = await withSingleValues();
+  await show(['T0001'], 200);
+  await phone.weigh(12.4);
+  await farm.advance(1500);
+  await recording.undo(recording.undoable.value[0].bagId);
+  await show(['T0002'], 200);
+  await phone.weigh(9);
+  await farm.advance(1000);
+  expect(saved()).toEqual(['0002 9000']);
+});
+
+test('with mud on the scale the next bag asks for a tap, and does not wait in silence', async () => {
+  const { farm, phone, recording, show, saved } = await handsFree();
+  await phone.weigh(12.4);
+  await show(['T0001'], 200);
+  phone.scale.load(150);
+  await farm.advance(3000);
+  phone.scale.load(9000);
+  await show(['T0002'], 2000);
+  expect([saved().length, phone.hardware.cues.at(-1)]).toEqual([1, 'question']);
+  await recording.save();
+  expect(recording.stage.value.doubts).toEqual([{ kind: 'not_emptied' }]);
+});
+
+test('a tag that lies in view is not new after the camera was off', async () => {
+  const { farm, phone, show, saved } = await handsFree();
+  await phone.weigh(12.4);
+  await show(['T0001'], 200);
+  phone.scale.empty();
+  await show(['T0001'], 21_000);
+  phone.hardware.setForeground(false);
+  await farm.advance(2000);
+  phone.hardware.setForeground(true);
+  phone.scale.load(9000);
+  await show(['T0001'], 3000);
+  expect(saved()).toEqual(['0001 12400']);
+});
+
+test('a saved bag that still hangs there after a restart does not save itself again', async () => {
+  const { farm, phone, show, saved } = await handsFree();
+  await phone.weigh(12.4);
+  await show(['T0001'], 200);
+  await phone.launch();
+  await phone.signIn();
+  const { recording } = phone.app;
+  recording.attend();
+  await farm.advance(3000);
+  recording.showTag('T0002');
+  await farm.advance(200);
+  expect([saved(), recording.blocker.value]).toEqual([['0001 12400'], null]);
 });

@@ -1,18 +1,29 @@
-import { computed, signal, type ReadonlySignal } from '@preact/signals-core';
+import { batch, computed, signal, type ReadonlySignal } from '@preact/signals-core';
 
 import { isUnloaded, type Weighing } from './weighing.ts';
+
+/** A bag that settles further does not change by this much. */
+const OTHER_BAG_GRAMS = 500;
+
+/** Null is somebody whom the app cannot name. */
+type Claimant = string | null;
 
 /** Tells one load on the scale from the next, so that one bag is not saved for the wrong picker. */
 export interface Loads {
   current: () => number;
-  /** Whether a bag has been saved from what is on the scale now. */
+  /** Whether a bag has been saved since the scale was last empty. */
   isUsed: ReadonlySignal<boolean>;
-  use: (load: number) => void;
-  /** After an undo, the load is nobody's again if it is still there. */
-  release: (load: number) => void;
-  /** Notes that somebody was at the scale with what is on it now, and left it unsaved. */
-  leave: (workerId: string | null) => void;
-  /** Whether anybody else has left it, so that it may well be theirs. */
+  /** The same, but it now weighs something else: the next bag came too soon, or there is mud on it. */
+  isSwapped: ReadonlySignal<boolean>;
+  hasUnsavedBag: () => boolean;
+  use: (load: number, grams: number) => void;
+  /** After an undo, the load is free again. False if it is no longer on the scale. */
+  release: (load: number, workerId: string) => boolean;
+  /** Notes that what is on the scale now may be this worker's. */
+  claim: (by: Claimant) => void;
+  /** The same for the next bag that is hung. */
+  claimNext: (by: Claimant) => void;
+  /** Whether it may well be somebody else's. */
   isInDoubtFor: (workerId: string) => boolean;
   stop: () => void;
 }
@@ -20,32 +31,65 @@ export interface Loads {
 /** A new load begins when the scale is seen empty, or sends its next single value. */
 export function trackLoads(weighing: ReadonlySignal<Weighing>): Loads {
   const current = signal(0);
-  const used = signal<number | null>(null);
-  const left = signal<{ load: number; workerId: string | null }[]>([]);
-  const leftHere = computed(() => left.value.filter(({ load }) => load === current.value));
-  // A scale at rest sends nothing new, so what is noted of an empty one would stick to the next bag.
-  const isLoaded = (): boolean => !isUnloaded(weighing.value);
-  let lastValue: number | null = null;
-  const stop = weighing.subscribe((now) => {
-    const value = 'weighing' in now ? now.weighing : null;
-    if (isUnloaded(now) || (value !== null && value !== lastValue)) current.value += 1;
-    lastValue = value ?? lastValue;
-  });
+  const used = signal<{ load: number; grams: number } | null>(null);
+  // What hangs there when the app starts may have been saved before it stopped.
+  const claims = signal(new Set<Claimant>([null]));
+  let nextClaims = new Set<Claimant>();
+  const isUsed = computed(() => used.value?.load === current.value);
+  const isEmpty = computed(() => isUnloaded(weighing.value));
+  const singleValue = computed(() =>
+    'weighing' in weighing.value ? weighing.value.weighing : null,
+  );
+
+  function beginLoad(): void {
+    batch(() => {
+      current.value += 1;
+      [claims.value, nextClaims] = [nextClaims, new Set()];
+    });
+  }
+
+  function addClaim(by: Claimant): void {
+    if (!claims.value.has(by)) claims.value = new Set([...claims.value, by]);
+  }
+
+  const stops = [
+    isEmpty.subscribe((hasEmptied) => {
+      if (hasEmptied) beginLoad();
+    }),
+    singleValue.subscribe((value) => {
+      if (value !== null) beginLoad();
+    }),
+  ];
   return {
-    stop,
     current: () => current.value,
-    isUsed: computed(() => used.value === current.value),
-    use(load) {
-      if (isLoaded()) used.value = load;
+    isUsed,
+    isSwapped: computed(() => {
+      const now = weighing.value;
+      if (!isUsed.value || now.state !== 'ready') return false;
+      return Math.abs(now.netGrams - (used.value?.grams ?? 0)) > OTHER_BAG_GRAMS;
+    }),
+    hasUnsavedBag: () => 'netGrams' in weighing.value && !isEmpty.value && !isUsed.value,
+    use(load, grams) {
+      // An empty scale has the number of the load that is to come.
+      if (!isEmpty.value) used.value = { load, grams };
     },
-    release(load) {
-      if (used.value !== load) return;
+    release(load, workerId) {
+      if (!isUsed.value || load !== current.value) return false;
       used.value = null;
-      left.value = [];
+      // A scale that sends single values does not say whether the bag has been taken off since.
+      claims.value = new Set(singleValue.value === null ? [] : [workerId]);
+      return true;
     },
-    leave(workerId) {
-      if (isLoaded()) left.value = [...leftHere.value, { load: current.value, workerId }];
+    claim(by) {
+      if (!isEmpty.value) addClaim(by);
     },
-    isInDoubtFor: (workerId) => leftHere.value.some((each) => each.workerId !== workerId),
+    claimNext(by) {
+      if (isEmpty.value) addClaim(by);
+      else nextClaims.add(by);
+    },
+    isInDoubtFor: (workerId) => [...claims.value].some((by) => by !== workerId),
+    stop() {
+      for (const stop of stops) stop();
+    },
   };
 }

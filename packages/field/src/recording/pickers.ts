@@ -4,11 +4,11 @@ import { batch, computed, signal, type ReadonlySignal } from '@preact/signals-co
 import type { Roster } from '../day/roster.ts';
 import { createIdMaker } from '../ids.ts';
 import type { Ports } from '../ports.ts';
+import type { Loads } from './loads.ts';
+import { createTagsInView } from './tags-in-view.ts';
 
 /** Hands-free, a tag names the next bag for so long after it was last seen. */
 const TAG_HOLD_MS = 5000;
-/** A camera misses frames, so a tag has left the view only after so long without it. */
-const TAG_GONE_MS = 1500;
 
 export interface Identified {
   kind: 'worker';
@@ -31,8 +31,12 @@ export interface Pickers {
   isHeld: ReadonlySignal<boolean>;
   /** Takes a typed number, or a tag when each save has its own tap. */
   identify: (roster: Roster, identifiedBy: Bag['identifiedBy'], code: string) => void;
-  /** Takes every sighting by a camera that stays open. With no roster it only notes what is in view. */
-  sight: (roster: Roster | null, code: string) => void;
+  /** Takes every sighting by a camera that stays open. */
+  sight: (roster: Roster, code: string) => void;
+  /** The same while a question or a keypad is open, when nobody new can be served. */
+  passOver: (roster: Roster, code: string) => void;
+  /** Says that the camera runs, until the result is called. */
+  watch: () => () => void;
   /** Answers who it is, when there are several. */
   choose: (workerId: string) => void;
   /** Keeps the picker until a tap, however long ago the tag was seen. */
@@ -45,15 +49,16 @@ function workersOf(picker: Picker | null): Identified[] {
   return picker?.kind === 'worker' ? [picker] : [];
 }
 
-/** Follows tags and numbers, and never guesses between two people. `onLeft` hears who went unsaved. */
+/** Follows tags and numbers, and never guesses between two people. Whoever goes unserved claims a load. */
 export function createPickers(
   ports: Pick<Ports, 'clock' | 'randomBytes' | 'cue'>,
-  onLeft: (workerId: string | null) => void,
+  loads: Loads,
+  hasJustSaved: (workerId: string) => boolean,
 ): Pickers {
   const { clock } = ports;
   const current = signal<Picker | null>(null);
   const hold = signal<{ tag: string; cancel: () => void } | null>(null);
-  const lastSeenMs = new Map<string, number>();
+  const inView = createTagsInView(clock);
 
   function holdFor(tag: string | null): void {
     hold.value?.cancel();
@@ -71,13 +76,15 @@ export function createPickers(
 
   function leave(): void {
     const picker = current.value;
-    if (picker !== null) onLeft('worker' in picker ? picker.worker.id : null);
+    if (picker !== null) loads.claim('worker' in picker ? picker.worker.id : null);
   }
 
   function lapse(): void {
     const picker = current.value;
     leave();
-    if (picker?.kind === 'worker') show({ kind: 'lapsed', worker: picker.worker }, '');
+    // The camera often catches a tag once more as its saved bag is lifted off.
+    if (picker?.kind === 'worker' && (loads.hasUnsavedBag() || !hasJustSaved(picker.worker.id)))
+      show({ kind: 'lapsed', worker: picker.worker }, '');
     else show(null);
   }
 
@@ -91,18 +98,11 @@ export function createPickers(
     return { kind: 'worker', worker, identifiedBy, bagId: same?.bagId ?? newBagId() };
   }
 
-  /** Notes the sighting, and says whether the tag had been out of view. */
-  function isNewInView(tag: string): boolean {
-    const nowMs = clock.elapsedMs();
-    for (const [seen, atMs] of lastSeenMs) if (nowMs - atMs >= TAG_GONE_MS) lastSeenMs.delete(seen);
-    const isNew = !lastSeenMs.has(tag);
-    lastSeenMs.set(tag, nowMs);
-    return isNew;
-  }
-
   function takeNewTag(found: Picker, tag: string): void {
     const waiting = workersOf(current.value);
     if (found.kind !== 'worker' || waiting.every(({ bagId }) => bagId === found.bagId)) {
+      const wasRefused = current.value?.kind === 'not_found' || current.value?.kind === 'inactive';
+      if (wasRefused && !loads.hasUnsavedBag()) loads.claimNext(null);
       leave();
       show(found, tag);
     } else if (!waiting.some(({ bagId }) => bagId === found.bagId)) {
@@ -118,9 +118,24 @@ export function createPickers(
     identify: (roster, identifiedBy, code) => show(lookUp(roster, identifiedBy, code)),
     sight(roster, code) {
       const tag = normaliseCode(code);
-      if (isNewInView(tag) && roster !== null) takeNewTag(lookUp(roster, 'tag', code), tag);
+      const isNew = !inView.has(tag);
+      inView.note(tag);
+      if (isNew) takeNewTag(lookUp(roster, 'tag', code), tag);
       else if (hold.value?.tag === tag) holdFor(tag);
     },
+    passOver(roster, code) {
+      const [tag, workerId] = [normaliseCode(code), roster.find('tag', code)?.id ?? null];
+      if (
+        inView.has(tag) ||
+        workersOf(current.value).some(({ worker }) => worker.id === workerId)
+      ) {
+        inView.note(tag);
+      } else {
+        loads.claim(workerId);
+        loads.claimNext(workerId);
+      }
+    },
+    watch: inView.watch,
     choose(workerId) {
       const chosen = workersOf(current.value).find(({ worker }) => worker.id === workerId);
       if (chosen !== undefined) show(chosen, normaliseCode(chosen.worker.tagCode));

@@ -8,6 +8,7 @@ import type { Calendar } from '../calendar.ts';
 import type { Day } from '../day/day.ts';
 import type { Ports } from '../ports.ts';
 import { checkForm, draftBag, type SaveBlocker } from './draft.ts';
+import { startHandsFree } from './hands-free.ts';
 import { trackLoads } from './loads.ts';
 import { judgeTypedWeight, type ManualWeightFault } from './manual-weight.ts';
 import { createPickers, type Picker } from './pickers.ts';
@@ -70,15 +71,6 @@ export interface RecordingOptions {
   isHandingIn: ReadonlySignal<boolean>;
 }
 
-/** Drawing the form for the moment in which it saves itself would take longer than the save. */
-function stillWhile<Value>(
-  isStill: ReadonlySignal<boolean>,
-  source: ReadonlySignal<Value>,
-): ReadonlySignal<Value> {
-  let shown = source.peek();
-  return computed(() => (isStill.value ? shown : (shown = source.value)));
-}
-
 /** Puts tag, scale, bin and position together into bags. */
 export function createRecording(options: RecordingOptions): Recording {
   const { ports, user, activeDay, scale, handsFree } = options;
@@ -95,9 +87,9 @@ export function createRecording(options: RecordingOptions): Recording {
   let formBagId: string | null = null;
   const weighing = computed(() => typed.value ?? reading.value);
   const loads = trackLoads(reading);
-  const pickers = createPickers(ports, loads.leave);
   const positions = createPositions(ports);
   const savedBags = createSavedBags({ ...options, positions });
+  const pickers = createPickers(ports, loads, (id) => savedBags.duplicateAgeMs(id) !== null);
   const saving = createSaving({ ...options, savedBags, loads, clearForm });
   const form = computed(() =>
     checkForm({
@@ -109,6 +101,23 @@ export function createRecording(options: RecordingOptions): Recording {
       isLoadUsed: loads.isUsed.value,
     }),
   );
+  const blocker = computed(() => (form.value.ok ? null : form.value.code));
+  const isWeightTyped = computed(() => typed.value !== null);
+  const {
+    needsTap,
+    stillWhileSaving,
+    stop: stopHandsFree,
+  } = startHandsFree({
+    ports,
+    isOn: handsFree,
+    isAttended,
+    isWeightTyped,
+    blocker,
+    stage: saving.stage,
+    pickers,
+    loads,
+    save,
+  });
 
   function clearForm(): void {
     pickers.clear();
@@ -117,6 +126,7 @@ export function createRecording(options: RecordingOptions): Recording {
 
   function followPicker(picker: Picker | null): void {
     if (picker !== null) savedBags.forgetLast();
+    if (picker?.kind === 'several') return;
     const bagId = picker?.kind === 'worker' ? picker.bagId : null;
     // A weight typed before anybody is identified is for whoever comes, and then for nobody else.
     if (formBagId !== null && bagId !== formBagId) typed.value = null;
@@ -140,31 +150,6 @@ export function createRecording(options: RecordingOptions): Recording {
     });
   }
 
-  /** Only a tag that was just shown, over a load that nobody else has had, is sure enough to save itself. */
-  const isUnsure = computed(() => {
-    const picker = pickers.current.value;
-    if (picker?.kind !== 'worker') return false;
-    return !pickers.isHeld.value || (!loads.isUsed.value && loads.isInDoubtFor(picker.worker.id));
-  });
-  const needsTap = computed(() => {
-    const { stage } = saving.stage.value;
-    return (
-      !handsFree.value ||
-      stage === 'failed' ||
-      (stage === 'idle' && (isUnsure.value || typed.value !== null))
-    );
-  });
-  const savesItself = computed(() => {
-    const isFree = !needsTap.value && isAttended.value && saving.stage.value.stage === 'idle';
-    return isFree && form.value.ok && !loads.isUsed.value;
-  });
-  const isSavingItself = computed(
-    () => savesItself.value || (handsFree.value && saving.stage.value.stage === 'writing'),
-  );
-  const waitsForTap = computed(
-    () => handsFree.value && needsTap.value && form.value.ok && pickers.isHeld.value,
-  );
-
   function identify(identifiedBy: 'tag' | 'number', code: string): void {
     const roster = activeDay.value?.roster.value;
     const { stage } = saving.stage.value;
@@ -173,31 +158,25 @@ export function createRecording(options: RecordingOptions): Recording {
       // The next picker is already here, and the save is about to clear the form.
       void saving.written().then(() => identify(identifiedBy, code));
     } else if (identifiedBy === 'tag' && handsFree.value) {
-      pickers.sight(stage === 'asking' || pauses.value > 0 ? null : roster, code);
+      if (stage === 'asking' || pauses.value > 0) pickers.passOver(roster, code);
+      else pickers.sight(roster, code);
     } else if (stage !== 'asking') {
       pickers.identify(roster, identifiedBy, code);
     }
   }
 
   const stops = [
-    () => {
-      loads.stop();
-    },
+    loads.stop,
+    stopHandsFree,
     activeDay.subscribe(clear),
     handsFree.subscribe(clear),
     pickers.current.subscribe(followPicker),
     effect(() => (isAttended.value ? untracked(() => positions.watch()) : undefined)),
-    waitsForTap.subscribe((isWaiting) => {
-      if (isWaiting) ports.cue('question');
-    }),
-    savesItself.subscribe((isDue) => {
-      // One camera frame can hold two tags, which are reported one straight after the other.
-      if (isDue) void Promise.resolve().then(() => (savesItself.value ? save() : null));
-    }),
+    effect(() => (isAttended.value ? pickers.watch() : undefined)),
   ];
 
   return {
-    picker: stillWhile(isSavingItself, pickers.current),
+    picker: stillWhileSaving(pickers.current),
     standing: computed(() => {
       const [day, picker] = [activeDay.value, pickers.current.value];
       if (day === null || picker?.kind !== 'worker') return null;
@@ -205,20 +184,17 @@ export function createRecording(options: RecordingOptions): Recording {
       return { team: day.roster.value.teamOf(picker.worker), total };
     }),
     weighing,
-    blocker: stillWhile(
-      isSavingItself,
-      computed(() => (form.value.ok ? null : form.value.code)),
-    ),
-    isWeightTyped: computed(() => typed.value !== null),
+    blocker: stillWhileSaving(blocker),
+    isWeightTyped,
     needsTap,
     isLoadUsed: loads.isUsed,
-    stage: stillWhile(isSavingItself, saving.stage),
-    last: stillWhile(isSavingItself, savedBags.last),
-    undoable: stillWhile(isSavingItself, savedBags.undoable),
+    stage: stillWhileSaving(saving.stage),
+    last: stillWhileSaving(savedBags.last),
+    undoable: stillWhileSaving(savedBags.undoable),
     locationAccess: positions.access,
     save,
     clear() {
-      loads.leave(null);
+      loads.claim(null);
       clear();
     },
     pause() {
@@ -258,9 +234,10 @@ export function createRecording(options: RecordingOptions): Recording {
       const undone = await savedBags.undo(bagId);
       if (typeof undone === 'string') return refuse(undone);
       batch(() => {
+        const isStillThere = loads.release(undone.load, undone.worker.id);
         // Whoever has shown a tag since must not be given the undone bag that still hangs there.
-        if (handsFree.value) clear();
-        loads.release(undone.load);
+        if (handsFree.value && isStillThere) clear();
+        else pickers.pin();
       });
       return accept(undefined);
     },

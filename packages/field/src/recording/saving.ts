@@ -67,7 +67,7 @@ export function createSaving(options: SavingOptions): Saving {
       }
       await savedBags.commit(draft, () => {
         writing = null;
-        loads.use(draft.load);
+        loads.use(draft.load, draft.bag.weightGrams);
         options.clearForm();
         stage.value = IDLE;
       });

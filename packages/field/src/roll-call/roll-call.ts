@@ -1,4 +1,4 @@
-import { attendanceOf, isInTeam, loadOf, may, refuse } from '@harvest/domain';
+import { attendanceOf, farmTime, isInTeam, loadOf, may, refuse } from '@harvest/domain';
 import type { Mark, Result, Team, User, Worker } from '@harvest/domain';
 import { computed, type ReadonlySignal } from '@preact/signals-core';
 
@@ -41,6 +41,8 @@ export interface RollCall {
   mark: (workerId: string, marking: Marking) => Marked;
   /** Says when rain stopped work, or with null that it did not. */
   markRain: (time: string | null) => Marked;
+  /** When a worker's first and last bags were weighed, or with null anybody's. */
+  bagTimesOf: (workerId: string | null) => { first: string; last: string } | null;
 }
 
 interface RollCallOptions {
@@ -96,6 +98,17 @@ function restOf(day: Day): Worker[] {
   return isTaken || rest.some(isInTeam) ? rest.filter(isInTeam) : rest;
 }
 
+function bagTimesOf(day: Day, workerId: string | null): ReturnType<RollCall['bagTimesOf']> {
+  const moments = [...day.ledger.value.counted.values()]
+    .filter((bag) => bag.checkoutId !== null && bag.workerId === (workerId ?? bag.workerId))
+    .map((bag) => bag.recordedAtMs)
+    .sort((a, b) => a - b);
+  const [firstMs, lastMs] = [moments[0], moments.at(-1)];
+  if (firstMs === undefined || lastMs === undefined) return null;
+  const { timeZone } = day.details.value.instruction;
+  return { first: farmTime(firstMs, timeZone), last: farmTime(lastMs, timeZone) };
+}
+
 /** The roll call of one workspace. */
 export function createRollCall(options: RollCallOptions): RollCall {
   const { ports, activeDay, user } = options;
@@ -143,5 +156,6 @@ export function createRollCall(options: RollCallOptions): RollCall {
     mark: (workerId, { present, startTime, endTime }) =>
       write(() => [{ workerId, present, startTime, endTime }]),
     markRain: (endTime) => write(() => [{ ...ALL_DAY, workerId: null, endTime }]),
+    bagTimesOf: (workerId) => activeDay.value && bagTimesOf(activeDay.value, workerId),
   };
 }

@@ -60,6 +60,12 @@ export async function startOver(day: Day): Promise<void> {
   }));
 }
 
+/** A phone that may not read the feed cannot tell what a restore has lost, and so sends it all again. */
+export async function requeueAll(day: Day): Promise<void> {
+  await forgetFeed(day);
+  await requeueLost(day);
+}
+
 async function replayCheckouts(
   context: Reconciling,
   day: Day,

@@ -4,7 +4,7 @@ import type { Day } from '../day/day.ts';
 import type { SettledDay, Store } from '../store/store.ts';
 import type { SyncContext } from './context.ts';
 import { checkPastDay, type PastDays } from './past-days.ts';
-import { isAllOnServer, reconcile, type Reconciling } from './reconcile.ts';
+import { isAllOnServer, reconcile, requeueAll, type Reconciling } from './reconcile.ts';
 import { createUpload, leavesBagsPending } from './upload.ts';
 
 /** An open check-out that is not on screen is pulled at every twelfth poll. */
@@ -36,6 +36,7 @@ export function createRounds(context: RoundsContext): Rounds {
   const { days, store } = context;
   const duePulls = new Set(days.loaded.value);
   const watchers = new Set<{ day: Day }>();
+  const resentUnseen = new Set<Day>();
   let uncheckedPast: SettledDay[] | null = null;
   let lastHandedIn: SettledDay | undefined;
   let isPastDue = false;
@@ -52,6 +53,12 @@ export function createRounds(context: RoundsContext): Rounds {
   };
 
   async function uploadDay(day: Day): Promise<ApiResult<unknown>> {
+    if (context.mayPull()) {
+      resentUnseen.delete(day);
+    } else if (day.openCheckout.value !== null && !resentUnseen.has(day)) {
+      await requeueAll(day);
+      resentUnseen.add(day);
+    }
     const uploaded = await upload(day);
     const isWatched = [...watchers].some((watcher) => watcher.day === day);
     if (uploaded.ok && uploaded.value && isWatched) duePulls.add(day);

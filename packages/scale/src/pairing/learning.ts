@@ -71,6 +71,7 @@ export function startLearning(options: LearningOptions): Learning {
   function show(candidate: Candidate, isSingle: boolean): void {
     hide();
     cancelTimer();
+    if (!isSingle) wait(QUIET_MS);
     shown = { candidate, isSingle, tracker: trackWeight(timers, isSingle, options.showWeight) };
     if (candidate.last !== null) shown.tracker.take(candidate.last);
     showStep({ step: 'confirming', device, protocol: candidate.protocol });
@@ -94,8 +95,12 @@ export function startLearning(options: LearningOptions): Learning {
 
   function whenQuiet(): void {
     const best = recogniser.best(question?.command);
-    if (best !== undefined && question === undefined) show(best, true);
-    else if (questions.length === 0 && question === undefined && heard.packets > 0) giveUp();
+    if (best !== undefined && (question === undefined || shown !== null)) {
+      // What looked like a stream, or like answers, was somebody pressing Print twice.
+      question = undefined;
+      line.ask(null);
+      show(best, true);
+    } else if (questions.length === 0 && question === undefined && heard.packets > 0) giveUp();
     else askNext();
   }
 
@@ -116,6 +121,7 @@ export function startLearning(options: LearningOptions): Learning {
     heard.packets += 1;
     const read = recogniser.take(from, bytes, startsWhole);
     const best = recogniser.best(question?.command);
+    if (shown?.isSingle === false) wait(QUIET_MS);
     if (shown === null) decide(best);
     // A load can show what an empty scale could not, such as the mark for movement.
     else if (best !== undefined && best !== shown.candidate) show(best, shown.isSingle);

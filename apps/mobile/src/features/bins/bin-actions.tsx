@@ -8,6 +8,7 @@ import { StyleSheet } from 'react-native';
 
 import { useSnapshot, useWorkspace } from '@/engine/hooks.ts';
 import { useAction } from '@/engine/use-action.ts';
+import { KeyboardReader } from '@/platform/keyboard-reader';
 import { Button } from '@/ui/button.tsx';
 import { Field } from '@/ui/field.tsx';
 import { PackagePlusIcon, ScanLineIcon } from '@/ui/icons.ts';
@@ -63,6 +64,7 @@ export function BinNumberSheet({ onClose }: { onClose: () => void }): ReactNode 
         />
       }
     >
+      <KeyboardReader onCode={setNumber} />
       {isEmpty && (
         <Viewfinder
           tall

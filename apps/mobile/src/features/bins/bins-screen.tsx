@@ -18,6 +18,7 @@ import { Card, Row } from '@/ui/stack.tsx';
 import { Text } from '@/ui/text.tsx';
 import { space, tones } from '@/ui/theme.ts';
 
+import { Fetching, useIsUnfetched } from '../day/first-fetch.tsx';
 import { useWords } from '../wording/failures.ts';
 import { useFormat } from '../wording/use-format.ts';
 import { BIN_REFUSALS, BinActions, BinNumberSheet } from './bin-actions.tsx';
@@ -82,6 +83,7 @@ export function BinsScreen(): ReactNode {
   const [isScanning, setIsScanning] = useState(false);
   const refusalText = useWords(BIN_REFUSALS, refusal);
   useWhileShown(instructions.watchActive);
+  if (useIsUnfetched()) return <Fetching />;
   const fillerOf = (bin: BinView): (() => unknown) | null =>
     isRecording && bin.status === 'filling' && !bin.isCurrent
       ? () => run(() => bins.fill(bin.id))

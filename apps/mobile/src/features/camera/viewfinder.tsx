@@ -16,7 +16,7 @@ const styles = StyleSheet.create({
   frame: {
     flexGrow: 1,
     flexShrink: 1,
-    minHeight: 2 * TOUCH_SIZE,
+    minHeight: TOUCH_SIZE,
     borderRadius: radius.card,
     backgroundColor: colours.night,
     overflow: 'hidden',
@@ -29,7 +29,7 @@ const styles = StyleSheet.create({
 
 interface Props {
   /** What to hold up. */
-  prompt: string;
+  prompt: ReactNode;
   /** What to do if there is no camera to use. */
   instead: string;
   /** Called for every sighting, for as long as the code is in view. */

@@ -3,15 +3,17 @@ import type { MessageDescriptor } from '@lingui/core';
 import { msg, plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { useDay, useSnapshot, useWhileShown, useWorkspace } from '@/engine/hooks.ts';
 import { useAction } from '@/engine/use-action.ts';
 import { Button } from '@/ui/button.tsx';
 import { Notice } from '@/ui/notice.tsx';
 import { Actions, Body } from '@/ui/page.tsx';
+import { Sheet } from '@/ui/sheet.tsx';
 import { Text } from '@/ui/text.tsx';
 
+import { Fetching, useIsUnfetched } from '../day/first-fetch.tsx';
 import { LastSynced } from '../day/last-synced.tsx';
 import { FAILURES, useWords } from '../wording/failures.ts';
 import { Absent, BelowTarget, Totals } from './day-totals.tsx';
@@ -52,12 +54,46 @@ function RollCallNotice(): ReactNode {
   );
 }
 
+/** Confirm lies where Save does, and only the office can open the day again. */
+function EarlySheet({
+  onConfirm,
+  onClose,
+}: {
+  onConfirm: () => unknown;
+  onClose: () => void;
+}): ReactNode {
+  const { t } = useLingui();
+  const { workdayEnd } = useDay().instruction;
+  return (
+    <Sheet
+      title={t`Close the day now?`}
+      onClose={onClose}
+      actions={
+        <>
+          <Button label={t`Yes, close the day`} onPress={onConfirm} />
+          <Button main label={t`Keep recording`} onPress={() => router.replace('/record')} />
+        </>
+      }
+    >
+      <Notice
+        tone="waiting"
+        text={t`The workday ends at ${workdayEnd}. Once it is closed, nobody can record here until the office reopens it.`}
+      />
+    </Sheet>
+  );
+}
+
 function Confirm({ view }: { view: HandInView }): ReactNode {
   const { t } = useLingui();
   const { handIn } = useWorkspace();
   const { run, isBusy, refusal } = useAction<HandInRefusal>();
   const reason = reasonToWait(view.progress);
   const closesDay = reason === null && view.stillOut.length === 0;
+  const [isAsking, setIsAsking] = useState(false);
+  function confirm(): Promise<boolean> {
+    setIsAsking(false);
+    return run(handIn.confirm);
+  }
   return (
     <Actions>
       <Notice slim tone="bad" text={useWords(REFUSALS, refusal)} />
@@ -73,8 +109,9 @@ function Confirm({ view }: { view: HandInView }): ReactNode {
         label={t`Confirm hand-in`}
         disabledBecause={reason && t(reason)}
         busy={isBusy}
-        onPress={() => run(handIn.confirm)}
+        onPress={closesDay && view.isEarly ? () => setIsAsking(true) : confirm}
       />
+      {isAsking && <EarlySheet onConfirm={confirm} onClose={() => setIsAsking(false)} />}
     </Actions>
   );
 }
@@ -85,6 +122,7 @@ export function HandInScreen(): ReactNode {
   const { isRecording } = useDay();
   const view = useSnapshot(handIn.view);
   useWhileShown(handIn.begin);
+  if (useIsUnfetched()) return <Fetching />;
   if (view === null) return null;
   return (
     <>

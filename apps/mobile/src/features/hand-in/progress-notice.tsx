@@ -4,6 +4,7 @@ import { useLingui } from '@lingui/react/macro';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { useSnapshot, useWorkspace } from '@/engine/hooks.ts';
 import { CloudOffIcon, CloudUploadIcon } from '@/ui/icons.ts';
 import { Notice } from '@/ui/notice.tsx';
 
@@ -19,6 +20,7 @@ export function ProgressNotice({ view }: { view: HandInView }): ReactNode {
   const { t } = useLingui();
   const { progress, ownBagCount: bags } = view;
   const pending = 'pending' in progress ? progress.pending : 0;
+  const hasRollCall = useSnapshot(useWorkspace().queue.rollCalls).length > 0;
   switch (progress.stage) {
     case 'viewing':
       return null;
@@ -43,7 +45,9 @@ export function ProgressNotice({ view }: { view: HandInView }): ReactNode {
         <Notice
           tone="waiting"
           icon={CloudOffIcon}
-          text={pending > 0 ? `${cause} ${safe}` : cause}
+          text={[cause, pending > 0 && safe, hasRollCall && t`The roll call is waiting.`]
+            .filter(Boolean)
+            .join(' ')}
           onPress={openQueue}
         />
       );

@@ -15,6 +15,7 @@ import { Text } from '@/ui/text.tsx';
 import { tones, type Tone } from '@/ui/theme.ts';
 
 import { LastSynced } from '../day/last-synced.tsx';
+import { Fetching, useIsUnfetched } from '../day/first-fetch.tsx';
 import { useFormat } from '../wording/use-format.ts';
 
 const BAND_TONES = { on_target: 'good', behind: 'waiting', far_behind: 'bad' } as const;
@@ -82,7 +83,7 @@ function WorkerLine({
           {rank}
         </Text>
         <Column fill gap="xs">
-          <Row gap="xs" style={styles.worker}>
+          <Row style={styles.worker}>
             <Text variant="strong" fill>
               {worker.name}
             </Text>
@@ -108,6 +109,7 @@ export function PaceScreen(): ReactNode {
   const { instructions } = useWorkspace();
   const pace = useSnapshot(instructions.pace);
   useWhileShown(instructions.watchActive);
+  if (useIsUnfetched()) return <Fetching />;
   if (pace === null) return null;
   const expected = formatWholeKg(pace.expectedGrams);
   return (

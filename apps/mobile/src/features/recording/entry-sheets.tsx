@@ -29,6 +29,8 @@ interface KeypadSheetProps extends ComponentProps<typeof Keypad> {
   error?: string | null;
   submitLabel: string;
   whenEmpty: string;
+  /** A tag reader ends with Enter too, and what it types must never become a weight. */
+  takesEnter?: boolean;
   onSubmit: () => void;
   onClose: () => void;
 }
@@ -40,6 +42,7 @@ function KeypadSheet({
   error,
   submitLabel,
   whenEmpty,
+  takesEnter,
   onSubmit,
   onClose,
   ...keys
@@ -65,7 +68,7 @@ function KeypadSheet({
         label={label}
         value={keys.text}
         onChangeText={keys.onChange}
-        onSubmitEditing={isEmpty ? undefined : onSubmit}
+        onSubmitEditing={takesEnter && !isEmpty ? onSubmit : undefined}
         error={error}
         maxLength={MAX_ID_LENGTH}
         inputMode="none"
@@ -93,6 +96,7 @@ export function NumberSheet({ onClose }: { onClose: () => void }): ReactNode {
       hint={roster.find('number', text)?.name ?? ' '}
       submitLabel={t`Use this number`}
       whenEmpty={t`Type the worker number`}
+      takesEnter
       text={text}
       onChange={setText}
       letters={roster.numberLetters}

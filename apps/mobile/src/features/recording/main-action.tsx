@@ -20,3 +20,14 @@ export function MainAction({ onScanBin }: { onScanBin: () => void }): ReactNode 
     needsTap && <Button main label={t`Save`} disabledBecause={reason} onPress={recording.save} />
   );
 }
+
+/** What the line is waiting for, where hands-free has no Save to say it. */
+export function NextStep(): ReactNode {
+  const { t } = useLingui();
+  const { recording } = useWorkspace();
+  const hasWorker = useSnapshot(recording.picker)?.kind === 'worker';
+  const reason = useWords(SAVE_BLOCKERS, useSnapshot(recording.blocker));
+  const needsTap = useSnapshot(recording.needsTap);
+  if (!hasWorker) return t`Show the next tag`;
+  return reason ?? (needsTap ? t`Check the bag, and tap Save` : t`Take the last bag off`);
+}

@@ -32,7 +32,12 @@ function DoubtNotice({ doubt }: { doubt: Doubt }): ReactNode {
     );
   }
   if (doubt.kind === 'not_emptied') {
-    return <Notice tone="waiting" text={t`The scale has not been emptied since the last bag.`} />;
+    return (
+      <Notice
+        tone="waiting"
+        text={t`The scale has not been emptied since the last bag. If it is dirty, zero it.`}
+      />
+    );
   }
   const { secondsAgo } = doubt;
   const text = t`${plural(secondsAgo, { 0: 'A bag was saved for this picker just now.', one: 'A bag was saved for this picker # second ago.', other: 'A bag was saved for this picker # seconds ago.' })}`;

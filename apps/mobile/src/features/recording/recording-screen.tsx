@@ -24,7 +24,7 @@ import { Viewfinder } from '../camera/viewfinder.tsx';
 import { SimulatorPanel } from '../scale/simulator-panel.tsx';
 import { BinStrip } from './bin-strip.tsx';
 import { ManualWeightSheet, NumberSheet } from './entry-sheets.tsx';
-import { MainAction } from './main-action.tsx';
+import { MainAction, NextStep } from './main-action.tsx';
 import { PickerCard } from './picker-card.tsx';
 import { Questions, UndoRefused } from './questions.tsx';
 import { RecordingNotices } from './recording-notices.tsx';
@@ -105,7 +105,7 @@ function Form(): ReactNode {
   // Android has one camera for all views, so the bin's sheet must have it to itself.
   const camera = isShown && entry !== 'bin' && (isHandsFree || entry === 'camera') && (
     <Viewfinder
-      prompt={isHandsFree ? t`Show the next tag` : t`Show the tag`}
+      prompt={isHandsFree ? <NextStep /> : t`Show the tag`}
       instead={t`Use Enter number.`}
       onCode={takeTag}
       torch={torch}

@@ -88,7 +88,9 @@ function UndoChip({ saved, endsAtMs, onUndo }: UndoProps): ReactNode {
         <Undo2Icon size={16} color={tones.good.colour} />
         <Text variant="tiny" colour={tones.good.colour}>{t`Undo ${seconds}`}</Text>
       </Row>
-      <Text variant="tiny">{name}</Text>
+      <Text variant="tiny" numberOfLines={2}>
+        {name}
+      </Text>
     </Tap>
   );
 }

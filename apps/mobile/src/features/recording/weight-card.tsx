@@ -24,7 +24,7 @@ const SLIM_SIZE = 30;
 const ROOM_AROUND_NUMBER = 74;
 
 const styles = StyleSheet.create({
-  card: { minHeight: 54, paddingVertical: 2, paddingHorizontal: space.m, justifyContent: 'center' },
+  card: { minHeight: 58, paddingVertical: 2, paddingHorizontal: space.m, justifyContent: 'center' },
   // The padding gives way to the border, so that nothing moves when Save lights up.
   ready: {
     borderWidth: 3,

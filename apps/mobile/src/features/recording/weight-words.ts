@@ -24,7 +24,7 @@ export const WEIGHT_STATES: Record<Weighing['state'], WeightState> = {
   empty: { label: msg`Scale empty`, tone: 'plain', icon: WeightIcon },
   waiting: { label: msg`Ready to weigh`, tone: 'plain', icon: WeightIcon },
   no_reading: { label: msg`No reading`, tone: 'waiting', icon: ClockIcon },
-  no_scale: { label: msg`No scale paired`, tone: 'plain', icon: BluetoothIcon },
+  no_scale: { label: msg`No scale`, tone: 'plain', icon: BluetoothIcon },
   disconnected: { label: msg`Scale disconnected`, tone: 'bad', icon: BluetoothOffIcon },
   negative: fault(msg`Below zero`),
   underload: fault(msg`Below zero`),

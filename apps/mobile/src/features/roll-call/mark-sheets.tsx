@@ -27,6 +27,23 @@ function SetByOffice(): ReactNode {
   );
 }
 
+interface ContradictionProps {
+  workerId: string | null;
+  isStart: boolean;
+  time: string;
+}
+
+/** A time that the bags contradict would dock hours that were worked. */
+function Contradiction({ workerId, isStart, time }: ContradictionProps): ReactNode {
+  const { t } = useLingui();
+  const { first = time, last = time } = useWorkspace().rollCall.bagTimesOf(workerId) ?? {};
+  const weighedAt = isStart ? first : last;
+  const isOutside = isStart ? first < time : last > time;
+  return (
+    <Notice slim tone="waiting" text={isOutside ? t`A bag was weighed at ${weighedAt}.` : null} />
+  );
+}
+
 function TimeSheet({
   attendee,
   edge,
@@ -57,6 +74,7 @@ function TimeSheet({
         />
       }
     >
+      <Contradiction workerId={worker.id} isStart={isLate} time={time} />
       <TimeChooser chosen={chosen} />
       {failure}
     </Sheet>
@@ -129,6 +147,7 @@ export function RainSheet({
         <SetByOffice />
       ) : (
         <>
+          <Contradiction workerId={null} isStart={false} time={time} />
           <Text muted>{t`Everybody's hours end at this time.`}</Text>
           <TimeChooser chosen={chosen} />
         </>

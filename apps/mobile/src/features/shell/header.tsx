@@ -21,7 +21,7 @@ import { colours, DENSE_FONT_SCALE, space } from '@/ui/theme.ts';
 const styles = StyleSheet.create({
   header: { backgroundColor: colours.card, borderBottomWidth: 1, borderColor: colours.line },
   joined: { borderBottomWidth: 0 },
-  row: { minHeight: 54, paddingRight: space.m },
+  row: { minHeight: 54, paddingRight: space.m, paddingVertical: 3 },
 });
 
 /** The count of waiting bags, which opens the upload queue. */

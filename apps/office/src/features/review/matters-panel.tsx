@@ -17,7 +17,7 @@ import { ReassignDialog } from '../instructions/bag-table.tsx';
 
 const { decideMatters } = officeRoutes;
 
-const HELD: Record<HeldReason, MessageDescriptor> = {
+const HELD: Record<HeldReason | 'voided_conflict', MessageDescriptor> = {
   checkout_closed: msg`It came after the check-out was closed.`,
   not_permitted: msg`The supervisor was not allowed to record it.`,
   instruction_recovered: msg`A restore had lost its instruction.`,
@@ -27,6 +27,7 @@ const HELD: Record<HeldReason, MessageDescriptor> = {
   weight_out_of_range: msg`The weight is not from 0.1 to 50 kg.`,
   already_replaced: msg`It corrects a bag that had already been corrected.`,
   conflict: msg`Another bag has its id.`,
+  voided_conflict: msg`Another bag has its id, and its phone has asked to void it.`,
 };
 const REASONS: Partial<Record<string, MessageDescriptor>> = HELD;
 

@@ -171,6 +171,7 @@ test.each([
   ['file_too_large', () => alteredWorkbook((xml) => xml + ' '.repeat(50_000_000))],
   ['old_excel', () => Buffer.from('d0cf11e0a1b11ae1', 'hex')],
   ['unreadable_file', async () => (await workbook(CELLS)).subarray(0, 900)],
+  ['unreadable_file', () => Buffer.from('89504e470d0a1a0a0000000d49484452', 'hex')],
   ['stray_quote', () => text(['Number,Name', '1,"Dawid', '2,Anele'])],
   ['empty_file', () => text([CLEAN[0], ',,,'])],
   ['empty_file', () => Buffer.alloc(0)],
@@ -241,3 +242,16 @@ test('a workbook is read as it is shown: merged teams, padded numbers, and no su
     faults: [],
   });
 });
+
+test.each(['latin1', 'utf8'])(
+  'in %s, accents are right in a tiny list and at the end of a long one',
+  async (encoding) => {
+    const plain = Array.from({ length: 12_000 }, (_, row) => `${row + 3};Jan van der Merwe`);
+    for (const before of [[], plain]) {
+      const { rows } = await read(
+        text(['Nr;Naam', ...before, '1;Adèle Zulu', '2;Renê Nkosi'], encoding),
+      );
+      expect(rows.slice(-2).map(([, name]) => name)).toEqual(['Adèle Zulu', 'Renê Nkosi']);
+    }
+  },
+);

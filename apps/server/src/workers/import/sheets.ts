@@ -1,5 +1,6 @@
 import { MAX_IMPORT_BYTES, MAX_IMPORT_COLUMNS } from '@harvest/domain/office';
-import { detect } from 'chardet';
+import iconv from 'iconv-lite';
+import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 
 import { Problem } from '../../problem.ts';
@@ -8,6 +9,11 @@ import { workbookSheets } from './workbook.ts';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const SAMPLE_ROWS = 50;
+/** What offices here write. Left to choose from all, a detector reads some lists' Adèle as Adčle. */
+const DETECTION = {
+  includeEncodings: ['utf-8', 'utf-16le', 'utf-16be', 'windows-1252'],
+  maxBytes: MAX_IMPORT_BYTES,
+};
 
 /** The cells as text. Row n of the spreadsheet is at n - 1. */
 export type Sheet = string[][];
@@ -24,13 +30,13 @@ function cellText(value: unknown): string {
 }
 
 function textSheet(bytes: Buffer, fitness: (sample: Sheet) => number): string[][] {
+  const { encoding } = chardet.detect(bytes, DETECTION);
+  if (encoding === null) throw new Problem('unreadable_file', 'The file is neither CSV nor XLSX.');
   // Excel does not show a `sep=` line, and so does not count it as a row.
-  const text = new TextDecoder(detect(bytes) ?? undefined)
-    .decode(bytes)
+  const text = iconv
+    .decode(bytes, encoding)
     .replace(/^"?sep=."?\r?\n/i, '')
     .replace(/\r\n?/g, '\n');
-  if (text.includes('\0'))
-    throw new Problem('unreadable_file', 'The file is neither CSV nor XLSX.');
   const parse = (delimiter: string, preview: number): Papa.ParseResult<string[]> =>
     Papa.parse(text, { delimiter, preview });
   // A title above the headings would mislead a guess that goes by the first line.
