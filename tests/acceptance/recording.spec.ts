@@ -196,3 +196,18 @@ test("a reader that types like a keyboard gives a bin's number too", async ({ ph
   await phone.tap('Open this bin');
   await expect(phone.text('Bin {number}', { number: 'K1234' })).toBeVisible();
 });
+
+test('a double tap on Save does not answer the question that its first half raised', async ({
+  phone,
+  farm,
+}) => {
+  const [picker] = farm.pickers;
+  await phone.start();
+  await phone.saveBag(picker, 12.4);
+  await phone.weigh(13);
+  await phone.enterNumber(picker.workerNumber);
+  const { x, y, width, height } = await phone.button('Save').boundingBox();
+  await phone.page.mouse.dblclick(x + width / 2, y + height / 2, { delay: 30 });
+  await phone.tap('Yes, save it');
+  await expect(phone.savedCard).toContainText('25.40');
+});

@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { XIcon } from './icons.ts';
@@ -8,6 +8,9 @@ import { Column, Row } from './stack.tsx';
 import { IconTap } from './tap.tsx';
 import { Text } from './text.tsx';
 import { colours, COLUMN_WIDTH, radius, space } from './theme.ts';
+
+/** A little over Android's time-out for a double tap. */
+const DOUBLE_TAP_MS = 350;
 
 const styles = StyleSheet.create({
   scrim: {
@@ -37,6 +40,21 @@ interface Props {
   actions?: ReactNode;
 }
 
+/** They come up under the thumb, so the second half of a double tap must not answer for it. */
+function SheetActions({ children }: { children: ReactNode }): ReactNode {
+  const [isNew, setIsNew] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsNew(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return (
+    <Column style={styles.actions}>
+      {children}
+      {isNew && <View collapsable={false} style={StyleSheet.absoluteFill} />}
+    </Column>
+  );
+}
+
 /** A question or a small form over the screen. It comes at once, because people are waiting. */
 export function Sheet({ title, onClose, children, actions }: Props): ReactNode {
   const { t } = useLingui();
@@ -60,7 +78,7 @@ export function Sheet({ title, onClose, children, actions }: Props): ReactNode {
           <ScrollView keyboardShouldPersistTaps="always" contentContainerStyle={styles.body}>
             {children}
           </ScrollView>
-          <Column style={styles.actions}>{actions}</Column>
+          <SheetActions>{actions}</SheetActions>
         </Column>
       </KeyboardAvoidingView>
     </Modal>

@@ -16,6 +16,7 @@ export const radius = { control: 12, card: 14, sheet: 20, round: 999 } as const;
 /** Nothing that can be tapped is smaller than a gloved thumb. */
 export const TOUCH_SIZE = 48;
 export const MAIN_ACTION_HEIGHT = 72;
+export const TAB_HEIGHT = 56;
 /** On a tablet or a desk the app stays one column. */
 export const COLUMN_WIDTH = 520;
 

@@ -10,7 +10,7 @@ import { ListIcon, PackageIcon, UsersRoundIcon, WeightIcon } from '@/ui/icons.ts
 import { Row } from '@/ui/stack.tsx';
 import { Tap } from '@/ui/tap.tsx';
 import { Text } from '@/ui/text.tsx';
-import { colours, tones } from '@/ui/theme.ts';
+import { colours, TAB_HEIGHT, tones } from '@/ui/theme.ts';
 
 const BINS = { href: '/bins', label: msg`Bins`, icon: PackageIcon } as const;
 const PACE = { href: '/pace', label: msg`Pace`, icon: ChartNoAxesColumnIcon } as const;
@@ -36,7 +36,7 @@ const styles = StyleSheet.create({
   tab: {
     flexGrow: 1,
     flexShrink: 1,
-    minHeight: 56,
+    minHeight: TAB_HEIGHT,
     alignItems: 'center',
     gap: 2,
     borderTopWidth: 3,

@@ -12,6 +12,7 @@ import { Notice } from '@/ui/notice.tsx';
 import { Actions, Body } from '@/ui/page.tsx';
 import { Sheet } from '@/ui/sheet.tsx';
 import { Text } from '@/ui/text.tsx';
+import { MAIN_ACTION_HEIGHT, TAB_HEIGHT } from '@/ui/theme.ts';
 
 import { Fetching, useIsUnfetched } from '../day/first-fetch.tsx';
 import { LastSynced } from '../day/last-synced.tsx';
@@ -21,6 +22,8 @@ import { ProgressNotice } from './progress-notice.tsx';
 
 const UPLOAD_FIRST = msg`Every bag must be uploaded first`;
 const REFUSALS = { ...FAILURES, bags_waiting: msg`See to the upload queue first` };
+/** A sheet covers the tabs, so its lowest button must be this tall to lie where Save does. */
+const OVER_SAVE = { minHeight: MAIN_ACTION_HEIGHT + TAB_HEIGHT };
 
 function reasonToWait(progress: HandInStage): MessageDescriptor | null {
   if (progress.stage === 'failed_bags') return REFUSALS.bags_waiting;
@@ -71,7 +74,12 @@ function EarlySheet({
       actions={
         <>
           <Button label={t`Yes, close the day`} onPress={onConfirm} />
-          <Button main label={t`Keep recording`} onPress={() => router.replace('/record')} />
+          <Button
+            main
+            style={OVER_SAVE}
+            label={t`Keep recording`}
+            onPress={() => router.replace('/record')}
+          />
         </>
       }
     >
