@@ -1,8 +1,8 @@
 import { createTally, isCounted, tallyBag, type KeptBag, type Load } from '@harvest/domain';
 
 import type { BagRow, Tables } from '../database/tables.ts';
-import { chunks, insertRows } from '../database/writing.ts';
-import { revisionFor, ROWS_PER_REVISION, type Locked } from '../instructions/writing.ts';
+import { insertRows } from '../database/writing.ts';
+import { withRevisions, type Locked } from '../instructions/writing.ts';
 import { noteTeams } from './team-totals.ts';
 
 /** A bag to store. `before` is how it is stored now, if it is. */
@@ -59,23 +59,23 @@ async function keepTotals(locked: Locked, writes: BagWrite[]): Promise<void> {
 
 /** The one way in which bags are written, which keeps the feed and the totals true. */
 export async function writeBags(locked: Locked, writes: BagWrite[]): Promise<void> {
-  for (const some of chunks(writes, ROWS_PER_REVISION)) {
-    const revision = await revisionFor(locked, some.length);
-    const created = some.filter(({ before }) => before === undefined);
-    await insertRows(
-      locked,
-      'bags',
-      created.map(({ after }) => ({ ...after, revision })),
-    );
-    for (const { before, after } of some) {
-      if (before === undefined) continue;
-      await locked.db
-        .updateTable('bags')
-        .set({ ...after, revision })
-        .where('orgId', '=', before.orgId)
-        .where('id', '=', before.id)
-        .execute();
-    }
+  const rows = await withRevisions(
+    locked,
+    writes.map(({ after }) => after),
+  );
+  const storedIds = new Set(writes.map(({ before }) => before?.id));
+  await insertRows(
+    locked,
+    'bags',
+    rows.filter(({ id }) => !storedIds.has(id)),
+  );
+  for (const row of rows.filter(({ id }) => storedIds.has(id))) {
+    await locked.db
+      .updateTable('bags')
+      .set(row)
+      .where('orgId', '=', row.orgId)
+      .where('id', '=', row.id)
+      .execute();
   }
   await keepTotals(locked, writes);
 }

@@ -1,8 +1,8 @@
 import { gramsFromKg, normaliseCode, type SentBin } from '@harvest/domain';
 
 import type { BinRow } from '../database/tables.ts';
-import { chunks, insertRows } from '../database/writing.ts';
-import { revisionFor, ROWS_PER_REVISION, type Locked } from '../instructions/writing.ts';
+import { insertRows, isAmong } from '../database/writing.ts';
+import { withRevisions, type Locked } from '../instructions/writing.ts';
 
 const CLOSE_BIN = `on conflict ("orgId", "instructionId", id) do update
   set status = excluded.status, "closedAtMs" = excluded."closedAtMs", revision = excluded.revision`;
@@ -22,43 +22,34 @@ function rowOf({ instruction }: Locked, openedBy: string, bin: SentBin): Omit<Bi
   };
 }
 
+interface SentBins {
+  bins: SentBin[];
+  sentBy: string;
+  closesOnlyOwn?: boolean;
+}
+
 /** Stores the bins that are new, and closes those that are now full. Full is one-way. */
-export async function writeBins(
-  locked: Locked,
-  openedBy: string,
-  sent: SentBin[],
-  closes: 'any' | 'own' = 'any',
-): Promise<void> {
-  const { orgId, id: instructionId } = locked.instruction;
-  for (const some of chunks(sent, ROWS_PER_REVISION)) {
-    const rows = some.map((bin) => rowOf(locked, openedBy, bin));
-    const stored = await locked.db
-      .selectFrom('bins')
-      .where('orgId', '=', orgId)
-      .where('instructionId', '=', instructionId)
-      .where(
-        'id',
-        'in',
-        rows.map((row) => row.id),
-      )
-      .select(['id', 'status', 'openedBy'])
-      .execute();
-    const statuses = new Map(stored.map((bin) => [bin.id, bin.status]));
-    const barred = stored.filter((bin) => closes === 'own' && bin.openedBy !== openedBy);
-    const news = new Map<string, (typeof rows)[number]>();
-    for (const row of rows) {
-      if (statuses.get(row.id) === 'full' || statuses.get(row.id) === row.status) continue;
-      if (barred.some(({ id }) => id === row.id)) continue;
-      statuses.set(row.id, row.status);
-      news.set(row.id, row);
-    }
-    if (news.size === 0) continue;
-    const revision = await revisionFor(locked, news.size);
-    await insertRows(
-      locked,
-      'bins',
-      Array.from(news.values(), (row) => ({ ...row, revision })),
-      CLOSE_BIN,
-    );
+export async function writeBins(locked: Locked, sent: SentBins[]): Promise<void> {
+  const wishes = sent.flatMap(({ bins, sentBy, closesOnlyOwn }) =>
+    bins.map((bin) => ({ row: rowOf(locked, sentBy, bin), closesOnlyOwn })),
+  );
+  if (wishes.length === 0) return;
+  const ids = wishes.map(({ row }) => row.id);
+  const stored = await locked.db
+    .selectFrom('bins')
+    .where('instructionId', '=', locked.instruction.id)
+    .where(isAmong(locked, locked.instruction.orgId, 'id', ids))
+    .select(['id', 'status', 'openedBy'])
+    .execute();
+  const known = new Map(stored.map((bin) => [bin.id, bin]));
+  const news = new Map<string, Omit<BinRow, 'revision'>>();
+  for (const { row, closesOnlyOwn } of wishes) {
+    const { id, status, closedAtMs } = row;
+    const before = known.get(id) ?? { ...row, status: null };
+    if (before.status === 'full' || before.status === status) continue;
+    if (closesOnlyOwn && before.openedBy !== row.openedBy) continue;
+    known.set(id, { ...before, status });
+    news.set(id, { ...(news.get(id) ?? row), status, closedAtMs });
   }
+  await insertRows(locked, 'bins', await withRevisions(locked, [...news.values()]), CLOSE_BIN);
 }

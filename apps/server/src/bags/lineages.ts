@@ -8,16 +8,16 @@ export async function readLineages(
   orgId: string,
   ids: string[],
 ): Promise<Map<string, BagRow>> {
-  const bags = context.db.selectFrom('bags').where('orgId', '=', orgId).selectAll();
+  const bags = context.db.selectFrom('bags').selectAll();
   const found = new Map<string, BagRow>();
   const asked = new Set<string>();
   let wanted = ids;
   while (wanted.length > 0) {
     const replacing = bags
       .where('replaces', 'is not', null)
-      .where(isAmong(context, 'replaces', wanted));
+      .where(isAmong(context, orgId, 'replaces', wanted));
     const rows = await bags
-      .where(isAmong(context, 'id', wanted))
+      .where(isAmong(context, orgId, 'id', wanted))
       .unionAll(replacing)
       .execute();
     for (const id of wanted) asked.add(id);

@@ -1,123 +1,90 @@
-import { hash } from 'node:crypto';
+import { markFromWire, markStatusOf, may, routes } from '@harvest/domain';
+import type { MarkResult, RouteInput, RouteReply } from '@harvest/domain';
 
-import { admitBags, markFromWire, markStatusOf, may, relatedBagIds, routes } from '@harvest/domain';
-import type { Admission, Circumstances, SentBag } from '@harvest/domain';
-
-import { noteDevice } from '../accounts/sessions.ts';
-import { findCheckout, lockCheckout } from '../checkouts/checkouts.ts';
+import { noteDevice, type Caller } from '../accounts/sessions.ts';
+import { findCheckout } from '../checkouts/checkouts.ts';
 import type { Context } from '../context.ts';
-import type { BagRow, CheckoutRow, ConflictRow } from '../database/tables.ts';
-import { insertRows, isAmong } from '../database/writing.ts';
+import { groupCommits } from '../database/group-commit.ts';
+import type { CheckoutRow } from '../database/tables.ts';
+import { isAmong } from '../database/writing.ts';
 import { notPermitted, type PhoneApi } from '../http/phone-api.ts';
-import type { Locked } from '../instructions/writing.ts';
+import { lockInstruction, type Locked } from '../instructions/writing.ts';
 import { orNotFound, Problem } from '../problem.ts';
 import { writeMarks } from '../roll-call/marks.ts';
-import { keptBagOf, newBagRow, writeBags, type BagWrite } from './bag-rows.ts';
 import { writeBins } from './bins.ts';
-import { readLineages } from './lineages.ts';
+import { takeBags } from './intake.ts';
 
-/** Who sends a batch, as far as the rules care. */
-export type Sender = Pick<Circumstances, 'permissions' | 'heldFor'>;
+type Reply = RouteReply<typeof routes.uploadBags>;
+type Upload = RouteInput<typeof routes.uploadBags>['body'] & {
+  caller: Caller;
+  checkout: CheckoutRow;
+};
 
-async function readWorkers(locked: Locked, sent: SentBag[]): Promise<Circumstances['workers']> {
+/** A check-out can be closed while its upload waits for the lock. */
+async function withCheckoutsNow(locked: Locked, uploads: Upload[]): Promise<Upload[]> {
+  const ids = uploads.map(({ checkout }) => checkout.id);
   const rows = await locked.db
-    .selectFrom('workers')
-    .leftJoin('workers as owner', (join) =>
-      join.onRef('owner.orgId', '=', 'workers.orgId').onRef('owner.id', '=', 'workers.mergedInto'),
-    )
-    .where('workers.orgId', '=', locked.instruction.orgId)
-    .where(isAmong(locked, 'workers.id', [...new Set(sent.map((bag) => bag.workerId))]))
-    .select(['workers.id', 'workers.active', 'owner.active as ownerActive'])
+    .selectFrom('checkouts')
+    .where(isAmong(locked, locked.instruction.orgId, 'id', ids))
+    .selectAll()
     .execute();
-  // A merged spare tag is as active as its worker.
-  return new Map(rows.map((row) => [row.id, { active: (row.ownerActive ?? row.active) === 1 }]));
+  return uploads.map((upload) => ({
+    ...upload,
+    checkout: orNotFound(rows.find(({ id }) => id === upload.checkout.id)),
+  }));
 }
 
-function conflictRow(
+async function takeMarks(
   locked: Locked,
-  { orgId, id: checkoutId, instructionId }: CheckoutRow,
-  bag: Admission['conflicts'][number],
-): ConflictRow {
-  const content = [
-    checkoutId,
-    bag.id,
-    bag.workerId,
-    bag.binId,
-    bag.weightGrams,
-    bag.source,
-    bag.recordedAtMs,
-  ];
-  const id = hash('sha256', JSON.stringify(content));
-  return {
-    orgId,
-    id,
-    instructionId,
-    checkoutId,
-    bagId: bag.id,
-    json: JSON.stringify(bag),
-    receivedAtMs: locked.nowMs(),
-    decided: 0,
-  };
+  { caller, checkout, marks }: Upload,
+): Promise<MarkResult[] | undefined> {
+  if (marks === undefined) return undefined;
+  const status = markStatusOf(caller, checkout.handedInAtMs === null);
+  const sent = marks.map((mark) => markFromWire(mark, checkout.id));
+  return writeMarks(locked, { markedBy: caller.id, status }, sent);
 }
 
-function changeOf(related: Map<string, BagRow>, { after }: Admission['changed'][number]): BagWrite {
-  const before = orNotFound(related.get(after.id));
-  const voidWish = before.voidWish ?? (after.voidRequested ? 'open' : null);
-  return { before, after: { ...before, deleted: Number(after.deleted), voidWish } };
-}
-
-/** Decides up to a batch of bags by the domain's rules, and stores all that comes of it. */
-export async function takeBags(
-  locked: Locked,
-  checkout: CheckoutRow,
-  sender: Sender,
-  sent: SentBag[],
-): Promise<Admission> {
-  const related = await readLineages(locked, checkout.orgId, relatedBagIds(sent));
-  const circumstances: Circumstances = {
-    ...sender,
-    instructionId: checkout.instructionId,
-    checkoutId: checkout.id,
-    checkoutOpen: checkout.handedInAtMs === null,
-    workers: sent.length === 0 ? new Map() : await readWorkers(locked, sent),
-    related: Array.from(related.values(), keptBagOf),
-  };
-  const admission = admitBags(circumstances, sent);
-  await writeBags(locked, [
-    ...admission.created.map((bag) => ({ after: newBagRow(locked, checkout.supervisorId, bag) })),
-    ...admission.changed.map((change) => changeOf(related, change)),
-  ]);
-  for (const bag of admission.conflicts) {
-    const ifKnown = bag.voidRequested ? 'update set json = excluded.json' : 'nothing';
-    const row = conflictRow(locked, checkout, bag);
-    await insertRows(locked, 'conflicts', [row], `on conflict ("orgId", id) do ${ifKnown}`);
-  }
-  return admission;
+async function takeUploads(locked: Locked, waiting: Upload[]): Promise<Reply[]> {
+  const uploads = await withCheckoutsNow(locked, waiting);
+  const heldFor = locked.instruction.recovered === 1 ? 'instruction_recovered' : null;
+  await writeBins(
+    locked,
+    uploads.map(({ caller, bins = [] }) => ({
+      bins,
+      sentBy: caller.id,
+      closesOnlyOwn: !may(caller, 'harvest.record'),
+    })),
+  );
+  const admissions = await takeBags(
+    locked,
+    uploads.map(({ caller: { permissions }, checkout, bags }) => ({
+      checkout,
+      bags,
+      sender: { permissions, heldFor },
+    })),
+  );
+  const marks: Reply['marks'][] = [];
+  for (const upload of uploads) marks.push(await takeMarks(locked, upload));
+  return admissions.map(({ results }, place) => ({ results, marks: marks[place] }));
 }
 
 /** The upload. Its reply is sent only once all that it reports has been committed. */
 export function serveUpload(api: PhoneApi, context: Context): void {
+  const commit = groupCommits<Upload, Reply>((uploads) => {
+    const { orgId, instructionId: id } = uploads[0].checkout;
+    return lockInstruction(context, { orgId, id }, (locked) => takeUploads(locked, uploads));
+  });
   api.serve(routes.uploadBags, async ({ body }, caller) => {
-    const found = await findCheckout(context, caller.orgId, body.checkoutId);
-    const isOwn = found?.supervisorId === caller.id;
-    const mayDeliver = isOwn && !(caller.disabled && found.handedInAtMs !== null);
+    const checkout = await findCheckout(context, caller.orgId, body.checkoutId);
+    const isOwn = checkout?.supervisorId === caller.id;
+    const mayDeliver = isOwn && !(caller.disabled && checkout.handedInAtMs !== null);
     if (!may(caller, 'harvest.record') && !mayDeliver) throw notPermitted(caller);
-    if (found === undefined || !isOwn) throw new Problem(found ? 'forbidden' : 'not_found');
-    await noteDevice(context, caller, found.deviceId);
-    return lockCheckout(context, found, async (locked, checkout) => {
-      const heldFor = locked.instruction.recovered === 1 ? 'instruction_recovered' : null;
-      await writeBins(
-        locked,
-        caller.id,
-        body.bins ?? [],
-        may(caller, 'harvest.record') ? 'any' : 'own',
-      );
-      const sender = { permissions: caller.permissions, heldFor } as const;
-      const { results } = await takeBags(locked, checkout, sender, body.bags);
-      if (body.marks === undefined) return { results };
-      const status = markStatusOf(caller, checkout.handedInAtMs === null);
-      const marks = body.marks.map((mark) => markFromWire(mark, checkout.id));
-      return { results, marks: await writeMarks(locked, { markedBy: caller.id, status }, marks) };
+    if (checkout === undefined || !isOwn) throw new Problem(checkout ? 'forbidden' : 'not_found');
+    await noteDevice(context, caller, checkout.deviceId);
+    return commit(JSON.stringify([checkout.orgId, checkout.instructionId]), {
+      ...body,
+      caller,
+      checkout,
     });
   });
 }

@@ -32,15 +32,21 @@ export async function transact<Value>(
   }
 }
 
-/** The condition that a column has one of these texts, as one statement however many they are. */
+/**
+ * The condition that a row is the organisation's and has one of these texts, however many they are.
+ * Subqueries hide the values from PostgreSQL's planner: for a long list, or a farm that is newer than
+ * its statistics, it would otherwise read all of the farm's rows.
+ */
 export function isAmong(
   { dialect }: Context,
+  orgId: string,
   column: string,
   texts: string[],
 ): RawBuilder<boolean> {
+  const [name, list] = [sql.ref(column), JSON.stringify(texts)];
   return dialect === 'postgres'
-    ? sql`${sql.ref(column)} = any(${texts})`
-    : sql`${sql.ref(column)} in (select value from json_each(${JSON.stringify(texts)}))`;
+    ? sql`"orgId" = (select ${orgId}::text) and ${name} = any(array(select json_array_elements_text(${list})))`
+    : sql`"orgId" = ${orgId} and ${name} in (select value from json_each(${list}))`;
 }
 
 /**

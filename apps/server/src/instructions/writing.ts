@@ -46,22 +46,29 @@ export function lockInstruction<Value>(
   });
 }
 
-async function markRevision(
+/** Notes the instruction's latest revisions, each with a token by which a cursor tells it from a restored one. */
+async function markRevisions(
   context: Context,
   { orgId, id, revision }: InstructionRow,
+  count = 1,
 ): Promise<void> {
-  await insertRows(context, 'revisions', [
-    { orgId, instructionId: id, revision, token: newToken(context) },
-  ]);
+  const rows = Array.from({ length: count }, (_, back) => ({
+    orgId,
+    instructionId: id,
+    revision: revision - back,
+    token: newToken(context),
+  }));
+  await insertRows(context, 'revisions', rows);
 }
 
-/** Starts the next revision, with any change to the instruction's own fields, and gives its number. */
+/** Starts the next revision, or several, with any change to the instruction's own fields. */
 export async function raiseRevision(
   locked: Locked,
-  fields: Partial<InstructionRow> = {},
-): Promise<number> {
+  fields: Partial<InstructionRow>,
+  steps = 1,
+): Promise<void> {
   const { orgId, id } = locked.instruction;
-  const changes = { ...fields, revision: locked.instruction.revision + 1 };
+  const changes = { ...fields, revision: locked.instruction.revision + steps };
   locked.instruction = { ...locked.instruction, ...changes };
   await locked.db
     .updateTable('instructions')
@@ -69,18 +76,24 @@ export async function raiseRevision(
     .where('orgId', '=', orgId)
     .where('id', '=', id)
     .execute();
-  await markRevision(locked, locked.instruction);
-  return changes.revision;
+  await markRevisions(locked, locked.instruction, steps);
 }
 
-/** The revision for so many rows that are about to be written: this transaction's own, while it has room. */
-export async function revisionFor(locked: Locked, rows: number): Promise<number> {
-  if (locked.roomInRevision < rows) {
-    await raiseRevision(locked);
-    locked.roomInRevision = ROWS_PER_REVISION;
-  }
-  locked.roomInRevision -= rows;
-  return locked.instruction.revision;
+/** Gives rows that are about to be written their revisions: this transaction's own, and more as it fills. */
+export async function withRevisions<Row>(
+  locked: Locked,
+  rows: Row[],
+): Promise<(Row & { revision: number })[]> {
+  const { roomInRevision: room, instruction } = locked;
+  const stepsTo = (count: number): number =>
+    Math.max(0, Math.ceil((count - room) / ROWS_PER_REVISION));
+  const steps = stepsTo(rows.length);
+  if (steps > 0) await raiseRevision(locked, {}, steps);
+  locked.roomInRevision += steps * ROWS_PER_REVISION - rows.length;
+  return rows.map((row, place) => ({
+    ...row,
+    revision: instruction.revision + stepsTo(place + 1),
+  }));
 }
 
 /** Starts the next revision for a change that phones must fetch the instruction's details to see. */
@@ -146,7 +159,7 @@ export function createInstruction(
       detailsVersion: newToken(within),
     };
     await insertRows(within, 'instructions', [row]);
-    await markRevision(within, row);
+    await markRevisions(within, row);
     await addTeams(within, row, teamIds);
   });
 }

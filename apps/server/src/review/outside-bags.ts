@@ -13,7 +13,7 @@ import { officeRoutes, type OfficeRoutes } from '@harvest/domain/office';
 import type { Caller } from '../accounts/sessions.ts';
 import { writeBags } from '../bags/bag-rows.ts';
 import { writeBins } from '../bags/bins.ts';
-import { takeBags, type Sender } from '../bags/upload.ts';
+import { takeBags, type Sender } from '../bags/intake.ts';
 import { lockCheckout } from '../checkouts/checkouts.ts';
 import { honourReceipt, readReceipt } from '../checkouts/receipts.ts';
 import { momentOf, newId, type Context } from '../context.ts';
@@ -46,9 +46,11 @@ async function takeFromFile(
     throw new Problem('unreadable_file', 'The file is from another farm or server.');
   return lockCheckout(within, await honourReceipt(within, receipt), async (locked, checkout) => {
     const bags: KeptBag[] = [];
-    await writeBins(locked, checkout.supervisorId, part.bins);
-    for (const batch of chunks(part.bags, MAX_BATCH_BAGS))
-      bags.push(...(await takeBags(locked, checkout, FILE_SENDER, batch)).created);
+    await writeBins(locked, [{ bins: part.bins, sentBy: checkout.supervisorId }]);
+    for (const batch of chunks(part.bags, MAX_BATCH_BAGS)) {
+      const taken = await takeBags(locked, [{ checkout, sender: FILE_SENDER, bags: batch }]);
+      bags.push(...taken.flatMap(({ created }) => created));
+    }
     const marks = part.marks.map((mark) => markFromWire(mark, checkout.id));
     await writeMarks(locked, { markedBy: checkout.supervisorId, status: 'held' }, marks);
     if (bags.length > 0) await auditBags(locked, caller, { action: 'bag_file', reason, bags });
@@ -69,9 +71,8 @@ async function binIdFor(
   if (known !== undefined) return known.id;
   const [id, at] = [newId(locked), momentOf(atMs)];
   const capacityKg = kgFromGrams(locked.instruction.binCapacityGrams);
-  await writeBins(locked, caller.id, [
-    { id, binNumber, capacityKg, status: 'full', openedAt: at, closedAt: at },
-  ]);
+  const bin = { id, binNumber, capacityKg, status: 'full', openedAt: at, closedAt: at } as const;
+  await writeBins(locked, [{ bins: [bin], sentBy: caller.id }]);
   return id;
 }
 

@@ -4,12 +4,7 @@ import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Context } from '../context.ts';
 import type { MarkRow, Tables } from '../database/tables.ts';
 import { chunks, insertRows } from '../database/writing.ts';
-import {
-  revisionFor,
-  ROWS_PER_REVISION,
-  type InstructionKey,
-  type Locked,
-} from '../instructions/writing.ts';
+import { withRevisions, type InstructionKey, type Locked } from '../instructions/writing.ts';
 
 export type Marks = SelectQueryBuilder<Tables, 'marks', object>;
 export type SignedMark = KeptMark & Pick<MarkRow, 'markedBy'>;
@@ -49,7 +44,7 @@ export async function writeMarks(
 ): Promise<MarkResult[]> {
   const { orgId, id: instructionId } = locked.instruction;
   const results: MarkResult[] = [];
-  for (const some of chunks(marks, ROWS_PER_REVISION)) {
+  for (const some of chunks(marks)) {
     const ids = some.map(({ id }) => id);
     const stored = await marksOf(locked, locked.instruction)
       .where('id', 'in', ids)
@@ -58,15 +53,14 @@ export async function writeMarks(
     const statuses = new Map(stored.map(({ id, status }) => [id, status]));
     results.push(...ids.map((id) => ({ id, status: statuses.get(id) ?? signature.status })));
     const fresh = some.filter(({ id }) => !statuses.has(id));
-    if (fresh.length === 0) continue;
-    const place = { orgId, instructionId, revision: await revisionFor(locked, fresh.length) };
     const rows = fresh.map((mark) => ({
       ...mark,
-      ...place,
+      orgId,
+      instructionId,
       ...signature,
       present: Number(mark.present),
     }));
-    await insertRows(locked, 'marks', rows, 'on conflict do nothing');
+    await insertRows(locked, 'marks', await withRevisions(locked, rows), 'on conflict do nothing');
   }
   return results;
 }

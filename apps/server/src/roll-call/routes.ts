@@ -16,7 +16,7 @@ import { getInstruction, instructionsOn } from '../instructions/reading.ts';
 import {
   changeDetails,
   lockInstruction,
-  revisionFor,
+  raiseRevision,
   ROWS_PER_REVISION,
   type Locked,
 } from '../instructions/writing.ts';
@@ -168,11 +168,12 @@ async function decideMarks(
   const people = await readPeople(locked, orgId);
   const names = new Set<string>();
   for (const ids of chunks([...new Set(markIds)], ROWS_PER_REVISION)) {
+    await raiseRevision(locked, {});
     const decided = await locked.db
       .updateTable('marks')
       .set({
         status: accept ? 'counted' : 'dismissed',
-        revision: await revisionFor(locked, ids.length),
+        revision: locked.instruction.revision,
       })
       .where((where) => where.and({ orgId, instructionId, status: 'held' as const }))
       .where('id', 'in', ids)
