@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { groupCommits } from './group-commit.ts';
 
@@ -7,6 +7,7 @@ function doubling() {
   const commit = groupCommits(async (jobs) => {
     groups.push(jobs);
     if (jobs.includes(13)) throw new Error('Unlucky');
+    if (jobs.includes(0)) await new Promise(() => undefined);
     return jobs.map((job) => job * 2);
   });
   return { groups, commit };
@@ -25,4 +26,15 @@ test('a job that fails takes no other down with it', async () => {
   const { commit } = doubling();
   const ends = await Promise.allSettled([12, 13, 14].map((job) => commit('apples', job)));
   expect(ends.map((end) => end.value ?? end.reason.message)).toEqual([24, 'Unlucky', 28]);
+});
+
+test('a commit that never ends holds up the next for 5 s', async () => {
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+  onTestFinished(() => vi.useRealTimers());
+  const { commit } = doubling();
+  void commit('apples', 0);
+  await new Promise(setImmediate);
+  const next = commit('apples', 4);
+  await vi.advanceTimersByTimeAsync(5000);
+  expect(await next).toBe(8);
 });

@@ -2,6 +2,8 @@ import { setImmediate } from 'node:timers/promises';
 
 /** Bounds how long others wait for whatever the transaction has locked. */
 const MAX_GROUP = 8;
+/** A connection that has gone dead must hold up no group but its own. */
+const PATIENCE_MS = 5000;
 
 /** Stores all of the jobs in one transaction or none, and gives their answers in order. */
 type Commit<Job, Answer> = (jobs: [Job, ...Job[]]) => Promise<Answer[]>;
@@ -39,7 +41,12 @@ export function groupCommits<Job, Answer>(
     while (queue.length > 0) {
       // SQLite never waits, so without this no request that has arrived could join.
       await setImmediate();
-      await settle(queue.splice(0, MAX_GROUP));
+      await new Promise((moveOn) => {
+        const timer = setTimeout(moveOn, PATIENCE_MS);
+        void settle(queue.splice(0, MAX_GROUP))
+          .then(() => clearTimeout(timer))
+          .then(moveOn);
+      });
     }
     queues.delete(key);
   }

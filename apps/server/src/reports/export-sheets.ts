@@ -4,7 +4,7 @@ import { farmMomentMs, kgFromGrams } from '@harvest/domain';
 import type { Outstanding, ReportGroup, ReportRow } from '@harvest/domain/office';
 
 import { momentOf, type Context } from '../context.ts';
-import { chunks } from '../database/writing.ts';
+import { chunks, isAmong } from '../database/writing.ts';
 import { instructionsIn, type Scope } from '../instructions/scope.ts';
 import type { BlockCost } from '../pay/block-costs.ts';
 import { createBagLister, LISTED_COLUMNS } from '../watching/bag-lists.ts';
@@ -57,16 +57,17 @@ export function bagTable(
       .execute()) {
       const describe = await lister.of(id);
       const offsetMs = Date.parse(`${date}T12:00:00Z`) - farmMomentMs(date, '12:00', timeZone);
-      const ofFarm = db.selectFrom('bags').where('orgId', '=', orgId);
-      const ids = await ofFarm
+      const ids = await db
+        .selectFrom('bags')
+        .where('orgId', '=', orgId)
         .where('instructionId', '=', id)
         .select('id')
         .orderBy('recordedAtMs')
         .execute();
-      const bags = ofFarm.select([...LISTED_COLUMNS, 'tareGrams', 'lat', 'lon']);
+      const bags = db.selectFrom('bags').select([...LISTED_COLUMNS, 'tareGrams', 'lat', 'lon']);
       for (const some of chunks(ids.map((bag) => bag.id))) {
         await setImmediate();
-        const rows = await bags.where('id', 'in', some).execute();
+        const rows = await bags.where(isAmong(context, orgId, 'id', some)).execute();
         yield rows
           .sort((a, b) => a.recordedAtMs - b.recordedAtMs)
           .map((row): Cell[] => {
