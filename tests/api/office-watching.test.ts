@@ -122,6 +122,18 @@ describe('watching', () => {
     expect(notes.data.flat()).toContain(`Not handed in: Petro Jacobs, Block 7, ${TODAY}`);
   });
 
+  test.each(['#N/A', '<b>&amp;', '12'])(
+    'a worker named %s keeps that name in a workbook',
+    async (name) => {
+      const { office, phone } = await inTheOffice();
+      const { id, workerNumber, teamId } = phone.pickers[0];
+      await office.put(`/workers/${id}`, { workerNumber, teamId, active: true, name });
+      await phone.upload([phone.bag()]);
+      const { reply } = await office.get(`/export?${PERIOD}&by=worker&format=xlsx&locale=en`);
+      expect((await readWorkbook(reply.rawPayload))[0].data[1]).toEqual(['0001', name, 1, 1, 12.4]);
+    },
+  );
+
   test('a bin is found by its number in any form, and has a ticket', async () => {
     const { office, phone, url } = await inTheOffice();
     await phone.upload([phone.bag()], [{ ...phone.bin, binNumber: '00k/17' }]);

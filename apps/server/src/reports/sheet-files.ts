@@ -1,7 +1,7 @@
 import { Readable } from 'node:stream';
 
+import { writeXlsx, type CellValue, type WriteSheet } from 'hucre';
 import Papa from 'papaparse';
-import writeWorkbook, { type Cell as WorkbookCell } from 'write-excel-file/node';
 
 import { Problem } from '../problem.ts';
 import type { Cell, Sheet } from './sheets.ts';
@@ -32,33 +32,50 @@ export function csvStream({ headings, pages }: Sheet, style: 'comma' | 'semicolo
   return Readable.from(pieces(), { objectMode: false });
 }
 
-function workbookCell(cell: Cell): WorkbookCell {
+function workbookValue(cell: Cell): CellValue {
+  if (cell === null || typeof cell !== 'object') return cell;
+  if ('rand' in cell) return cell.rand;
+  return new Date(cell.moment.replace(/ (.+)/, 'T$1Z'));
+}
+
+function formatOf(cell: Cell = null): string | undefined {
   // Typed as text, so that `0043` keeps its zeros and `=1+1` is not worked out, even after an edit.
-  if (typeof cell === 'string') return { type: String, value: cell, format: '@' };
-  if (cell === null || typeof cell === 'number') return cell;
-  if ('rand' in cell) return { type: Number, value: cell.rand, format: '0.00' };
-  const hasTime = cell.moment.includes(' ');
-  return {
-    type: Date,
-    value: new Date(hasTime ? `${cell.moment.replace(' ', 'T')}Z` : cell.moment),
-    format: hasTime ? 'yyyy-mm-dd hh:mm:ss' : 'yyyy-mm-dd',
-  };
+  if (typeof cell === 'string') return '@';
+  if (cell === null || typeof cell === 'number') return undefined;
+  if ('rand' in cell) return '0.00';
+  return cell.moment.includes(' ') ? 'yyyy-mm-dd hh:mm:ss' : 'yyyy-mm-dd';
+}
+
+function tableSheet({ name, headings }: Sheet, rows: Cell[][]): WriteSheet {
+  const cells: WriteSheet['cells'] = new Map(
+    headings.map((_, column) => [
+      `0,${column}`,
+      { style: { font: { name: 'Calibri', size: 11, bold: true } } },
+    ]),
+  );
+  for (const [place, row] of rows.entries()) {
+    for (const [column, text] of row.entries()) {
+      // As a plain value, hucre would write a name such as `#N/A` as Excel's error.
+      if (typeof text === 'string' && text.startsWith('#'))
+        cells.set(`${place + 1},${column}`, { richText: [{ text }] });
+    }
+  }
+  const columns = headings.map((_, column) => ({
+    width: 20,
+    numFmt: formatOf(rows.find((row) => row[column] !== null)?.[column]),
+  }));
+  const values = rows.map((row) => row.map(workbookValue));
+  return { name, columns, cells, rows: [headings, ...values], freezePane: { rows: 1 } };
 }
 
 /** The rows under a frozen heading row, and the notes on a second sheet. */
-export async function xlsxFile({ name, headings, pages, notes }: Sheet): Promise<Buffer> {
-  const data: WorkbookCell[][] = [headings.map((value) => ({ value, fontWeight: 'bold' }))];
-  for await (const rows of pages) {
-    if (data.length + rows.length > MAX_XLSX_ROWS + 1)
+export async function xlsxFile(sheet: Sheet): Promise<Uint8Array> {
+  const rows: Cell[][] = [];
+  for await (const page of sheet.pages) {
+    if (rows.push(...page) > MAX_XLSX_ROWS)
       throw new Problem('too_many_rows', `A workbook takes ${MAX_XLSX_ROWS} rows. Use CSV.`);
-    for (const row of rows) data.push(row.map(workbookCell));
   }
-  return writeWorkbook([
-    { sheet: name, data, stickyRowsCount: 1, columns: headings.map(() => ({ width: 20 })) },
-    {
-      sheet: notes.name,
-      data: notes.lines.map((line) => [workbookCell(line)]),
-      columns: [{ width: 100 }],
-    },
-  ]).toBuffer();
+  const { name, lines } = sheet.notes;
+  const notes = { name, rows: lines.map((line) => [line]), columns: [{ width: 100, numFmt: '@' }] };
+  return writeXlsx({ sheets: [tableSheet(sheet, rows), notes] });
 }
