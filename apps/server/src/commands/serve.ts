@@ -10,6 +10,7 @@ import { keepDailyBackups } from '../database/backups.ts';
 import { DEMO_ACCOUNTS, DEMO_PASSWORD } from '../demo/accounts.ts';
 import { keepDemoFarm } from '../demo/demo-farm.ts';
 import { messageOf } from '../problem.ts';
+import { keepMonthSums } from '../reports/month-sums.ts';
 import { storageOf, withStorage, type StorageFlags } from './storage.ts';
 
 /** Often enough that each new day soon has its backup, and a demo its instructions. */
@@ -65,6 +66,7 @@ async function keepUp(context: Context, flags: ServeFlags): Promise<void> {
   if (flags.demo) await keepDemoFarm(context);
   if ('folder' in storage)
     await keepDailyBackups(storage.folder, flags.keepBackups, context.nowMs());
+  await keepMonthSums(context);
 }
 
 /** It keeps listening for the signals, since a terminal and a launcher may both send the same one. */

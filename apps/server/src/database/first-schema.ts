@@ -63,6 +63,10 @@ const TABLES = [
     action text not null, reason text not null, instructionId text, subject text not null,
     bagIds text not null, grams bigint not null,
     primary key (orgId, id))`,
+  `monthSums (
+    orgId text not null, month text not null, kind text not null, stamp text not null,
+    json text not null,
+    primary key (orgId, month, kind))`,
   `minimumWages (
     orgId text not null, fromDate text not null, hourlyCents integer not null,
     primary key (orgId, fromDate))`,

@@ -194,6 +194,8 @@ export interface Tables {
     bags: number;
     grams: number;
   };
+  /** A month's totals by one kind of group. They hold only while the stamp does. */
+  monthSums: { orgId: string; month: string; kind: string; stamp: string; json: string };
   audit: AuditRow;
   marks: MarkRow;
   minimumWages: { orgId: string; fromDate: string; hourlyCents: number };

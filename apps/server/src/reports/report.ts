@@ -1,146 +1,75 @@
-import { kgFromGrams, sortByWorkerNumber, type Load } from '@harvest/domain';
+import { kgFromGrams, sortByWorkerNumber } from '@harvest/domain';
 import type { Outstanding, ReportGroup, ReportRow } from '@harvest/domain/office';
-import { sql, type SelectQueryBuilder } from 'kysely';
 
 import type { Context } from '../context.ts';
 import { byName } from '../database/owned.ts';
-import type { Tables } from '../database/tables.ts';
 import { instructionsIn, type Scope } from '../instructions/scope.ts';
 import { openConflicts, waitingBags } from '../review/matters.ts';
-import { readPeople } from '../workers/worker-rows.ts';
+import { readMonthSums } from './month-sums.ts';
+import type { Sum } from './sums.ts';
 
-/** What one group picked on one instruction. */
-interface Part extends Load {
-  id: string;
-  label: string;
-  date: string;
-}
+/** Gives a report's rows their names, and their order. */
+type Describe = (context: Context, scope: Scope, rows: ReportRow[]) => Promise<ReportRow[]>;
 
-/** The kept totals of the scope's workers. Reports read nothing else, and so never scan the bags. */
-function workerTotals(
-  context: Context,
-  scope: Scope,
-): SelectQueryBuilder<Tables, 'instructions' | 'totals', object> {
-  return (
-    instructionsIn(context, scope)
-      // A cross join makes SQLite start from the dates, and not from every total that there is.
-      .crossJoin('totals')
-      .where('totals.orgId', '=', scope.orgId)
-      .whereRef('totals.instructionId', '=', 'instructions.id')
-      .where('kind', '=', 'worker')
-      .where('bags', '>', 0)
-  );
-}
-
-const SUMS = [sql<number>`sum(bags)`.as('bags'), sql<number>`sum(grams)`.as('grams')] as const;
-
-function rowOf(id: string, label: string, days: number, { bags, grams }: Load): ReportRow {
+function rowOf([id, sums]: [string, Sum[]]): ReportRow {
+  const total = (field: 'days' | 'bags' | 'grams'): number =>
+    sums.reduce((all, sum) => all + sum[field], 0);
   return {
     id,
-    label,
-    days,
-    bags,
-    kg: kgFromGrams(grams),
+    label: id,
+    days: total('days'),
+    bags: total('bags'),
+    kg: kgFromGrams(total('grams')),
     workerNumber: null,
     hectares: null,
     tonsPerHectare: null,
   };
 }
 
-function gather(parts: Part[]): ReportRow[] {
-  const rows = Array.from(
-    Map.groupBy(parts, ({ id }) => id),
-    ([id, own]) => {
-      const sum = (field: keyof Load): number => own.reduce((all, part) => all + part[field], 0);
-      return rowOf(id, own.at(-1)?.label ?? '', new Set(own.map(({ date }) => date)).size, {
-        bags: sum('bags'),
-        grams: sum('grams'),
-      });
-    },
-  );
-  return rows.sort((a, b) => byName(a.label, b.label));
+/** Of several names for one id, the last stands. */
+function named(rows: ReportRow[], names: { id: string; name: string }[]): ReportRow[] {
+  const labels = new Map(names.map(({ id, name }) => [id, name]));
+  return rows
+    .map((row) => ({ ...row, label: labels.get(row.id) ?? '' }))
+    .sort((a, b) => byName(a.label, b.label));
 }
 
-/** A merged spare tag's totals are its worker's. Few farms have any, and the others pay nothing for it. */
-async function workerIdOf(
-  context: Context,
-  orgId: string,
-): Promise<ReturnType<typeof sql<string>>> {
-  const merged = context.db
+const describeWorkers: Describe = async ({ db }, { orgId }, rows) => {
+  const workers = db
     .selectFrom('workers')
     .where('orgId', '=', orgId)
-    .where('mergedInto', 'is not', null);
-  if (!(await merged.select('id').limit(1).executeTakeFirst())) return sql`"subjectId"`;
-  return sql`coalesce((select "mergedInto" from workers where workers."orgId" = totals."orgId" and workers.id = "subjectId"), "subjectId")`;
-}
-
-async function byWorker(context: Context, scope: Scope): Promise<ReportRow[]> {
-  const people = await readPeople(context, scope.orgId);
-  const workerId = await workerIdOf(context, scope.orgId);
-  const sums = await workerTotals(context, scope)
-    .select([workerId.as('workerId'), sql<number>`count(distinct date)`.as('days'), ...SUMS])
-    .groupBy('workerId')
-    .execute();
+    .select(['id', 'name', 'workerNumber']);
+  const byId = new Map((await workers.execute()).map((worker) => [worker.id, worker]));
   return sortByWorkerNumber(
-    sums.map((sum) => {
-      const { name = '?', workerNumber = '' } = people.get(sum.workerId) ?? {};
-      return { ...rowOf(sum.workerId, name, sum.days, sum), workerNumber };
+    rows.map((row) => {
+      const { name = '?', workerNumber = '' } = byId.get(row.id) ?? {};
+      return { ...row, label: name, workerNumber };
     }),
   );
-}
+};
 
-async function byTeam(context: Context, scope: Scope): Promise<ReportRow[]> {
-  const sums = await workerTotals(context, scope)
-    .select(['teamId', 'date', ...SUMS])
-    .groupBy(['date', 'teamId'])
-    .orderBy('date')
-    .execute();
-  const names = await instructionsIn(context, scope)
+const describeTeams: Describe = async (context, scope, rows) => {
+  const names = instructionsIn(context, scope)
     .innerJoin('instructionTeams as teams', (join) =>
       join
         .onRef('teams.orgId', '=', 'instructions.orgId')
         .onRef('instructionId', '=', 'instructions.id'),
     )
-
     .select(['teams.id', 'name'])
-    .orderBy('date')
-    .execute();
-  const latestNames = new Map(names.map(({ id, name }) => [id, name]));
-  return gather(
-    sums.map(({ teamId, ...sum }) => ({
-      ...sum,
-      id: teamId ?? '',
-      label: latestNames.get(teamId ?? '') ?? '',
-    })),
-  );
-}
+    .orderBy('date');
+  return named(rows, await names.execute());
+};
 
-function byInstruction(
-  context: Context,
-  scope: Scope,
-): Promise<
-  (Record<'date' | 'blockId' | 'blockName', string> & Record<'bags' | 'grams', number>)[]
-> {
-  const columns = ['date', 'blockId', 'blockName'] as const;
-  return workerTotals(context, scope)
-    .select([...columns, ...SUMS])
-    .groupBy(columns)
-    .orderBy('date')
-    .execute();
-}
-
-async function byBlock(context: Context, scope: Scope): Promise<ReportRow[]> {
+const describeBlocks: Describe = async (context, scope, rows) => {
   const blocks = await context.db
     .selectFrom('blocks')
     .where('orgId', '=', scope.orgId)
     .select(['id', 'hectares'])
     .execute();
-  const parts = (await byInstruction(context, scope)).map((sum) => ({
-    ...sum,
-    id: sum.blockId,
-    label: sum.blockName,
-  }));
-  return gather(parts).map((row) => {
+  const names = instructionsIn(context, scope)
+    .select(['blockId as id', 'blockName as name'])
+    .orderBy('date');
+  return named(rows, await names.execute()).map((row) => {
     const hectares = blocks.find(({ id }) => id === row.id)?.hectares ?? null;
     return {
       ...row,
@@ -148,19 +77,24 @@ async function byBlock(context: Context, scope: Scope): Promise<ReportRow[]> {
       tonsPerHectare: hectares && Math.round(row.kg / hectares / 10) / 100,
     };
   });
-}
+};
 
-async function byDay(context: Context, scope: Scope): Promise<ReportRow[]> {
-  return gather(
-    (await byInstruction(context, scope)).map((sum) => ({ ...sum, id: sum.date, label: sum.date })),
-  );
-}
-
-const REPORTS = { worker: byWorker, team: byTeam, block: byBlock, day: byDay };
+const DESCRIBERS = { worker: describeWorkers, team: describeTeams, block: describeBlocks };
 
 /** What was picked on those dates, for each worker, team, block or day that has a counted bag. */
-export function readReport(context: Context, scope: Scope, by: ReportGroup): Promise<ReportRow[]> {
-  return REPORTS[by](context, scope);
+export async function readReport(
+  context: Context,
+  scope: Scope,
+  by: ReportGroup,
+): Promise<ReportRow[]> {
+  const sums = await readMonthSums(context, scope, by);
+  const rows = Array.from(
+    Map.groupBy(sums, ({ id }) => id),
+    rowOf,
+  );
+  return by === 'day'
+    ? rows.sort((a, b) => byName(a.id, b.id))
+    : DESCRIBERS[by](context, scope, rows);
 }
 
 /** Whatever could still change a report of those dates. With nothing, it is complete. */

@@ -17,7 +17,7 @@ import { takeBags, type Sender } from '../bags/intake.ts';
 import { lockCheckout } from '../checkouts/checkouts.ts';
 import { honourReceipt, readReceipt } from '../checkouts/receipts.ts';
 import { momentOf, newId, type Context } from '../context.ts';
-import { chunks, transact } from '../database/writing.ts';
+import { chunks, isAmong, transact } from '../database/writing.ts';
 import type { OfficeApi } from '../http/office-api.ts';
 import { readBins } from '../instructions/reading.ts';
 import { lockInstruction, type Locked } from '../instructions/writing.ts';
@@ -78,14 +78,17 @@ async function binIdFor(
 
 /** Whether this very sheet has been entered. Throws if it has, but was changed before it was sent again. */
 async function wasEntered(
-  { db, instruction: { orgId, id } }: Locked,
+  locked: Locked,
   sheet: Map<string, Paper['bags'][number]>,
 ): Promise<boolean> {
+  const {
+    db,
+    instruction: { orgId, id },
+  } = locked;
   const ids = [...sheet.keys()];
   const stored = await db
     .selectFrom('bags')
-    .where('orgId', '=', orgId)
-    .where('id', 'in', ids)
+    .where(isAmong(locked, orgId, 'id', ids))
     .select(['id', 'workerId', 'weightGrams'])
     .execute();
   if (stored.length === 0) return false;

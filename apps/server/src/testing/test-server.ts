@@ -13,6 +13,7 @@ import { DATABASE_FILE, openContext, type Storage } from '../database/open.ts';
 import { keepDemoFarm, type DemoSize } from '../demo/demo-farm.ts';
 
 export { DATABASE_VERSION } from '../database/migrations.ts';
+export { keepMonthSums } from '../reports/month-sums.ts';
 
 /** The real server in this process, on PostgreSQL if `TEST_DATABASE_URL` is set. */
 export interface TestServer {
