@@ -197,17 +197,29 @@ test("a reader that types like a keyboard gives a bin's number too", async ({ ph
   await expect(phone.text('Bin {number}', { number: 'K1234' })).toBeVisible();
 });
 
-test('a double tap on Save does not answer the question that its first half raised', async ({
+test('a double tap does not answer the question that its first half raised', async ({
   phone,
   farm,
 }) => {
-  const [picker] = farm.pickers;
+  const [picker, other] = farm.pickers;
+  const doubleTap = (button) => button.dblclick({ delay: 30 });
+  const naming = (within, { name }) => within.getByRole('button', { name }).first();
   await phone.start();
   await phone.saveBag(picker, 12.4);
   await phone.weigh(13);
-  await phone.enterNumber(picker.workerNumber);
-  const { x, y, width, height } = await phone.button('Save').boundingBox();
-  await phone.page.mouse.dblclick(x + width / 2, y + height / 2, { delay: 30 });
+  await doubleTap(phone.button('Enter number'));
+  await expect(phone.field('Worker number')).toHaveValue('');
+  await phone.field('Worker number').fill(picker.workerNumber);
+  await phone.tap('Use this number');
+  await doubleTap(phone.button('Save'));
   await phone.tap('Yes, save it');
   await expect(phone.savedCard).toContainText('25.40');
+
+  await phone.openTab('Bags');
+  await naming(phone.page, picker).click();
+  await phone.tap('Move to another worker');
+  const sheet = phone.page.getByRole('dialog');
+  await sheet.locator('input').fill(other.name);
+  await doubleTap(naming(sheet, other));
+  await phone.tap('Move to {name}', other);
 });

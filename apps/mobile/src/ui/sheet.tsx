@@ -9,8 +9,8 @@ import { IconTap } from './tap.tsx';
 import { Text } from './text.tsx';
 import { colours, COLUMN_WIDTH, radius, space } from './theme.ts';
 
-/** A little over Android's time-out for a double tap. */
-const DOUBLE_TAP_MS = 350;
+/** Android's time-out for a double tap. */
+const DOUBLE_TAP_MS = 300;
 
 const styles = StyleSheet.create({
   scrim: {
@@ -38,25 +38,22 @@ interface Props {
   children: ReactNode;
   /** They stay in reach while the rest scrolls. */
   actions?: ReactNode;
+  /** Names what it asks at present, if it goes on from one question to another. */
+  step?: string;
 }
 
-/** They come up under the thumb, so the second half of a double tap must not answer for it. */
-function SheetActions({ children }: { children: ReactNode }): ReactNode {
+/** A sheet comes up under the thumb, so this covers it until the second half of a double tap has passed. */
+function DoubleTapShield(): ReactNode {
   const [isNew, setIsNew] = useState(true);
   useEffect(() => {
     const timer = setTimeout(() => setIsNew(false), DOUBLE_TAP_MS);
     return () => clearTimeout(timer);
   }, []);
-  return (
-    <Column style={styles.actions}>
-      {children}
-      {isNew && <View collapsable={false} style={StyleSheet.absoluteFill} />}
-    </Column>
-  );
+  return isNew && <View collapsable={false} style={StyleSheet.absoluteFill} />;
 }
 
 /** A question or a small form over the screen. It comes at once, because people are waiting. */
-export function Sheet({ title, onClose, children, actions }: Props): ReactNode {
+export function Sheet({ title, onClose, children, actions, step }: Props): ReactNode {
   const { t } = useLingui();
   const { top, bottom } = useSafeAreaInsets();
   return (
@@ -78,7 +75,8 @@ export function Sheet({ title, onClose, children, actions }: Props): ReactNode {
           <ScrollView keyboardShouldPersistTaps="always" contentContainerStyle={styles.body}>
             {children}
           </ScrollView>
-          <SheetActions>{actions}</SheetActions>
+          <Column style={styles.actions}>{actions}</Column>
+          <DoubleTapShield key={step} />
         </Column>
       </KeyboardAvoidingView>
     </Modal>

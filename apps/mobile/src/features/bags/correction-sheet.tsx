@@ -118,7 +118,12 @@ export function CorrectionSheet({
   }
 
   return (
-    <Sheet title={t`Correct this bag`} onClose={onClose} actions={actionsOf()}>
+    <Sheet
+      title={t`Correct this bag`}
+      onClose={onClose}
+      actions={actionsOf()}
+      step={typeof step === 'string' ? step : 'move'}
+    >
       <Card>
         <BagLine view={view} />
       </Card>
