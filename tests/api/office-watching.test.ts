@@ -1,3 +1,4 @@
+import { strFromU8, unzipSync } from 'fflate';
 import Papa from 'papaparse';
 import readWorkbook from 'read-excel-file/node';
 import { describe, expect, test } from 'vitest';
@@ -133,6 +134,14 @@ describe('watching', () => {
       expect((await readWorkbook(reply.rawPayload))[0].data[1]).toEqual(['0001', name, 1, 1, 12.4]);
     },
   );
+
+  test('a workbook escapes what XML forbids, and what looks like an escape', async () => {
+    const { office, phone } = await inTheOffice();
+    await phone.upload([phone.bag()], [{ ...phone.bin, binNumber: 'K\uffff_x0041_' }]);
+    const { reply } = await office.get(`/export?${PERIOD}&by=bag&format=xlsx&locale=en`);
+    const texts = strFromU8(unzipSync(reply.rawPayload)['xl/sharedStrings.xml']);
+    expect(texts).toContain('>K_xFFFF__x005F_x0041_<');
+  });
 
   test('a bin is found by its number in any form, and has a ticket', async () => {
     const { office, phone, url } = await inTheOffice();

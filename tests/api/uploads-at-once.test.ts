@@ -90,3 +90,17 @@ test('a check-out that is closed while its upload waits has that upload held', a
   const results = await together([() => phone.upload([phone.bag()])], () => phone.handIn([]));
   expect(results).toEqual([['checkout_closed']]);
 });
+
+test('a correction and the void of its bag come on one page, however large their commit', async () => {
+  const phone = await (await startRig()).phone();
+  const batches = Array.from({ length: 8 }, () => Array.from({ length: 50 }, () => phone.bag()));
+  const [[wrong], [right]] = [batches[0], batches[7]];
+  right.replaces = wrong.id;
+  await together(batches.map((batch) => () => phone.upload(batch)));
+  const halves = [];
+  for (let page = { more: true }; page.more;) {
+    page = await phone.page(page.cursor);
+    halves.push(page.bags.filter(({ id }) => id === wrong.id || id === right.id).length);
+  }
+  expect(halves).toEqual([0, 2]);
+});

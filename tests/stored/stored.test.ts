@@ -30,8 +30,13 @@ test.each(NAMES)(
           rows.map(({ workerNumber, weightGrams }) => `${workerNumber} ${weightGrams}`),
         );
 
+    const schema = () =>
+      server.context.db.selectFrom('sqlite_schema').select('sql').orderBy('name').execute();
+    const newSchema = await schema();
+
     link.hasSignal = false;
     await unpack(JSON.parse(gunzipSync(readFileSync(new URL(name, SAMPLES)))));
+    expect(await schema()).toEqual(newSchema);
     await phone.signIn();
     expect(phone.app.queue.count.value).toBe(4);
     expect(phone.app.rollCall.view.value).toMatchObject({ present: 6, rainTime: '11:00' });

@@ -63,6 +63,9 @@ export async function writeBags(locked: Locked, writes: BagWrite[]): Promise<voi
     locked,
     writes.map(({ after }) => after),
   );
+  // Both halves of a correction go on one page of the feed, or a phone could count the bag twice for a while.
+  for (const row of rows)
+    if (row.replaces !== null || row.deleted === 1) row.revision = locked.instruction.revision;
   const storedIds = new Set(writes.map(({ before }) => before?.id));
   await insertRows(
     locked,

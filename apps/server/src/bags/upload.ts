@@ -47,20 +47,20 @@ async function takeMarks(
 async function takeUploads(locked: Locked, waiting: Upload[]): Promise<Reply[]> {
   const uploads = await withCheckoutsNow(locked, waiting);
   const heldFor = locked.instruction.recovered === 1 ? 'instruction_recovered' : null;
-  await writeBins(
-    locked,
-    uploads.map(({ caller, bins = [] }) => ({
-      bins,
-      sentBy: caller.id,
-      closesOnlyOwn: !may(caller, 'harvest.record'),
-    })),
-  );
   const admissions = await takeBags(
     locked,
     uploads.map(({ caller: { permissions }, checkout, bags }) => ({
       checkout,
       bags,
       sender: { permissions, heldFor },
+    })),
+  );
+  await writeBins(
+    locked,
+    uploads.map(({ caller, bins = [] }) => ({
+      bins,
+      sentBy: caller.id,
+      closesOnlyOwn: !may(caller, 'harvest.record'),
     })),
   );
   const marks: Reply['marks'][] = [];

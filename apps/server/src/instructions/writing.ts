@@ -18,8 +18,8 @@ export interface Locked extends Context {
   roomInRevision: number;
 }
 
-/** A page of the feed ends with a revision, so none may hold more than a phone can fetch. */
-export const ROWS_PER_REVISION = 100;
+/** Two batches with their bins. A page of the feed ends with a revision, so a phone must be able to fetch one. */
+export const ROWS_PER_REVISION = 110;
 
 /**
  * Runs work that writes to an instruction, or to anything of it, under the lock of its row. So its

@@ -32,8 +32,17 @@ export function csvStream({ headings, pages }: Sheet, style: 'comma' | 'semicolo
   return Readable.from(pieces(), { objectMode: false });
 }
 
+/** Excel's `_xHHHH_` for what hucre leaves bare: two characters that XML forbids, and text that looks like such an escape. */
+function escapeText(text: string): string {
+  return text.replace(
+    /[\ufffe\uffff]|_(?=x[\dA-Fa-f]{4}_)/g,
+    (found) => `_x${found.charCodeAt(0).toString(16).toUpperCase().padStart(4, '0')}_`,
+  );
+}
+
 function workbookValue(cell: Cell): CellValue {
-  if (cell === null || typeof cell !== 'object') return cell;
+  if (typeof cell === 'string') return escapeText(cell);
+  if (cell === null || typeof cell === 'number') return cell;
   if ('rand' in cell) return cell.rand;
   return new Date(cell.moment.replace(/ (.+)/, 'T$1Z'));
 }
@@ -57,7 +66,7 @@ function tableSheet({ name, headings }: Sheet, rows: Cell[][]): WriteSheet {
     for (const [column, text] of row.entries()) {
       // As a plain value, hucre would write a name such as `#N/A` as Excel's error.
       if (typeof text === 'string' && text.startsWith('#'))
-        cells.set(`${place + 1},${column}`, { richText: [{ text }] });
+        cells.set(`${place + 1},${column}`, { richText: [{ text: escapeText(text) }] });
     }
   }
   const columns = headings.map((_, column) => ({
@@ -76,6 +85,10 @@ export async function xlsxFile(sheet: Sheet): Promise<Uint8Array> {
       throw new Problem('too_many_rows', `A workbook takes ${MAX_XLSX_ROWS} rows. Use CSV.`);
   }
   const { name, lines } = sheet.notes;
-  const notes = { name, rows: lines.map((line) => [line]), columns: [{ width: 100, numFmt: '@' }] };
+  const notes = {
+    name,
+    rows: lines.map((line) => [escapeText(line)]),
+    columns: [{ width: 100, numFmt: '@' }],
+  };
   return writeXlsx({ sheets: [tableSheet(sheet, rows), notes] });
 }
