@@ -152,3 +152,19 @@ test('if that restore has lost its check-out too, they come once the account is 
   await world.advance(60_000);
   expect(await bagsOnServer(world)).toEqual([{ status: 'counted', weightGrams: 10_000 }]);
 });
+
+test('bags that were refused while the account was disabled go by themselves once it is not', async () => {
+  const world = await createWorld();
+  // This earlier check-out keeps the disabled account's session alive.
+  const phone = await world.phoneAtScale('supervisor', 1);
+  const restore = await world.rig.server.backUp();
+  await phone.checkOut();
+  await phone.record('1', 10);
+  await restore();
+  await (await world.rig.office()).editAccount('supervisor', { disabled: true });
+  await world.advance(20_000);
+  expect(phone.app.queue.bags.value).toMatchObject([{ syncState: 'failed' }]);
+  await (await world.rig.office()).editAccount('supervisor', { disabled: false });
+  await world.advance(60_000);
+  expect(await bagsOnServer(world)).toEqual([{ status: 'counted', weightGrams: 10_000 }]);
+});

@@ -50,6 +50,19 @@ async function requeueLost(day: Day): Promise<void> {
   });
 }
 
+/** A pull has gone through, so the account is no longer disabled. */
+function requeueRefused(day: Day): Promise<void> {
+  const requeue = <Item extends { refusal: string | null }>(items: Item[]): Item[] =>
+    items
+      .filter(({ refusal }) => refusal === 'account_disabled')
+      .map((item) => ({ ...item, refusal: null }));
+  return day.change(() => {
+    const bags = requeue([...day.ledger.value.failed.values()]);
+    const marks = requeue(day.unsentMarks.value);
+    return bags.length + marks.length === 0 ? null : { bags, marks };
+  });
+}
+
 /** After a mismatch nothing that was heard before is trusted, so the next pull compares all. */
 export async function startOver(day: Day): Promise<void> {
   await forgetFeed(day);
@@ -102,6 +115,7 @@ async function reconcileOnce(context: Reconciling, day: Day): Promise<ApiResult<
   const lost = day.checkouts.value.filter((own) => onServer(day, own) === undefined);
   if (lost.length > 0) return replayCheckouts(context, day, lost);
   await requeueLost(day);
+  await requeueRefused(day);
   const uploaded = await context.upload(day);
   return !uploaded.ok || uploaded.value ? uploaded : replayHandIn(context, day);
 }
