@@ -107,6 +107,7 @@ test('a spare tag that is merged after closing moves its day to its worker, with
     spareTag,
     day,
     pay,
+    workerPay,
     close,
     office,
     team: [ann],
@@ -121,9 +122,11 @@ test('a spare tag that is merged after closing moves its day to its worker, with
     [ann.id, 0, 100, 4000, 0, -4000, 0],
     [spare.id, -8, -100, -4000, 0, -20_184, -24_184],
   ]);
+  expect((await workerPay(ann, MON, TUE)).total).toMatchObject({ kg: 100, totalCents: 24_184 });
+  expect((await workerPay(spare, MON, TUE)).total).toMatchObject({ kg: 0, totalCents: 0 });
 });
 
-test('closed sheets plus adjustments equal a fresh calculation, whose kilograms are the bags', async () => {
+test("closed sheets plus adjustments equal a fresh calculation, whose kilograms are the bags, and each worker's page agrees", async () => {
   const dates = [MON, TUE, WED, THU];
   const step = fc.record({
     kind: fc.constantFrom('pick', 'pick', 'pick', 'void', 'mark', 'rain', 'hours', 'close'),
@@ -191,6 +194,12 @@ test('closed sheets plus adjustments equal a fresh calculation, whose kilograms 
     }
     const [withClosing, fresh] = await Promise.all(twins.map((farm) => farm.pay(MON, NEXT_MON)));
     expect(sums(withClosing)).toEqual(sums(fresh));
+    const { workerId, lines } = await closing.workerPay(closing.team[who], MON, NEXT_MON);
+    const own = (some) => some.filter((line) => line.workerId === workerId).map(figures);
+    expect(lines.toSorted((a, b) => a.isAdjustment - b.isAdjustment).map(figures)).toEqual([
+      ...own(withClosing.days),
+      ...own(withClosing.adjustments),
+    ]);
     expect(fresh.days.reduce((sum, { kg }) => sum + kg, 0)).toBe(
       bagsOf[1].reduce((sum, bag) => sum + bag.weightKg, 0),
     );

@@ -288,3 +288,18 @@ test('of two blocks with the same hours, the one with more kilograms has them', 
   const { workers } = await office.read(`/instructions/${blocks[0].id}/hours`);
   expect(workers.slice(0, 2).map(({ minutes }) => minutes)).toEqual([480, 0]);
 });
+
+test("an unmarked picker's own page takes her hours from the others' roll call and from the rain", async () => {
+  const {
+    day,
+    workerPay,
+    team: [ann, ben],
+  } = await startPayroll();
+  const phone = await day(MON);
+  await phone.pick(ann, 100);
+  const lines = async () => (await workerPay(ann, MON)).lines.map(figures);
+  expect((await lines())[0].slice(0, 3)).toEqual([0, 100, 4000]);
+  await phone.mark([ben], [null, { endTime: '12:00' }]);
+  // Five hours at 30.23.
+  expect(await lines()).toEqual([[5, 100, 4000, 0, 11_115, 15_115]]);
+});

@@ -88,6 +88,7 @@ export async function startPayroll(nowMs = NOW_MS) {
       return (await office.read('/workers')).workers.find((worker) => worker.spare);
     },
     pay: async (...dates) => (await admin.get(`/pay${query(...dates)}`)).body,
+    workerPay: ({ id }, ...dates) => office.read(`/pay/workers/${id}${query(...dates)}`),
     sheet: (...dates) => office.read(`/pay/sheet${query(...dates)}`),
     async close(from, to = from) {
       const { version } = await office.read(`/pay/sheet${query(from, to)}`);

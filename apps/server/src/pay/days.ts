@@ -19,6 +19,8 @@ export interface Payroll extends Context {
   today: string;
   people: People;
   minimumWages: MinimumWage[];
+  /** One worker's id, and their merged spare tags'. Nobody else's figures are then to be used. */
+  workerIds?: string[];
 }
 
 export interface PaidShift extends Work {
@@ -78,7 +80,7 @@ export async function* payDates(
     await setImmediate();
     const musters: Muster[] = [];
     for (const row of byDate.get(date) ?? [])
-      musters.push(await readMuster(payroll, row, payroll.people));
+      musters.push(await readMuster(payroll, row, payroll.people, payroll.workerIds));
     const minimumWage = minimumWageOn(payroll.minimumWages, date);
     const workers = Array.from(shiftsByWorker(musters), ([workerId, shifts]) => {
       const works = shifts.map((shift) => workOf(shift, shifts));

@@ -7,9 +7,9 @@ import {
   type Wage,
   type Working,
 } from '@harvest/domain/office';
-import { sql } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 
-import type { PayLineRow } from '../database/tables.ts';
+import type { PayLineRow, Tables } from '../database/tables.ts';
 import { insertRows } from '../database/writing.ts';
 import type { People } from '../roll-call/attendance.ts';
 import type { PayDate, Payroll } from './days.ts';
@@ -58,33 +58,28 @@ export function freshLines({ people }: Payroll, { date, minimumWage, workers }: 
   });
 }
 
+function paidLines({
+  db,
+  orgId,
+  workerIds,
+}: Payroll): SelectQueryBuilder<Tables, 'payLines', PayLineRow> {
+  const all = db.selectFrom('payLines').where('orgId', '=', orgId).selectAll();
+  return workerIds ? all.where('workerId', 'in', workerIds) : all;
+}
+
 /** What closed sheets show under those dates. */
-export async function readClosedLines(
-  { db, orgId, people }: Payroll,
-  { from, to }: Period,
-): Promise<Line[]> {
-  const rows = db
-    .selectFrom('payLines')
-    .where('orgId', '=', orgId)
-    .where('sheetDate', '>=', from)
-    .where('sheetDate', '<=', to);
-  return (await rows.selectAll().execute()).map((row) => lineOf(people, row));
+export async function readClosedLines(payroll: Payroll, { from, to }: Period): Promise<Line[]> {
+  const rows = paidLines(payroll).where('sheetDate', '>=', from).where('sheetDate', '<=', to);
+  return (await rows.execute()).map((row) => lineOf(payroll.people, row));
 }
 
 /** All that has been paid for one date, by worker. The second condition is written as its index has it. */
-async function readPaid(
-  { db, orgId, people }: Payroll,
-  date: string,
-): Promise<Map<string, Line[]>> {
-  const lines = db
-    .selectFrom('payLines')
-    .where('orgId', '=', orgId)
-    .where('date', '=', date)
-    .selectAll();
+async function readPaid(payroll: Payroll, date: string): Promise<Map<string, Line[]>> {
+  const lines = paidLines(payroll).where('date', '=', date);
   const adjustments = lines.where(sql<boolean>`"sheetDate" <> date`);
   const rows = await lines.where('sheetDate', '=', date).unionAll(adjustments).execute();
   return Map.groupBy(
-    rows.map((row) => lineOf(people, row)),
+    rows.map((row) => lineOf(payroll.people, row)),
     ({ workerId }) => workerId,
   );
 }

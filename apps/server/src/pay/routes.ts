@@ -10,16 +10,20 @@ import { Problem } from '../problem.ts';
 import { offerSheet } from '../reports/sheets.ts';
 import { readBlockCosts } from './block-costs.ts';
 import { closeSheet } from './closing.ts';
-import { openPayroll } from './days.ts';
+import { openPayroll, type Payroll } from './days.ts';
 import { fileNameOf, paySheetFile } from './export.ts';
 import type { Line } from './lines.ts';
-import { readSheet, sumOf, versionOf, workersOf, type PaySheet } from './sheet.ts';
+import { readSheet, readWorkerLines, sumOf, versionOf, workersOf, type PaySheet } from './sheet.ts';
 import { readTopUps } from './top-ups.ts';
 import { PAY_WORDS } from './words.ts';
 
-async function sheetFor(context: Context, { orgId }: Caller, period: Period): Promise<PaySheet> {
-  if (period.from > period.to) throw new Problem('invalid_request', '`from` is after `to`.');
-  return readSheet(await openPayroll(context, orgId), period);
+function payrollFor(context: Context, { orgId }: Caller, { from, to }: Period): Promise<Payroll> {
+  if (from > to) throw new Problem('invalid_request', '`from` is after `to`.');
+  return openPayroll(context, orgId);
+}
+
+async function sheetFor(context: Context, caller: Caller, period: Period): Promise<PaySheet> {
+  return readSheet(await payrollFor(context, caller, period), period);
 }
 
 /** The pay sheet for outside programs, a line for each worker and day. */
@@ -57,9 +61,8 @@ export function servePaySheets(api: OfficeApi, context: Context): void {
 
   api.serve(officeRoutes.getWorkerPay, async ({ params, query }, caller) => {
     const worker = await getOwned(context, 'workers', caller.orgId, params.id);
-    const own = (await sheetFor(context, caller, query)).lines.filter(
-      ({ workerId }) => workerId === worker.id,
-    );
+    const payroll = await payrollFor(context, caller, query);
+    const own = await readWorkerLines(payroll, query, worker.id);
     const lines = own.map(({ date, isAdjustment, working, wage }) => ({
       date,
       isAdjustment,
@@ -79,6 +82,7 @@ export function servePaySheets(api: OfficeApi, context: Context): void {
 
   api.serve(officeRoutes.printStatements, async ({ query }, caller, reply) => {
     const { locale, workerId: wantedId } = query;
+    // The file's name says whether anything is outstanding, which only the whole sheet knows.
     const sheet = await sheetFor(context, caller, query);
     const workers = workersOf(sheet).filter(({ workerId }) => workerId === (wantedId ?? workerId));
     if (workers.length === 0) throw new Problem('not_found', 'Nobody has pay on these dates.');

@@ -12,7 +12,8 @@ import { sql } from 'kysely';
 
 import type { InstructionRow } from '../database/tables.ts';
 import { instructionsIn } from '../instructions/scope.ts';
-import { payDates, type Payroll } from './days.ts';
+import { idsOfWorker } from '../workers/worker-rows.ts';
+import { payDates, type PayDate, type Payroll } from './days.ts';
 import { adjustmentsOf, freshLines, readClosedLines, type Line } from './lines.ts';
 import { mattersOfDate, mattersOfGaps, mattersOfSheet } from './outstanding.ts';
 import { closedPartsOf, isWithin, openPartsOf, readClosed } from './periods.ts';
@@ -29,6 +30,17 @@ export interface PaySheet extends Period {
 
 export interface WorkerSheet extends Named {
   lines: Line[];
+}
+
+/** Where each date of a sheet gets its lines from. */
+interface Plan extends Period {
+  state: PaySheet['state'];
+  closed: Period[];
+  /** Earlier dates with work, which were passed over and never closed. */
+  gaps: string[];
+  /** Closed dates that have changed since. */
+  changed: string[];
+  instructions: InstructionRow[];
 }
 
 /** An instruction that nobody worked on owes nothing, and so needs no sheet. */
@@ -66,43 +78,72 @@ function stateOf({ from, to }: Period, [firstOpen]: Period[]): PaySheet['state']
   return firstOpen.from === from && firstOpen.to === to ? 'open' : 'partly_closed';
 }
 
-/**
- * The pay sheet of any dates. Closed ones are as they were closed, and the others are worked out
- * afresh. What has changed on a closed date is an adjustment on the sheet of the next open workday.
- */
-export async function readSheet(payroll: Payroll, { from, to }: Period): Promise<PaySheet> {
+async function planSheet(payroll: Payroll, { from, to }: Period): Promise<Plan> {
   const closed = await readClosed(payroll, payroll.orgId);
   const open = openPartsOf({ from, to }, closed);
   const lastOpen = open.at(-1)?.to;
   const unpaid = lastOpen === undefined ? [] : await readUnpaidDates(payroll, closed, lastOpen);
   const gaps = unpaid.filter((date) => date < from && !isWithin(closed, date));
   const changed = unpaid.filter((date) => isWithin(closed, date) && date > (gaps.at(-1) ?? ''));
-  const read = await readInstructions(payroll, { from, to });
+  const instructions = await readInstructions(payroll, { from, to });
   for (const date of changed.filter((each) => each < from))
-    read.push(...(await readInstructions(payroll, { from: date, to: date })));
-  const isDue = (date: string): boolean => changed.includes(date) || !isWithin(closed, date);
+    instructions.push(...(await readInstructions(payroll, { from: date, to: date })));
+  return { from, to, state: stateOf({ from, to }, open), closed, gaps, changed, instructions };
+}
 
+function isDue({ changed, closed }: Plan, date: string): boolean {
+  return changed.includes(date) || !isWithin(closed, date);
+}
+
+async function readLines(
+  payroll: Payroll,
+  plan: Plan,
+  onDate?: (payDate: PayDate) => Promise<void>,
+): Promise<Line[]> {
   const parts: Line[][] = [];
-  for (const part of closedPartsOf({ from, to }, closed))
+  for (const part of closedPartsOf(plan, plan.closed))
     parts.push(await readClosedLines(payroll, part));
-  const matters: PayMatter[] = [];
-  for await (const payDate of payDates(payroll, read)) {
-    const { date } = payDate;
-    if (changed.includes(date)) parts.push(await adjustmentsOf(payroll, payDate));
-    else if (isDue(date)) parts.push(freshLines(payroll, payDate));
-    for (const matter of await mattersOfDate(payroll, payDate))
-      matters.push({ ...matter, blocksClosing: matter.blocksClosing && isDue(date) });
+  for await (const payDate of payDates(payroll, plan.instructions)) {
+    if (plan.changed.includes(payDate.date)) parts.push(await adjustmentsOf(payroll, payDate));
+    else if (isDue(plan, payDate.date)) parts.push(freshLines(payroll, payDate));
+    await onDate?.(payDate);
   }
-  const instructions = read.filter(({ date }) => isDue(date));
+  return parts.flat().sort((a, b) => Date.parse(a.date) - Date.parse(b.date));
+}
+
+/**
+ * The pay sheet of any dates. Closed ones are as they were closed, and the others are worked out
+ * afresh. What has changed on a closed date is an adjustment on the sheet of the next open workday.
+ */
+export async function readSheet(payroll: Payroll, { from, to }: Period): Promise<PaySheet> {
+  const plan = await planSheet(payroll, { from, to });
+  const { state, closed, gaps } = plan;
+  const matters: PayMatter[] = [];
+  const lines = await readLines(payroll, plan, async (payDate) => {
+    for (const matter of await mattersOfDate(payroll, payDate))
+      matters.push({ ...matter, blocksClosing: matter.blocksClosing && isDue(plan, payDate.date) });
+  });
   const first = closed[0]?.from ?? from;
-  const since = lastOpen !== undefined && first < from ? first : from;
-  const lines = parts.flat().sort((a, b) => Date.parse(a.date) - Date.parse(b.date));
+  const since = state !== 'closed' && first < from ? first : from;
   matters.push(
     ...mattersOfGaps(gaps),
     ...(await mattersOfSheet(payroll, { from, to }, since, lines)),
   );
   const outstanding = matters.sort((a, b) => Number(b.blocksClosing) - Number(a.blocksClosing));
-  return { from, to, state: stateOf({ from, to }, open), lines, outstanding, instructions };
+  const instructions = plan.instructions.filter(({ date }) => isDue(plan, date));
+  return { from, to, state, lines, outstanding, instructions };
+}
+
+/** One worker's part of `readSheet`, without working out anybody else's. */
+export async function readWorkerLines(
+  payroll: Payroll,
+  period: Period,
+  workerId: string,
+): Promise<Line[]> {
+  const plan = await planSheet(payroll, period);
+  const workerIds = await idsOfWorker(payroll, payroll.orgId, workerId);
+  const lines = await readLines({ ...payroll, workerIds }, plan);
+  return lines.filter((line) => line.workerId === workerId);
 }
 
 /** Each worker's lines, by worker number. */

@@ -33,15 +33,16 @@ async function readLoads(
   { db }: Context,
   { orgId, id }: InstructionRow,
   workerIdOf: WorkerIdOf,
+  workerIds?: string[],
 ): Promise<Map<string, Load>> {
-  const totals = await db
+  const all = db
     .selectFrom('totals')
     .where('orgId', '=', orgId)
     .where('instructionId', '=', id)
     .where('kind', '=', 'worker')
     .where('bags', '>', 0)
-    .select(['subjectId', 'bags', 'grams'])
-    .execute();
+    .select(['subjectId', 'bags', 'grams']);
+  const totals = await (workerIds ? all.where('subjectId', 'in', workerIds) : all).execute();
   const loads = new Map<string, Load>();
   for (const { subjectId, bags, grams } of totals) {
     const before = loads.get(workerIdOf(subjectId)) ?? NO_LOAD;
@@ -50,15 +51,16 @@ async function readLoads(
   return loads;
 }
 
-/** Reads who worked on an instruction, from its marks and its kept totals. */
+/** Reads who worked on an instruction, from its marks and its kept totals. With `workerIds`, it is true of those alone. */
 export async function readMuster(
   context: Context,
   instruction: InstructionRow,
   people: People,
+  workerIds?: string[],
 ): Promise<Muster> {
   const workerIdOf = workerIdIn(people);
-  const loads = await readLoads(context, instruction, workerIdOf);
-  const marks = await readCountedMarks(context, instruction);
+  const loads = await readLoads(context, instruction, workerIdOf, workerIds);
+  const marks = await readCountedMarks(context, instruction, workerIds);
   const roll = callRoll(marks, workerIdOf);
   const shifts = Array.from(new Set([...loads.keys(), ...roll.byWorker.keys()]), (workerId) => {
     const { bags, grams } = loads.get(workerId) ?? NO_LOAD;

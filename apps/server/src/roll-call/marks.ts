@@ -31,9 +31,23 @@ export async function readMarks(marks: Marks): Promise<SignedMark[]> {
   return rows.map((row) => ({ ...row, present: row.present === 1 }));
 }
 
-/** The marks that the roll call is settled from. */
-export function readCountedMarks(context: Context, key: InstructionKey): Promise<SignedMark[]> {
-  return readMarks(marksOf(context, key).where('status', '=', 'counted'));
+/** The marks that the roll call is settled from: all of it, or enough for these workers' hours. */
+export function readCountedMarks(
+  context: Context,
+  key: InstructionKey,
+  workerIds?: string[],
+): Promise<SignedMark[]> {
+  const counted = marksOf(context, key).where('status', '=', 'counted');
+  if (workerIds === undefined) return readMarks(counted);
+  // One of a supervisor's marks, of anybody, shows that the roll was called.
+  const called = counted.where('workerId', 'is not', null).where('checkoutId', 'is not', null);
+  return readMarks(
+    counted.where((mark) =>
+      mark('workerId', 'in', workerIds)
+        .or('workerId', 'is', null)
+        .or('id', '=', called.select('id').limit(1)),
+    ),
+  );
 }
 
 /** Stores the marks that are new, and gives what stands stored of each. A mark never changes. */
