@@ -177,6 +177,32 @@ describe('putting right', () => {
     expect((await phone.handIn([moved, voided, disputed, correction])).status).toBe(200);
   });
 
+  test('a conflict from another instruction moves the bag there, in both feeds and both totals', async () => {
+    const { rig, phone, matters, decide } = await inTheOffice();
+    const elsewhere = await rig.phone('supervisor2', { index: 1 });
+    const bag = phone.bag({ weightKg: 10 });
+    await phone.upload([bag]);
+    await elsewhere.upload([elsewhere.bag({ id: bag.id, weightKg: 20 })]);
+    const [here, there] = [await phone.page(), await elsewhere.page()];
+    expect((await decide(await matters(), true)).status).toBe(204);
+    expect([(await phone.totals()).kg, (await elsewhere.totals()).kg]).toEqual([0, 20]);
+    expect((await phone.page(here.cursor)).bags).toMatchObject([{ id: bag.id, deleted: true }]);
+    expect((await elsewhere.page(there.cursor)).bags).toMatchObject([{ replaces: bag.id }]);
+  });
+
+  test('of two people who decide one conflict at once, one is told that it has been decided', async () => {
+    const { phone, matters, decide } = await inTheOffice();
+    const bag = phone.bag({ weightKg: 10 });
+    await phone.upload([bag, { ...bag, weightKg: 20 }]);
+    const waiting = await matters();
+    const [accepted, dismissed] = await Promise.all([
+      decide(waiting, true),
+      decide(waiting, false),
+    ]);
+    expect([accepted.status, dismissed.status].sort()).toEqual([204, 409]);
+    expect((await phone.totals()).kg).toBe(accepted.status === 204 ? 20 : 10);
+  });
+
   test('the void of a conflicting bag reaches the office, and outlasts a late retry', async () => {
     const { phone, matters } = await inTheOffice();
     const bag = phone.bag();

@@ -96,13 +96,13 @@ export async function startRig(options) {
       page: async (cursor) =>
         (await user.get(`/instructions/${id}/bags?cursor=${encodeURIComponent(cursor ?? '')}`))
           .body,
+      async pages(cursor) {
+        const page = await this.page(cursor);
+        return page.more ? [page, ...(await this.pages(page.cursor))] : [page];
+      },
       async feed(cursor) {
-        const bags = new Map();
-        for (let page = { cursor, more: true }; page.more;) {
-          page = await this.page(page.cursor);
-          for (const bag of page.bags) bags.set(bag.id, bag);
-        }
-        return bags;
+        const bags = (await this.pages(cursor)).flatMap((page) => page.bags);
+        return new Map(bags.map((bag) => [bag.id, bag]));
       },
     };
   }

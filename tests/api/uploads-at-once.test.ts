@@ -97,10 +97,30 @@ test('a correction and the void of its bag come on one page, however large their
   const [[wrong], [right]] = [batches[0], batches[7]];
   right.replaces = wrong.id;
   await together(batches.map((batch) => () => phone.upload(batch)));
-  const halves = [];
-  for (let page = { more: true }; page.more;) {
-    page = await phone.page(page.cursor);
-    halves.push(page.bags.filter(({ id }) => id === wrong.id || id === right.id).length);
+  const halvesOn = ({ bags }) => bags.filter(({ id }) => id === wrong.id || id === right.id).length;
+  expect((await phone.pages()).map(halvesOn)).toEqual([2, 0]);
+});
+
+test('a commit of 400 corrections is spread over small pages, each with both halves of its own', async () => {
+  const phone = await (await startRig()).phone();
+  const batches = Array.from({ length: 8 }, () => Array.from({ length: 50 }, () => phone.bag()));
+  await together(batches.map((batch) => () => phone.upload(batch)));
+  const { cursor } = (await phone.pages()).at(-1);
+  const correct = (batch) => batch.map(({ id }) => phone.bag({ replaces: id }));
+  await together(batches.map((batch) => () => phone.upload(correct(batch))));
+  const pages = await phone.pages(cursor);
+  expect(pages.flatMap(({ bags }) => bags)).toHaveLength(800);
+  for (const { bags } of pages) {
+    const voided = bags.filter(({ deleted }) => deleted).map(({ id }) => id);
+    expect(bags.flatMap(({ replaces }) => replaces ?? []).sort()).toEqual(voided.sort());
+    expect(JSON.stringify(bags).length).toBeLessThan(130_000);
   }
-  expect(halves).toEqual([0, 2]);
+});
+
+test('no bag comes on an earlier page than its bin', async () => {
+  const phone = await (await startRig()).phone();
+  const batch = () => Array.from({ length: 50 }, () => phone.bag());
+  await together(Array.from({ length: 8 }, () => () => phone.upload(batch())));
+  const { body } = await phone.get(`/instructions/${phone.instruction.id}/bags?brief=1`);
+  expect(body).toMatchObject({ more: true, bins: [{ id: phone.bin.id }] });
 });

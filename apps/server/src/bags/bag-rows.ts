@@ -1,4 +1,11 @@
-import { createTally, isCounted, tallyBag, type KeptBag, type Load } from '@harvest/domain';
+import {
+  ancestorsOf,
+  createTally,
+  isCounted,
+  tallyBag,
+  type KeptBag,
+  type Load,
+} from '@harvest/domain';
 
 import type { BagRow, Tables } from '../database/tables.ts';
 import { insertRows } from '../database/writing.ts';
@@ -11,6 +18,9 @@ export interface BagWrite {
   after: Omit<BagRow, 'revision'>;
 }
 
+const CHANGE_STANDING = `on conflict ("orgId", id) do update
+  set status = excluded.status, reason = excluded.reason, deleted = excluded.deleted,
+    "voidWish" = excluded."voidWish", revision = excluded.revision`;
 const ADD_TO_TOTALS = `on conflict ("orgId", "instructionId", kind, "subjectId")
   do update set bags = totals.bags + excluded.bags, grams = totals.grams + excluded.grams
   returning kind, "teamId"`;
@@ -59,26 +69,16 @@ async function keepTotals(locked: Locked, writes: BagWrite[]): Promise<void> {
 
 /** The one way in which bags are written, which keeps the feed and the totals true. */
 export async function writeBags(locked: Locked, writes: BagWrite[]): Promise<void> {
-  const rows = await withRevisions(
-    locked,
-    writes.map(({ after }) => after),
-  );
+  const byId = new Map(writes.map(({ after }) => [after.id, after]));
   // Both halves of a correction go on one page of the feed, or a phone could count the bag twice for a while.
-  for (const row of rows)
-    if (row.replaces !== null || row.deleted === 1) row.revision = locked.instruction.revision;
+  const firstFormOf = (bag: BagWrite['after']): unknown => ancestorsOf(byId, bag).at(-1) ?? bag;
+  const rows = await withRevisions(locked, [...byId.values()], firstFormOf);
   const storedIds = new Set(writes.map(({ before }) => before?.id));
-  await insertRows(
-    locked,
-    'bags',
-    rows.filter(({ id }) => !storedIds.has(id)),
+  const { fresh = [], stored = [] } = Object.groupBy(rows, ({ id }) =>
+    storedIds.has(id) ? 'stored' : 'fresh',
   );
-  for (const row of rows.filter(({ id }) => storedIds.has(id))) {
-    await locked.db
-      .updateTable('bags')
-      .set(row)
-      .where('orgId', '=', row.orgId)
-      .where('id', '=', row.id)
-      .execute();
-  }
+  // A new id that another instruction has just taken must fail, so that it is decided again as a conflict.
+  await insertRows(locked, 'bags', fresh);
+  await insertRows(locked, 'bags', stored, CHANGE_STANDING);
   await keepTotals(locked, writes);
 }

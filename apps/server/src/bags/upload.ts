@@ -46,6 +46,14 @@ async function takeMarks(
 
 async function takeUploads(locked: Locked, waiting: Upload[]): Promise<Reply[]> {
   const uploads = await withCheckoutsNow(locked, waiting);
+  await writeBins(
+    locked,
+    uploads.map(({ caller, bins = [] }) => ({
+      bins,
+      sentBy: caller.id,
+      closesOnlyOwn: !may(caller, 'harvest.record'),
+    })),
+  );
   const heldFor = locked.instruction.recovered === 1 ? 'instruction_recovered' : null;
   const admissions = await takeBags(
     locked,
@@ -53,14 +61,6 @@ async function takeUploads(locked: Locked, waiting: Upload[]): Promise<Reply[]> 
       checkout,
       bags,
       sender: { permissions, heldFor },
-    })),
-  );
-  await writeBins(
-    locked,
-    uploads.map(({ caller, bins = [] }) => ({
-      bins,
-      sentBy: caller.id,
-      closesOnlyOwn: !may(caller, 'harvest.record'),
     })),
   );
   const marks: Reply['marks'][] = [];

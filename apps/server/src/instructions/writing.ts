@@ -22,28 +22,31 @@ export interface Locked extends Context {
 export const ROWS_PER_REVISION = 110;
 
 /**
- * Runs work that writes to an instruction, or to anything of it, under the lock of its row. So its
- * revisions commit in order, and the feed can page by them without skipping a row.
+ * Holds an instruction's row until the transaction ends, as every write to it or to anything of it must.
+ * So its revisions commit in order, and the feed can page by them without skipping a row.
  */
+export async function takeLock(within: Context, { orgId, id }: InstructionKey): Promise<Locked> {
+  const row = within.db
+    .selectFrom('instructions')
+    .where('orgId', '=', orgId)
+    .where('id', '=', id)
+    .selectAll();
+  // SQLite has one writer at a time as it is.
+  const locking = within.dialect === 'postgres' ? row.forUpdate() : row;
+  return {
+    ...within,
+    instruction: orNotFound(await locking.executeTakeFirst()),
+    roomInRevision: 0,
+  };
+}
+
+/** Runs work in a transaction that holds one instruction. */
 export function lockInstruction<Value>(
   context: Context,
-  { orgId, id }: InstructionKey,
+  key: InstructionKey,
   work: (locked: Locked) => Promise<Value>,
 ): Promise<Value> {
-  return transact(context, async (within) => {
-    const row = within.db
-      .selectFrom('instructions')
-      .where('orgId', '=', orgId)
-      .where('id', '=', id)
-      .selectAll();
-    // SQLite has one writer at a time as it is.
-    const locking = within.dialect === 'postgres' ? row.forUpdate() : row;
-    return work({
-      ...within,
-      instruction: orNotFound(await locking.executeTakeFirst()),
-      roomInRevision: 0,
-    });
-  });
+  return transact(context, async (within) => work(await takeLock(within, key)));
 }
 
 /** Notes the instruction's latest revisions, each with a token by which a cursor tells it from a restored one. */
@@ -79,21 +82,27 @@ export async function raiseRevision(
   await markRevisions(locked, locked.instruction, steps);
 }
 
-/** Gives rows that are about to be written their revisions: this transaction's own, and more as it fills. */
+/**
+ * Gives rows that are about to be written their revisions: this transaction's own, and more as it fills.
+ * Those with one key share a revision, and so a page of the feed.
+ */
 export async function withRevisions<Row>(
   locked: Locked,
   rows: Row[],
+  keyOf: (row: Row) => unknown = (row) => row,
 ): Promise<(Row & { revision: number })[]> {
-  const { roomInRevision: room, instruction } = locked;
-  const stepsTo = (count: number): number =>
-    Math.max(0, Math.ceil((count - room) / ROWS_PER_REVISION));
-  const steps = stepsTo(rows.length);
+  let { revision } = locked.instruction;
+  const placed = [...Map.groupBy(rows, keyOf).values()].flatMap((together) => {
+    if (together.length > locked.roomInRevision) {
+      revision += 1;
+      locked.roomInRevision = ROWS_PER_REVISION;
+    }
+    locked.roomInRevision -= together.length;
+    return together.map((row) => ({ ...row, revision }));
+  });
+  const steps = revision - locked.instruction.revision;
   if (steps > 0) await raiseRevision(locked, {}, steps);
-  locked.roomInRevision += steps * ROWS_PER_REVISION - rows.length;
-  return rows.map((row, place) => ({
-    ...row,
-    revision: instruction.revision + stepsTo(place + 1),
-  }));
+  return placed;
 }
 
 /** Starts the next revision for a change that phones must fetch the instruction's details to see. */

@@ -31,13 +31,13 @@ export function officeBag(locked: Locked, caller: Caller, bag: Bag): BagWrite {
 }
 
 /** The write that voids a stored bag. Throws if it is void already. */
-export function voiding(before: BagRow): BagWrite {
+function voiding(before: BagRow): BagWrite {
   if (before.deleted === 1) throw new Problem('already_decided');
   return { before, after: { ...before, deleted: 1 } };
 }
 
 /** Runs work under the lock of a bag's instruction, with the bag as it is by then. */
-export async function lockBag<Value>(
+async function lockBag<Value>(
   context: Context,
   orgId: string,
   id: string,

@@ -1,20 +1,18 @@
 import { officeRoutes } from '@harvest/domain/office';
 
 import type { Caller } from '../accounts/sessions.ts';
-import { writeBags } from '../bags/bag-rows.ts';
+import { writeBags, type BagWrite } from '../bags/bag-rows.ts';
+import { readLineages } from '../bags/lineages.ts';
 import { newId, type Context } from '../context.ts';
-import { updateOwned } from '../database/owned.ts';
-import type { BagRow, ConflictRow } from '../database/tables.ts';
-import { transact } from '../database/writing.ts';
+import type { BagRow } from '../database/tables.ts';
+import { isAmong, transact } from '../database/writing.ts';
 import type { OfficeApi } from '../http/office-api.ts';
-import { lockInstruction } from '../instructions/writing.ts';
-import { Problem } from '../problem.ts';
+import { takeLock, type Locked } from '../instructions/writing.ts';
+import { orNotFound, Problem } from '../problem.ts';
 import { readPeople } from '../workers/worker-rows.ts';
 import { auditBags } from './audit.ts';
-import { lockBag, officeBag, voiding } from './corrections.ts';
+import { officeBag } from './corrections.ts';
 import { canAccept, earlierBags, readWaiting, type Waiting } from './matters.ts';
-
-type People = ReadonlyMap<string, unknown>;
 
 const OUTCOMES = {
   accept: { status: 'counted', reason: null },
@@ -23,92 +21,116 @@ const OUTCOMES = {
   keep: { voidWish: 'decided' },
 } as const;
 
+type Action = keyof typeof OUTCOMES;
+
+/** The matters of one request are decided here one after another, and then stored together. */
+interface Desk {
+  caller: Caller;
+  people: ReadonlyMap<string, unknown>;
+  locks: Map<string, Locked>;
+  /** The chosen bags and all their other forms, as the decisions so far leave them. */
+  bags: Map<string, BagRow>;
+  writes: Map<string, BagWrite>;
+  trail: { action: Action; bag: BagRow }[];
+}
+
+/** Holds every instruction that the matters touch. An earlier form of a bag can be on another. */
+async function openDesk(within: Context, caller: Caller, chosen: Waiting[]): Promise<Desk> {
+  const { orgId } = caller;
+  const people = await readPeople(within, orgId);
+  const ids = chosen.map(({ bag }) => bag.id);
+  const locks = new Map<string, Locked>();
+  let bags = new Map<string, BagRow>();
+  let unlocked = chosen.map(({ bag }) => bag.instructionId);
+  while (unlocked.length > 0) {
+    for (const id of new Set(unlocked.sort())) locks.set(id, await takeLock(within, { orgId, id }));
+    bags = await readLineages(within, orgId, ids);
+    unlocked = Array.from(bags.values(), (bag) => bag.instructionId).filter((id) => !locks.has(id));
+  }
+  return { caller, people, locks, bags, writes: new Map(), trail: [] };
+}
+
+function change({ bags, writes }: Desk, bag: BagRow, fields: Partial<BagRow>): void {
+  const after = { ...bag, ...fields };
+  bags.set(bag.id, after);
+  writes.set(bag.id, { before: writes.get(bag.id)?.before ?? bag, after });
+}
+
+function voidEarlier(desk: Desk, waiting: Waiting): void {
+  const earlier = earlierBags(desk.bags, waiting);
+  if (!canAccept(waiting, earlier, desk.people)) throw new Problem('already_decided');
+  for (const bag of earlier.filter(({ deleted }) => deleted === 0)) {
+    change(desk, bag, { deleted: 1 });
+    if (bag.status === 'counted') desk.trail.push({ action: 'void', bag });
+  }
+}
+
 /** A bag never changes, so what was sent under a stored bag's id becomes a new one. */
-async function acceptConflict(
-  within: Context,
-  caller: Caller,
-  { orgId, bagId, instructionId }: ConflictRow,
-  sent: BagRow,
-): Promise<void> {
-  await lockInstruction(within, { orgId, id: instructionId }, (locked) =>
-    writeBags(locked, [officeBag(locked, caller, { ...sent, id: newId(locked), replaces: bagId })]),
-  );
+function acceptConflict(desk: Desk, waiting: Waiting): void {
+  const { bag: sent } = waiting;
+  const locked = orNotFound(desk.locks.get(sent.instructionId));
+  const id = newId(locked);
+  voidEarlier(desk, waiting);
+  desk.writes.set(id, officeBag(locked, desk.caller, { ...sent, id, replaces: sent.id }));
 }
 
-/** Voids the earlier forms of a bag that is being accepted, and gives those that counted. */
-async function voidEarlier(within: Context, waiting: Waiting, people: People): Promise<BagRow[]> {
-  const earlier = await earlierBags(within, waiting);
-  if (!canAccept(waiting, earlier, people)) throw new Problem('already_decided');
-  const live = earlier.filter(({ deleted }) => deleted === 0);
-  for (const { orgId, id } of live)
-    await lockBag(within, orgId, id, (locked, bag) => writeBags(locked, [voiding(bag)]));
-  return live.filter(({ status }) => status === 'counted');
+function decideBag(desk: Desk, waiting: Waiting, accept: boolean): void {
+  const { bag: listed } = waiting;
+  const bag = orNotFound(desk.bags.get(listed.id));
+  if (bag.status !== listed.status || bag.voidWish !== listed.voidWish)
+    throw new Problem('already_decided');
+  // A later correction of it, accepted in the same go, has settled it.
+  if (bag.deleted === 1) return;
+  if (accept) voidEarlier(desk, waiting);
+  change(desk, bag, OUTCOMES[actionOf(waiting, accept)]);
 }
 
-/** Gives the counted bags that the decision has voided in passing. */
-async function decide(
-  within: Context,
-  caller: Caller,
-  waiting: Waiting,
-  { accept, people }: { accept: boolean; people: People },
-): Promise<BagRow[]> {
-  const { bag, conflict } = waiting;
-  return lockBag(within, bag.orgId, bag.id, async (locked, before) => {
-    if (conflict !== undefined) {
-      await updateOwned(within, 'conflicts', conflict, { decided: 1 });
-      const voided = accept ? await voidEarlier(locked, waiting, people) : [];
-      if (accept) await acceptConflict(within, caller, conflict, bag);
-      return voided;
-    }
-    if (before.status !== bag.status || before.voidWish !== bag.voidWish)
-      throw new Problem('already_decided');
-    // A later correction of it, accepted in the same go, has settled it.
-    if (before.deleted === 1) return [];
-    const voided = accept ? await voidEarlier(locked, waiting, people) : [];
-    const after = { ...before, ...OUTCOMES[actionOf(waiting, accept)] };
-    await lockInstruction(locked, locked.instruction, (again) =>
-      writeBags(again, [{ before, after }]),
-    );
-    return voided;
-  });
-}
-
-function actionOf({ kind }: Waiting, accept: boolean): keyof typeof OUTCOMES {
+function actionOf({ kind }: Waiting, accept: boolean): Action {
   if (kind === 'void') return accept ? 'void' : 'keep';
   return accept ? 'accept' : 'dismiss';
 }
 
-async function auditDecisions(
-  within: Context,
-  caller: Caller,
-  chosen: Waiting[],
-  { accept, reason }: { accept: boolean; reason: string },
-): Promise<void> {
-  for (const [id, ofInstruction] of Map.groupBy(chosen, ({ bag }) => bag.instructionId)) {
-    for (const [action, group] of Map.groupBy(ofInstruction, (each) => actionOf(each, accept))) {
-      await lockInstruction(within, { orgId: caller.orgId, id }, (locked) =>
-        auditBags(locked, caller, { action, reason, bags: group.map(({ bag }) => bag) }),
-      );
-    }
+function decide(desk: Desk, waiting: Waiting, accept: boolean): void {
+  if (waiting.kind !== 'conflict') decideBag(desk, waiting, accept);
+  else if (accept) acceptConflict(desk, waiting);
+  desk.trail.push({ action: actionOf(waiting, accept), bag: waiting.bag });
+}
+
+async function closeConflicts(within: Context, orgId: string, chosen: Waiting[]): Promise<void> {
+  const ids = chosen.flatMap(({ conflict }) => conflict?.id ?? []);
+  const { numUpdatedRows } = await within.db
+    .updateTable('conflicts')
+    .set({ decided: 1 })
+    .where(isAmong(within, orgId, 'id', ids))
+    .where('decided', '=', 0)
+    .executeTakeFirstOrThrow();
+  if (numUpdatedRows < ids.length) throw new Problem('already_decided');
+}
+
+async function store({ caller, locks, writes, trail }: Desk, reason: string): Promise<void> {
+  for (const [id, locked] of locks) {
+    await writeBags(
+      locked,
+      [...writes.values()].filter(({ after }) => after.instructionId === id),
+    );
+    const own = trail.filter(({ bag }) => bag.instructionId === id);
+    for (const [action, entries] of Map.groupBy(own, (entry) => entry.action))
+      await auditBags(locked, caller, { action, reason, bags: entries.map(({ bag }) => bag) });
   }
 }
 
 /** Accepting and dismissing, of all that was chosen or of none. */
 export function serveDecisions(api: OfficeApi, context: Context): void {
-  api.serve(officeRoutes.decideMatters, ({ body }, caller) =>
+  api.serve(officeRoutes.decideMatters, ({ body: { matterIds, accept, reason } }, caller) =>
     transact(context, async (within) => {
-      const wanted = new Set(body.matterIds);
-      const chosen = (await readWaiting(within, caller.orgId)).filter(({ matterId }) =>
-        wanted.has(matterId),
-      );
-      const people = await readPeople(within, caller.orgId);
+      const wanted = new Set(matterIds);
+      const waiting = await readWaiting(within, caller.orgId);
+      const chosen = waiting.filter(({ matterId }) => wanted.has(matterId));
       if (chosen.length < wanted.size) throw new Problem('already_decided');
-      const voided: Waiting[] = [];
-      for (const each of chosen) {
-        for (const bag of await decide(within, caller, each, { ...body, people }))
-          voided.push({ ...each, kind: 'void', bag });
-      }
-      await auditDecisions(within, caller, [...chosen, ...voided], body);
+      const desk = await openDesk(within, caller, chosen);
+      await closeConflicts(within, caller.orgId, chosen);
+      for (const each of chosen) decide(desk, each, accept);
+      await store(desk, reason);
       return undefined;
     }),
   );

@@ -8,6 +8,7 @@ import { type Context } from '../context.ts';
 import { getOwned } from '../database/owned.ts';
 import type { BagRow, ConflictRow, Tables } from '../database/tables.ts';
 import type { OfficeApi } from '../http/office-api.ts';
+import { orNotFound } from '../problem.ts';
 import { heldMarks } from '../roll-call/marks.ts';
 import { readHeldRollCalls } from '../roll-call/review.ts';
 import { createBagLister } from '../watching/bag-lists.ts';
@@ -87,10 +88,11 @@ export async function readWaiting(context: Context, orgId: string): Promise<Wait
 }
 
 /** The earlier forms of a waiting bag, nearest first. A conflict's is the bag that has its id. */
-export async function earlierBags(context: Context, { bag, kind }: Waiting): Promise<BagRow[]> {
-  if (kind === 'conflict') return [await getOwned(context, 'bags', bag.orgId, bag.id)];
-  if (bag.replaces === null) return [];
-  return ancestorsOf(await readLineages(context, bag.orgId, [bag.id]), bag);
+export function earlierBags(
+  lineages: ReadonlyMap<string, BagRow>,
+  { bag, kind }: Waiting,
+): BagRow[] {
+  return kind === 'conflict' ? [orNotFound(lineages.get(bag.id))] : ancestorsOf(lineages, bag);
 }
 
 /** The office may count a bag that is somewhat overweight, but not a slip of the decimal point. */
@@ -116,10 +118,15 @@ async function listMatters(context: Context, orgId: string): Promise<Matter[]> {
   const instructionIds = [...new Set(waiting.map(({ bag }) => bag.instructionId))];
   const paperOf = await readPaper(context, orgId, countedBags(context, orgId, instructionIds));
   const lister = await createBagLister(context, orgId);
+  const lineages = await readLineages(
+    context,
+    orgId,
+    waiting.map(({ bag }) => bag.id),
+  );
   return Promise.all(
     waiting.map(async (each) => {
       const { matterId, kind, bag } = each;
-      const earlier = await earlierBags(context, each);
+      const earlier = earlierBags(lineages, each);
       const counting = earlier.find(({ status, deleted }) => status === 'counted' && deleted === 0);
       const paperKg = kgFromGrams(
         paperOf(bag).reduce((sum, { weightGrams }) => sum + weightGrams, 0),
