@@ -1,5 +1,5 @@
 #!/usr/bin/env node
-// The installed `field-harvest` command. An old Node cannot even parse the server, so it is loaded late.
+// The `field-harvest` command. An old Node cannot even parse the server, so it is loaded late.
 import { isRecentNode, NODE_ADVICE } from './node-version.js';
 
 if (isRecentNode(process.versions.node)) {

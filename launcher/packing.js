@@ -1,3 +1,4 @@
+import { EVERYTHING } from './builds.js';
 import { Stop } from './processes.js';
 import { adoptPackages, setUp } from './set-up.js';
 
@@ -15,7 +16,7 @@ function refuseGlobalLink() {
 function buildPackage() {
   for (const name of Object.keys(process.env))
     if (OUTER_SETTINGS.test(name)) Reflect.deleteProperty(process.env, name);
-  return setUp({ build: true, bundle: true });
+  return setUp(EVERYTHING);
 }
 
 /**

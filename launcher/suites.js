@@ -1,3 +1,4 @@
+import { EVERYTHING, SERVER } from './builds.js';
 import { run, say, Stop } from './processes.js';
 import { findChromium, findPostgres, findProgram } from './programs.js';
 
@@ -5,7 +6,7 @@ import { findChromium, findPostgres, findProgram } from './programs.js';
  * @typedef {object} Suite
  * @property {string[]} command
  * @property {{ find: () => string | undefined, how: string }} [needs]
- * @property {boolean} [usesBuild]
+ * @property {typeof EVERYTHING} [builds]
  */
 
 /** @param {string} project */
@@ -13,10 +14,11 @@ const vitest = (project) => ['npm', 'exec', '--', 'vitest', 'run', '--project', 
 
 /** @type {Record<string, Suite>} */
 export const TESTS = {
-  unit: { command: vitest('unit') },
+  unit: { command: vitest('unit'), builds: [SERVER] },
   hermes: { command: vitest('hermes') },
   postgres: {
     command: vitest('postgres'),
+    builds: [SERVER],
     needs: {
       find: findPostgres,
       how: 'install PostgreSQL (on Debian: apt-get install postgresql)',
@@ -24,21 +26,25 @@ export const TESTS = {
   },
   traced: {
     command: vitest('traced'),
+    builds: [SERVER],
     needs: {
       find: () => findProgram('strace') && findPostgres(),
       how: 'install strace and PostgreSQL (on Debian: apt-get install strace postgresql)',
     },
   },
-  native: { command: ['npm', 'run', '-s', 'test:native', '-w', 'apps/mobile', '--'] },
+  native: {
+    command: ['npm', 'run', '-s', 'test:native', '-w', 'apps/mobile', '--'],
+    builds: [SERVER],
+  },
   browser: {
     command: ['npm', 'exec', '--', 'playwright', 'test'],
     needs: {
       find: () => findProgram('pdftoppm') && findChromium(),
       how: 'install Chromium and Poppler (on Debian: apt-get install chromium poppler-utils)',
     },
-    usesBuild: true,
+    builds: EVERYTHING,
   },
-  package: { command: vitest('package'), usesBuild: true },
+  package: { command: vitest('package'), builds: EVERYTHING },
 };
 
 /** @type {Record<string, Suite>} */

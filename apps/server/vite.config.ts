@@ -1,4 +1,4 @@
-// Bundles the command for the package, since Node does not strip types under node_modules.
+// Bundles the command. Node does not strip types under node_modules, and a bundle starts in half the time.
 import { globSync, readFileSync } from 'node:fs';
 import { basename } from 'node:path';
 

@@ -5,11 +5,12 @@ import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 import { launchBrowser } from '../support/browser.ts';
-import { seedMorningFarm, startFarm } from './support/farm.ts';
+import { startFarm } from './support/farm.ts';
 import { openOffice } from './support/office.ts';
 import { tourEmptyOffice, tourOffice } from './support/office-tour.ts';
 import { operate } from './support/phone.ts';
 import { startServer } from '../support/server.ts';
+import { seedMorningFarm } from './support/seed.ts';
 import { tour } from './support/tour.ts';
 
 const IN_THE_MANUAL = [

@@ -3,16 +3,16 @@ import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { fileURLToPath } from 'node:url';
 
 import { expect, onTestFinished } from 'vitest';
 
-const MAIN = fileURLToPath(new URL('../../apps/server/src/main.ts', import.meta.url));
+import { COMMAND } from '../support/server.ts';
+
 export const ADMIN = { email: 'annelie@rietvlei.example', password: 'a long password' };
 export const INIT = ['init', '--org', 'Rietvlei', '--admin', ADMIN.email];
 
 /** The command, as real processes on a folder of their own. */
-export function commandLine(main = MAIN) {
+export function commandLine(main = COMMAND) {
   const folder = mkdtempSync(join(tmpdir(), 'harvest-command-'));
   const data = join(folder, 'data');
   const options = (env) => ({

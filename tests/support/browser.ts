@@ -31,9 +31,11 @@ export async function launchBrowser(
   mkdirSync(folder, { recursive: true });
   const camera = createCamera(join(folder, 'camera.y4m'));
   const launchOptions = chromiumLaunchOptions();
+  // The headless shell has no prompt of its own for the camera.
+  const answer = permissions.includes('camera') ? '' : '=deny';
   const context = await chromium.launchPersistentContext(join(folder, 'profile'), {
     ...launchOptions,
-    args: [...launchOptions.args, ...camera.args],
+    args: [...launchOptions.args, ...camera.args, `--use-fake-ui-for-media-stream${answer}`],
     viewport: { width: 360, height: 640 },
     locale: 'en-ZA',
     geolocation: ORCHARD,

@@ -2,7 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 
-export const COMMAND = fileURLToPath(new URL('../../apps/server/src/main.ts', import.meta.url));
+export const COMMAND = fileURLToPath(new URL('../../launcher/installed.js', import.meta.url));
 
 export interface RunningServer {
   origin: string;

@@ -21,6 +21,10 @@ const FAKES = {
   '@react-native-community/netinfo': netInfo,
   // expo-sqlite would otherwise dial a development server.
   'expo/devtools': { getDevToolsPluginClientAsync: () => new Promise(() => undefined) },
+  // The app uses neither, but expo-router's test library would have both compiled.
+  'react-native-gesture-handler/jestSetup': {},
+  'react-native-reanimated': {},
+  'react-native-reanimated/mock': {},
   'expo-audio': expoAudio,
   'expo-camera': expoCamera,
   'expo-file-system': expoFileSystem,

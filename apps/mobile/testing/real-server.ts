@@ -6,7 +6,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { text } from 'node:stream/consumers';
 
-const COMMAND = path.join(__dirname, '../../server/src/main.ts');
+const COMMAND = path.join(__dirname, '../../server/dist/main.js');
 
 interface Sent {
   method?: string;

@@ -1,17 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { seedDemoFolder } from '@harvest/server/testing';
-
-import { midMorningZone } from '../../support/morning.ts';
 import { startServer } from '../../support/server.ts';
 
 export const PASSWORD = 'harvest-demo';
 export const SUPERVISOR = 'supervisor@demo.example';
 export const SECOND_SUPERVISOR = 'supervisor2@demo.example';
 export const MANAGER = 'manager@demo.example';
-
-export const seedMorningFarm = (folder) =>
-  seedDemoFolder(folder, { workers: 120, historyDays: 14, timeZone: midMorningZone() });
 
 /** The real command serving a demo farm of its own, and what the office can see of it over HTTP. */
 export async function startFarm(dataFolder) {

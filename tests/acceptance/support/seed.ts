@@ -2,7 +2,12 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { seedMorningFarm } from './farm.ts';
+import { seedDemoFolder } from '@harvest/server/testing';
+
+import { midMorningZone } from '../../support/morning.ts';
+
+export const seedMorningFarm = (folder) =>
+  seedDemoFolder(folder, { workers: 120, historyDays: 14, timeZone: midMorningZone() });
 
 /** Makes the demo farm once, for each test to take a copy of. */
 export default async function seedDemoFarm() {

@@ -34,6 +34,7 @@ function policy(mapTiles: string | undefined): Record<string, string[]> {
 async function serveBuild(app: FastifyInstance, root: string): Promise<void> {
   await app.register(staticFiles, {
     root,
+    preCompressed: true,
     cacheControl: false,
     setHeaders(reply, path) {
       reply.header(
