@@ -3,6 +3,7 @@ import swagger from '@fastify/swagger';
 import { routes } from '@harvest/domain';
 import Fastify, { LogController, type FastifyInstance, type FastifyServerOptions } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 
 import manifest from '../package.json' with { type: 'json' };
 import { servePhoneSessions } from './accounts/phone-sessions.ts';
@@ -11,6 +12,7 @@ import { serveUpload } from './bags/upload.ts';
 import { serveCheckOut } from './checkouts/check-out.ts';
 import { serveHandIn } from './checkouts/hand-in.ts';
 import type { Context } from './context.ts';
+import { readJsonBodies } from './http/bodies.ts';
 import { answerError, logRequests } from './http/errors.ts';
 import { SESSION_COOKIE } from './http/office-api.ts';
 import { createPhoneApi } from './http/phone-api.ts';
@@ -30,6 +32,13 @@ export interface AppOptions extends Pick<FastifyServerOptions, 'logger' | 'trust
   /** The address of map tiles for the console, with `{z}`, `{x}` and `{y}`. */
   mapTiles?: string;
 }
+
+/** A compiled schema checks a batch several times as fast, but compiling them all would slow the start. */
+const compileWhenUsed: typeof validatorCompiler = (route) => {
+  let validate: ReturnType<typeof validatorCompiler> | undefined;
+  return (data) =>
+    (validate ??= validatorCompiler({ ...route, schema: z.compile(route.schema) }))(data);
+};
 
 async function describeRoutes(app: FastifyInstance): Promise<void> {
   await app.register(swagger, {
@@ -64,7 +73,7 @@ export async function buildApp(
     // An id has up to 100 characters, of up to nine each once they are escaped.
     routerOptions: { maxParamLength: 1000 },
   });
-  app.setValidatorCompiler(validatorCompiler);
+  app.setValidatorCompiler(compileWhenUsed);
   // Handlers are typed by their reply's schema, so checking it again would only cost time.
   app.setSerializerCompiler(() => (data) => JSON.stringify(data));
   app.setErrorHandler(answerError);
@@ -72,9 +81,10 @@ export async function buildApp(
     throw new Problem('not_found');
   });
   logRequests(app);
+  readJsonBodies(app);
   await app.register(compress, {
     encodings: ['gzip'],
-    requestEncodings: ['gzip', 'identity'],
+    globalDecompression: false,
     threshold: 250,
   });
   await describeRoutes(app);

@@ -2,6 +2,7 @@ import { DAY_MS, type Organisation, type User } from '@harvest/domain';
 import { z } from 'zod';
 
 import { newToken, type Context } from '../context.ts';
+import { rowFinder } from '../database/row-finder.ts';
 import type { SessionRow, UserRow } from '../database/tables.ts';
 
 /** A session ends when it has not been heard from for so long. A phone may lie in a drawer for weeks. */
@@ -82,10 +83,8 @@ export async function endSessionsOf(
     .execute();
 }
 
-/** The user of a session that has not ended. A disabled one has no permissions. */
-export async function findCaller(context: Context, claims: SessionClaims): Promise<Caller | null> {
-  const { orgId, sid } = claims;
-  const row = await context.db
+const findSession = rowFinder(({ db }, orgId, sid) =>
+  db
     .selectFrom('sessions')
     .innerJoin('users', (join) =>
       join.onRef('users.orgId', '=', 'sessions.orgId').onRef('users.id', '=', 'userId'),
@@ -113,8 +112,13 @@ export async function findCaller(context: Context, claims: SessionClaims): Promi
       'demo',
       'rosterVersion',
       'usesPay',
-    ])
-    .executeTakeFirst();
+    ]),
+);
+
+/** The user of a session that has not ended. A disabled one has no permissions. */
+export async function findCaller(context: Context, claims: SessionClaims): Promise<Caller | null> {
+  const { orgId, sid } = claims;
+  const row = await findSession(context, orgId, sid);
   if (row === undefined || row.ended === 1) return null;
   const idleMs = context.nowMs() - row.lastHeardAtMs;
   if (idleMs > IDLE_LIMITS_MS[row.kind]) return null;

@@ -30,16 +30,31 @@ export function keptBagOf(row: BagWrite['after']): KeptBag {
   return { ...row, deleted: row.deleted === 1, voidRequested: row.voidWish !== null };
 }
 
-/** A new bag as it is stored. */
-export function newBagRow(locked: Locked, supervisorId: string, kept: KeptBag): BagWrite['after'] {
-  const { voidRequested, ...bag } = kept;
+/** A new bag as it is stored. Its fields are spelt out, which is several times as fast as spreading them. */
+export function newBagRow(locked: Locked, supervisorId: string, bag: KeptBag): BagWrite['after'] {
   return {
-    ...bag,
     orgId: locked.instruction.orgId,
+    id: bag.id,
+    instructionId: bag.instructionId,
+    checkoutId: bag.checkoutId,
+    workerId: bag.workerId,
+    binId: bag.binId,
+    weightGrams: bag.weightGrams,
+    tareGrams: bag.tareGrams,
+    scaleName: bag.scaleName,
+    source: bag.source,
+    identifiedBy: bag.identifiedBy,
+    recordedAtMs: bag.recordedAtMs,
+    lat: bag.lat,
+    lon: bag.lon,
+    accuracyM: bag.accuracyM,
+    replaces: bag.replaces,
+    status: bag.status,
+    reason: bag.reason,
     supervisorId,
     receivedAtMs: locked.nowMs(),
     deleted: Number(bag.deleted),
-    voidWish: voidRequested ? 'open' : null,
+    voidWish: bag.voidRequested ? 'open' : null,
   };
 }
 
@@ -72,7 +87,7 @@ export async function writeBags(locked: Locked, writes: BagWrite[]): Promise<voi
   const byId = new Map(writes.map(({ after }) => [after.id, after]));
   // Both halves of a correction go on one page of the feed, or a phone could count the bag twice for a while.
   const firstFormOf = (bag: BagWrite['after']): unknown => ancestorsOf(byId, bag).at(-1) ?? bag;
-  const rows = await withRevisions(locked, [...byId.values()], firstFormOf);
+  const rows = withRevisions(locked, [...byId.values()], firstFormOf);
   const storedIds = new Set(writes.map(({ before }) => before?.id));
   const { fresh = [], stored = [] } = Object.groupBy(rows, ({ id }) =>
     storedIds.has(id) ? 'stored' : 'fresh',

@@ -51,5 +51,5 @@ export async function writeBins(locked: Locked, sent: SentBins[]): Promise<void>
     known.set(id, { ...before, status });
     news.set(id, { ...(news.get(id) ?? row), status, closedAtMs });
   }
-  await insertRows(locked, 'bins', await withRevisions(locked, [...news.values()]), CLOSE_BIN);
+  await insertRows(locked, 'bins', withRevisions(locked, [...news.values()]), CLOSE_BIN);
 }

@@ -1,24 +1,16 @@
 import { statusFromCheckouts } from '@harvest/domain';
 
 import type { Context } from '../context.ts';
+import { rowFinder } from '../database/row-finder.ts';
 import type { CheckoutRow } from '../database/tables.ts';
 import { readCheckouts } from '../instructions/reading.ts';
 import { changeDetails, lockInstruction, type Locked } from '../instructions/writing.ts';
 import { orNotFound } from '../problem.ts';
 
 /** One of the organisation's check-outs, whoever's it is. */
-export function findCheckout(
-  { db }: Context,
-  orgId: string,
-  id: string,
-): Promise<CheckoutRow | undefined> {
-  return db
-    .selectFrom('checkouts')
-    .where('orgId', '=', orgId)
-    .where('id', '=', id)
-    .selectAll()
-    .executeTakeFirst();
-}
+export const findCheckout = rowFinder(({ db }, orgId, id) =>
+  db.selectFrom('checkouts').where('orgId', '=', orgId).where('id', '=', id).selectAll(),
+);
 
 /** Runs work under the lock of a check-out's instruction, with the check-out as it is by then. */
 export function lockCheckout<Value>(

@@ -1,4 +1,5 @@
 import { newToken, type Context } from '../context.ts';
+import { rowFinder } from '../database/row-finder.ts';
 import type { InstructionRow } from '../database/tables.ts';
 import { chunks, insertRows, transact } from '../database/writing.ts';
 import { orNotFound, Problem } from '../problem.ts';
@@ -14,6 +15,8 @@ export const NO_RATE = { hourlyCents: null, perKgCents: null };
 /** A transaction that has one instruction to itself. */
 export interface Locked extends Context {
   instruction: InstructionRow;
+  /** The revisions after this one are stored when the work ends, all at once. */
+  storedRevision: number;
   /** How many more rows the revision that this transaction has started can take. */
   roomInRevision: number;
 }
@@ -21,32 +24,37 @@ export interface Locked extends Context {
 /** Two batches with their bins. A page of the feed ends with a revision, so a phone must be able to fetch one. */
 export const ROWS_PER_REVISION = 110;
 
-/**
- * Holds an instruction's row until the transaction ends, as every write to it or to anything of it must.
- * So its revisions commit in order, and the feed can page by them without skipping a row.
- */
-export async function takeLock(within: Context, { orgId, id }: InstructionKey): Promise<Locked> {
-  const row = within.db
+const findAndLock = rowFinder(({ db, dialect }, orgId, id) => {
+  const row = db
     .selectFrom('instructions')
     .where('orgId', '=', orgId)
     .where('id', '=', id)
     .selectAll();
   // SQLite has one writer at a time as it is.
-  const locking = within.dialect === 'postgres' ? row.forUpdate() : row;
-  return {
-    ...within,
-    instruction: orNotFound(await locking.executeTakeFirst()),
-    roomInRevision: 0,
-  };
-}
+  return dialect === 'postgres' ? row.forUpdate() : row;
+});
 
-/** Runs work in a transaction that holds one instruction. */
+/**
+ * Runs work that writes to an instruction, or to anything of it, under the lock of its row. So its
+ * revisions commit in order, and the feed can page by them without skipping a row.
+ */
 export function lockInstruction<Value>(
   context: Context,
-  key: InstructionKey,
+  { orgId, id }: InstructionKey,
   work: (locked: Locked) => Promise<Value>,
 ): Promise<Value> {
-  return transact(context, async (within) => work(await takeLock(within, key)));
+  return transact(context, async (within) => {
+    const instruction = orNotFound(await findAndLock(within, orgId, id));
+    const locked = {
+      ...within,
+      instruction,
+      storedRevision: instruction.revision,
+      roomInRevision: 0,
+    };
+    const value = await work(locked);
+    if (locked.instruction.revision > locked.storedRevision) await storeRevisions(locked, {});
+    return value;
+  });
 }
 
 /** Notes the instruction's latest revisions, each with a token by which a cursor tells it from a restored one. */
@@ -64,33 +72,40 @@ async function markRevisions(
   await insertRows(context, 'revisions', rows);
 }
 
-/** Starts the next revision, or several, with any change to the instruction's own fields. */
-export async function raiseRevision(
-  locked: Locked,
-  fields: Partial<InstructionRow>,
-  steps = 1,
-): Promise<void> {
-  const { orgId, id } = locked.instruction;
-  const changes = { ...fields, revision: locked.instruction.revision + steps };
-  locked.instruction = { ...locked.instruction, ...changes };
+async function storeRevisions(locked: Locked, fields: Partial<InstructionRow>): Promise<void> {
+  const { orgId, id, revision } = locked.instruction;
   await locked.db
     .updateTable('instructions')
-    .set(changes)
+    .set({ ...fields, revision })
     .where('orgId', '=', orgId)
     .where('id', '=', id)
     .execute();
-  await markRevisions(locked, locked.instruction, steps);
+  await markRevisions(locked, locked.instruction, revision - locked.storedRevision);
+  locked.storedRevision = revision;
+}
+
+/** Starts the next revision, with any change to the instruction's own fields. */
+export async function raiseRevision(
+  locked: Locked,
+  fields: Partial<InstructionRow>,
+): Promise<void> {
+  locked.instruction = {
+    ...locked.instruction,
+    ...fields,
+    revision: locked.instruction.revision + 1,
+  };
+  await storeRevisions(locked, fields);
 }
 
 /**
  * Gives rows that are about to be written their revisions: this transaction's own, and more as it fills.
  * Those with one key share a revision, and so a page of the feed.
  */
-export async function withRevisions<Row>(
+export function withRevisions<Row>(
   locked: Locked,
   rows: Row[],
   keyOf: (row: Row) => unknown = (row) => row,
-): Promise<(Row & { revision: number })[]> {
+): (Row & { revision: number })[] {
   let { revision } = locked.instruction;
   const placed = [...Map.groupBy(rows, keyOf).values()].flatMap((together) => {
     if (together.length > locked.roomInRevision) {
@@ -100,8 +115,7 @@ export async function withRevisions<Row>(
     locked.roomInRevision -= together.length;
     return together.map((row) => ({ ...row, revision }));
   });
-  const steps = revision - locked.instruction.revision;
-  if (steps > 0) await raiseRevision(locked, {}, steps);
+  locked.instruction = { ...locked.instruction, revision };
   return placed;
 }
 

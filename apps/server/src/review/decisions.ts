@@ -7,7 +7,7 @@ import { newId, type Context } from '../context.ts';
 import type { BagRow } from '../database/tables.ts';
 import { isAmong, transact } from '../database/writing.ts';
 import type { OfficeApi } from '../http/office-api.ts';
-import { takeLock, type Locked } from '../instructions/writing.ts';
+import { lockInstruction, type Locked } from '../instructions/writing.ts';
 import { orNotFound, Problem } from '../problem.ts';
 import { readPeople } from '../workers/worker-rows.ts';
 import { auditBags } from './audit.ts';
@@ -34,20 +34,30 @@ interface Desk {
   trail: { action: Action; bag: BagRow }[];
 }
 
-/** Holds every instruction that the matters touch. An earlier form of a bag can be on another. */
-async function openDesk(within: Context, caller: Caller, chosen: Waiting[]): Promise<Desk> {
-  const { orgId } = caller;
-  const people = await readPeople(within, orgId);
-  const ids = chosen.map(({ bag }) => bag.id);
+/** Runs work while it holds every instruction that the matters touch. An earlier form of a bag can be on another. */
+async function lockMatters(
+  within: Context,
+  orgId: string,
+  chosen: Waiting[],
+  work: (held: Pick<Desk, 'locks' | 'bags'>) => Promise<void>,
+): Promise<void> {
   const locks = new Map<string, Locked>();
-  let bags = new Map<string, BagRow>();
-  let unlocked = chosen.map(({ bag }) => bag.instructionId);
-  while (unlocked.length > 0) {
-    for (const id of new Set(unlocked.sort())) locks.set(id, await takeLock(within, { orgId, id }));
-    bags = await readLineages(within, orgId, ids);
-    unlocked = Array.from(bags.values(), (bag) => bag.instructionId).filter((id) => !locks.has(id));
+  const ids = chosen.map(({ bag }) => bag.id);
+  const firstUnlocked = (bags: BagRow[]): string | undefined =>
+    bags.find(({ instructionId }) => !locks.has(instructionId))?.instructionId;
+  async function lockRest(known: BagRow[]): Promise<void> {
+    const id = firstUnlocked(known);
+    if (id !== undefined) {
+      return lockInstruction(within, { orgId, id }, (locked) => {
+        locks.set(id, locked);
+        return lockRest(known);
+      });
+    }
+    const bags = await readLineages(within, orgId, ids);
+    const all = [...bags.values()];
+    return firstUnlocked(all) === undefined ? work({ locks, bags }) : lockRest(all);
   }
-  return { caller, people, locks, bags, writes: new Map(), trail: [] };
+  return lockRest(chosen.map(({ bag }) => bag));
 }
 
 function change({ bags, writes }: Desk, bag: BagRow, fields: Partial<BagRow>): void {
@@ -127,10 +137,13 @@ export function serveDecisions(api: OfficeApi, context: Context): void {
       const waiting = await readWaiting(within, caller.orgId);
       const chosen = waiting.filter(({ matterId }) => wanted.has(matterId));
       if (chosen.length < wanted.size) throw new Problem('already_decided');
-      const desk = await openDesk(within, caller, chosen);
-      await closeConflicts(within, caller.orgId, chosen);
-      for (const each of chosen) decide(desk, each, accept);
-      await store(desk, reason);
+      const people = await readPeople(within, caller.orgId);
+      await lockMatters(within, caller.orgId, chosen, async (held) => {
+        const desk: Desk = { ...held, caller, people, writes: new Map(), trail: [] };
+        await closeConflicts(within, caller.orgId, chosen);
+        for (const each of chosen) decide(desk, each, accept);
+        await store(desk, reason);
+      });
       return undefined;
     }),
   );

@@ -74,7 +74,7 @@ export async function writeMarks(
       ...signature,
       present: Number(mark.present),
     }));
-    await insertRows(locked, 'marks', await withRevisions(locked, rows), 'on conflict do nothing');
+    await insertRows(locked, 'marks', withRevisions(locked, rows), 'on conflict do nothing');
   }
   return results;
 }
