@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { callRoute, routes } from '@harvest/domain';
 import { valueOrThrow } from '@harvest/field/testing';
+import { seedDemo } from '@harvest/server/testing';
 import pg from 'pg';
 import { expect, onTestFinished, test } from 'vitest';
 
@@ -16,6 +17,7 @@ async function startCluster(size) {
   const postgres = await startPostgres();
   const servers = [];
   onTestFinished(() => Promise.all(servers.map(({ stop }) => stop())).then(postgres.remove));
+  await seedDemo({ url: postgres.url }, { workers: 120, historyDays: 0 });
   while (servers.length < size) servers.push(await startServer({ url: postgres.url }, '--demo'));
   let calls = 0;
   const send = (request) => senderTo(servers[(calls += 1) % size].origin)(request);

@@ -17,7 +17,7 @@ async function freePort(): Promise<number> {
 }
 
 /** A PostgreSQL of a test's own. Like some hosts', it does not wait for the disk unless it is asked to. */
-export async function startPostgres() {
+export async function startPostgres(settings = '') {
   const folder = mkdtempSync(join(tmpdir(), 'harvest-postgres-'));
   const data = join(folder, 'data');
   const port = await freePort();
@@ -34,7 +34,7 @@ export async function startPostgres() {
     ];
     return promisify(execFile)(program, rest, { cwd: folder });
   }
-  const options = `-h 127.0.0.1 -p ${port} -k ${folder} -c synchronous_commit=off`;
+  const options = `-h 127.0.0.1 -p ${port} -k ${folder} -c synchronous_commit=off ${settings}`;
   const start = () => run('pg_ctl', 'start', '--wait', '-l', join(folder, 'log'), '-o', options);
   const crash = () => run('pg_ctl', 'stop', '--wait', '-m', 'immediate');
   await run('initdb', '--auth=trust', '--username=harvest', '--encoding=UTF8', '--no-sync');
@@ -46,9 +46,9 @@ export async function startPostgres() {
   };
 }
 
-/** Gives a vitest project's servers a PostgreSQL. */
+/** Gives a vitest project's servers a PostgreSQL. Each test makes all the tables anew, and none crashes it. */
 export async function setup() {
-  const { url, remove } = await startPostgres();
+  const { url, remove } = await startPostgres('-c fsync=off');
   process.env.TEST_DATABASE_URL = url;
   return remove;
 }

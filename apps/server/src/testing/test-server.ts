@@ -85,9 +85,14 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
   };
 }
 
-/** Makes a demo farm of any size in a folder, for `serve --demo` to open. Gives its database file. */
-export async function seedDemoFolder(folder: string, size: DemoSize): Promise<string> {
-  const context = await openContext({ folder }, { nowMs: Date.now, randomBytes });
+/** Makes a demo farm of any size, for `serve --demo` to open. */
+export async function seedDemo(storage: Storage, size: DemoSize): Promise<void> {
+  const context = await openContext(storage);
   await keepDemoFarm(context, size).finally(() => context.db.destroy());
+}
+
+/** The same in a folder. Gives its database file. */
+export async function seedDemoFolder(folder: string, size: DemoSize): Promise<string> {
+  await seedDemo({ folder }, size);
   return join(folder, DATABASE_FILE);
 }
