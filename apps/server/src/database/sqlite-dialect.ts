@@ -8,14 +8,23 @@ const MAX_KEPT_STATEMENTS = 500;
 
 function prepare(database: DatabaseSync, sql: string): SqliteStatement {
   const statement = database.prepare(sql);
+  const names = statement.columns().map(({ name }) => name);
+  const blank = Object.fromEntries<unknown>(names.map((name) => [name, null]));
+  // The objects that `node:sqlite` makes itself are hash tables, slow both to make and to read.
+  statement.setReturnArrays(true);
+  function rowOf(values: Record<number, unknown>): unknown {
+    const row = { ...blank };
+    names.forEach((name, place) => (row[name] = values[place]));
+    return row;
+  }
   // The tables' types, which Kysely has checked the query against, hold only these values.
   const valuesOf = (parameters: readonly unknown[]): SQLInputValue[] =>
     parameters as SQLInputValue[];
   return {
-    reader: statement.columns().length > 0,
-    all: (parameters) => statement.all(...valuesOf(parameters)),
+    reader: names.length > 0,
+    all: (parameters) => statement.all(...valuesOf(parameters)).map(rowOf),
     run: (parameters) => statement.run(...valuesOf(parameters)),
-    iterate: (parameters) => statement.iterate(...valuesOf(parameters)),
+    iterate: (parameters) => statement.iterate(...valuesOf(parameters)).map(rowOf),
   };
 }
 

@@ -1,4 +1,3 @@
-import { promisify } from 'node:util';
 import { gunzipSync } from 'node:zlib';
 
 import type { FastifyInstance, FastifyRequest } from 'fastify';
@@ -6,14 +5,14 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { messageOf, Problem } from '../problem.ts';
 
 /** In one call: setting up a stream takes several times as long as unpacking a batch. */
-function unpack({ headers, routeOptions }: FastifyRequest, bytes: Buffer): Buffer {
+function unpack({ headers, routeOptions }: FastifyRequest, bytes: Buffer): Buffer | Problem {
   const { 'content-encoding': encoding = 'identity' } = headers;
   if (encoding === 'identity') return bytes;
-  if (encoding !== 'gzip') throw new Problem('unsupported_media');
+  if (encoding !== 'gzip') return new Problem('unsupported_media');
   try {
     return gunzipSync(bytes, { maxOutputLength: routeOptions.bodyLimit });
   } catch (error) {
-    throw error instanceof RangeError
+    return error instanceof RangeError
       ? new Problem('too_large')
       : new Problem('invalid_request', messageOf(error));
   }
@@ -21,11 +20,14 @@ function unpack({ headers, routeOptions }: FastifyRequest, bytes: Buffer): Buffe
 
 /** Has the app read JSON, plain or gzipped. A route's limit holds for the unpacked size too. */
 export function readJsonBodies(app: FastifyInstance): void {
-  const parse = promisify(app.getDefaultJsonParser('error', 'error'));
-  app.addContentTypeParser(
+  const parse = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<Buffer>(
     'application/json',
     { parseAs: 'buffer' },
-    async (request: FastifyRequest, bytes: Buffer) =>
-      parse(request, unpack(request, bytes).toString()),
+    (request, bytes, done) => {
+      const unpacked = unpack(request, bytes);
+      if (unpacked instanceof Problem) done(unpacked);
+      else void parse(request, unpacked.toString(), done);
+    },
   );
 }
