@@ -1,5 +1,4 @@
-import { globSync } from 'node:fs';
-import { readFile, writeFile } from 'node:fs/promises';
+import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants } from 'node:zlib';
@@ -20,10 +19,10 @@ const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
  * Puts a Brotli copy beside each large file, which the server then need not compress for every visitor.
  * @param {string} folder
  */
-function precompress(folder) {
-  const files = globSync('**/*.{js,css,wasm,ttf}', { cwd: folder }).map((name) =>
-    join(folder, name),
-  );
+async function precompress(folder) {
+  const files = (await readdir(folder, { recursive: true }))
+    .filter((name) => /\.(js|css|wasm|ttf)$/.test(name))
+    .map((name) => join(folder, name));
   return Promise.all(
     files.map(async (file) =>
       writeFile(`${file}.br`, await promisify(brotliCompress)(await readFile(file), BROTLI)),
