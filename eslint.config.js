@@ -1,6 +1,7 @@
 import js from '@eslint/js';
 import expo from 'eslint-plugin-expo';
 import lingui from 'eslint-plugin-lingui';
+import node from 'eslint-plugin-n';
 import hooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
@@ -28,6 +29,16 @@ export default defineConfig(
   js.configs.recommended,
   typescript.configs.recommended,
   { files: ['**/*.{js,cjs}'], languageOptions: { globals: globals.node } },
+  {
+    files: ['launcher/*.js'],
+    ignores: TESTS,
+    plugins: { n: node },
+    settings: { n: { version: '>=20.12' } },
+    rules: {
+      'n/no-unsupported-features/es-syntax': 'error',
+      'n/no-unsupported-features/node-builtins': 'error',
+    },
+  },
   {
     files: ['apps/mobile/*.js', 'apps/mobile/testing/**', '**/*.native-test.*'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },

@@ -1,6 +1,6 @@
 import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, relative } from 'node:path';
 import { promisify } from 'node:util';
@@ -12,6 +12,7 @@ import { ROOT } from '../../launcher/processes.js';
 import { commandLine, failure, INIT } from '../command/command-line.ts';
 
 const PASSWORD = 'harvest-demo';
+const APPS = { app: 'mobile', office: 'office' };
 const folder = mkdtempSync(join(tmpdir(), 'harvest-package-'));
 const command = join(folder, 'node_modules', '.bin', 'field-harvest');
 /** As in a user's shell: nothing from the npm and the test runner that started this. */
@@ -76,7 +77,7 @@ test('on an older Node the command says in one line what it needs', async () => 
 
 test('every file of the phone app and of the console is served as it was built', async () => {
   const { origin } = await commandLine(command).serve();
-  for (const [prefix, app] of Object.entries({ app: 'mobile', office: 'office' })) {
+  for (const [prefix, app] of Object.entries(APPS)) {
     expect(await (await fetch(`${origin}/${prefix}/`)).text()).toContain(`src="/${prefix}/`);
     for (const { path, bytes } of builtFiles(app)) {
       const reply = await fetch(`${origin}/${prefix}/${path}`);
@@ -84,6 +85,21 @@ test('every file of the phone app and of the console is served as it was built',
     }
   }
   expect((await (await fetch(`${origin}/openapi.json`)).json()).paths).toHaveProperty('/health');
+});
+
+test("each app's script goes to a browser as the Brotli copy that was built", async () => {
+  const { origin } = await commandLine(command).serve();
+  for (const [prefix, app] of Object.entries(APPS)) {
+    const page = await (await fetch(`${origin}/${prefix}/`)).text();
+    const [, script] = new RegExp(`src="/${prefix}/([^"]+\\.js)"`).exec(page);
+    const { headers } = await fetch(`${origin}/${prefix}/${script}`, {
+      headers: { 'accept-encoding': 'gzip, deflate, br, zstd' },
+    });
+    expect(Object.fromEntries(headers)).toMatchObject({
+      'content-encoding': 'br',
+      'content-length': String(statSync(join(ROOT, 'apps', app, 'dist', `${script}.br`)).size),
+    });
+  }
 });
 
 test("the demo farm takes a bag, exports it as XLSX, and prints its picker's tag", async () => {
