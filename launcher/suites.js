@@ -40,7 +40,7 @@ export const TESTS = {
     command: ['npm', 'exec', '--', 'playwright', 'test'],
     needs: {
       find: () => findProgram('pdftoppm') && findChromium(),
-      how: 'install Chromium and Poppler (on Debian: apt-get install chromium poppler-utils)',
+      how: 'install Chromium and Poppler (on Debian: apt-get install chromium-headless-shell poppler-utils)',
     },
     builds: EVERYTHING,
   },

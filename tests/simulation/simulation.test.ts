@@ -22,9 +22,9 @@ beforeAll(async () => {
 });
 afterAll(() => server.server.close());
 
-/** Whether some seed has such a complaint. */
-async function complainsOf(pattern, tamper) {
-  for (const seed of SEEDS) {
+/** Whether one of the seeds has such a complaint. Trying the likely one first only saves time. */
+async function complainsOf(pattern, { tamper, likely = 1 } = {}) {
+  for (const seed of SEEDS.toSorted((a, b) => (b === likely) - (a === likely))) {
     const { complaints } = await simulate(server, seed, tamper);
     if (complaints.some((complaint) => pattern.test(complaint))) return true;
   }
@@ -69,7 +69,9 @@ test('it fails if any answer is taken to confirm an upload', async () => {
     }));
     return reply.ok ? reply : { ok: true, value: { results } };
   });
-  expect(await complainsOf(/shows as uploaded a bag that the server lacks/, trusting)).toBe(true);
+  expect(
+    await complainsOf(/shows as uploaded a bag that the server lacks/, { tamper: trusting }),
+  ).toBe(true);
 }, 200_000);
 
 test('it fails if phones do not notice a restore', async () => {
@@ -77,7 +79,9 @@ test('it fails if phones do not notice a restore', async () => {
     const page = { bags: [], bins: [], cursor, more: false, detailsVersion: '' };
     return reply.value?.reset ? { ok: true, value: page } : reply;
   });
-  expect(await complainsOf(/was lost|could not hand in|shows \d+ bags/, deaf)).toBe(true);
+  expect(
+    await complainsOf(/was lost|could not hand in|shows \d+ bags/, { tamper: deaf, likely: 2 }),
+  ).toBe(true);
 }, 200_000);
 
 test('it fails if the server grants a hand-in whatever the proof', async () => {
@@ -100,5 +104,7 @@ test('it fails if a crash leaves half of a transaction behind', async () => {
     const isUndoing = sql === 'rollback' && this.location().endsWith('harvest.db');
     return prepare.call(this, isUndoing ? 'commit' : sql);
   });
-  expect(await complainsOf(/kept totals|server's total|could not hand in/)).toBe(true);
+  expect(await complainsOf(/kept totals|server's total|could not hand in/, { likely: 17 })).toBe(
+    true,
+  );
 }, 200_000);
