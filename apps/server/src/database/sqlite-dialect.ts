@@ -24,7 +24,9 @@ function prepare(database: DatabaseSync, sql: string): SqliteStatement {
     reader: names.length > 0,
     all: (parameters) => statement.all(...valuesOf(parameters)).map(rowOf),
     run: (parameters) => statement.run(...valuesOf(parameters)),
-    iterate: (parameters) => statement.iterate(...valuesOf(parameters)).map(rowOf),
+    *iterate(parameters) {
+      for (const values of statement.iterate(...valuesOf(parameters))) yield rowOf(values);
+    },
   };
 }
 
