@@ -44,13 +44,24 @@ const carryFiles: Plugin = {
   },
 };
 
+/** The package takes only this build's chunks, and not the earlier ones that lie beside them. */
+const packOwnChunks: Plugin = {
+  name: 'pack-own-chunks',
+  generateBundle(_options, bundle) {
+    const source = [`${CHUNKS}/*.js`, ...Object.keys(bundle).map((name) => `!${name}`)].join('\n');
+    this.emitFile({ type: 'asset', fileName: '.npmignore', source });
+  },
+};
+
 export default defineConfig({
   logLevel: 'warn',
-  plugins: [carryFiles],
+  plugins: [carryFiles, packOwnChunks],
   ssr: { noExternal: true },
   build: {
     ssr: 'src/main.ts',
     ssrEmitAssets: true,
+    // A server that is running loads some chunks of its own build only when they are first needed.
+    emptyOutDir: false,
     target: 'node24',
     license: { fileName: 'LICENSES.md' },
     rolldownOptions: { output: { chunkFileNames: `${CHUNKS}/[name]-[hash].js` } },
