@@ -6,7 +6,7 @@ import { proofOf } from '../api/rig.ts';
 import { FAULTS, simulate } from './day.ts';
 import { startSimulatedServer } from './farm.ts';
 
-const SEEDS = Array.from({ length: 24 }, (_, index) => index + 1);
+const SEEDS = Array.from({ length: 36 }, (_, index) => index + 1);
 
 const sabotage = vi.hoisted(() => ({ ignoresUndo: false }));
 vi.mock('../../packages/field/src/sync/upload.ts', async (original) => {
