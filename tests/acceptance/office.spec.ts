@@ -98,6 +98,7 @@ test('from an empty database to a first bag, with a tag cut from the printed she
   await expect(phone.savedCard).toContainText(name);
   await expect(row.getByRole('cell', { name: '13', exact: true })).toBeVisible({ timeout: 45_000 });
   await expect(row).toContainText('Jan Roux');
+  await expect(office.page.getByText('bin', { exact: true })).toBeVisible();
   await phone.context.close();
 
   await office.go('Reports');

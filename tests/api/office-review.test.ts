@@ -190,6 +190,29 @@ describe('putting right', () => {
     expect((await elsewhere.page(there.cursor)).bags).toMatchObject([{ replaces: bag.id }]);
   });
 
+  test.each([
+    ['two corrections', (bag, make) => [make({ replaces: bag.id }), make({ replaces: bag.id })]],
+    ['two conflicts', (bag) => [20, 30].map((weightKg) => ({ ...bag, weightKg }))],
+    [
+      'a void and a conflict',
+      (bag) => [
+        { ...bag, deleted: true },
+        { ...bag, weightKg: 20 },
+      ],
+    ],
+  ])('%s of one bag, accepted together, are refused for that reason', async (_, othersOf) => {
+    const { phone, matters, decide } = await inTheOffice('supervisor2');
+    const bag = phone.bag({ weightKg: 10 });
+    await phone.upload([bag]);
+    await phone.upload(othersOf(bag, phone.bag));
+    const waiting = await matters();
+    expect(waiting.map(({ canAccept }) => canAccept)).toEqual([true, true]);
+    expect(await decide(waiting, true)).toMatchObject(refusal(409, 'decisions_clash'));
+    expect([(await phone.totals()).kg, await matters()]).toEqual([10, waiting]);
+    expect((await decide(waiting.slice(0, 1), true)).status).toBe(204);
+    expect(await decide(waiting.slice(1), true)).toMatchObject(refusal(409, 'already_decided'));
+  });
+
   test('of two people who decide one conflict at once, one is told that it has been decided', async () => {
     const { phone, matters, decide } = await inTheOffice();
     const bag = phone.bag({ weightKg: 10 });

@@ -29,6 +29,7 @@ const FAILURES: Partial<Record<FailureCode, MessageDescriptor>> = {
   paper_differs: msg`The first try did reach the server, before you changed the form. Close this, look at the instruction's bags, and enter only what is missing.`,
   stray_quote: msg`The file has a quotation mark that is not closed. Open it in Excel, and save it again.`,
   already_decided: msg`This has changed since it was shown, and nothing was done. Reload the page.`,
+  decisions_clash: msg`Those that are about the same bag cannot all be accepted, so nothing was done. Decide them one at a time, and then the rest.`,
   has_bags: msg`A worker who has a bag was present. Reassign or void the bags first.`,
   period_closed: msg`This would change a pay sheet that is closed, so nothing was done.`,
   cannot_close: msg`The sheet cannot be closed. Reload the page to see what it lacks.`,

@@ -72,8 +72,10 @@ export function Panel({ title, actions, children }: Partial<Titled>): ReactNode 
   );
 }
 
+export type Figure = [figure: string, label: string];
+
 /** A row of large figures, each over what it counts. */
-export function Figures({ figures }: { figures: [figure: string, label: string][] }): ReactNode {
+export function Figures({ figures }: { figures: Figure[] }): ReactNode {
   return (
     <SimpleGrid cols={{ base: 2, md: figures.length }} spacing={14}>
       {figures.map(([figure, label]) => (

@@ -28,7 +28,9 @@ interface Desk {
   caller: Caller;
   people: ReadonlyMap<string, unknown>;
   locks: Map<string, Locked>;
-  /** The chosen bags and all their other forms, as the decisions so far leave them. */
+  /** The chosen bags and all their other forms, as they were before any decision. */
+  stored: ReadonlyMap<string, BagRow>;
+  /** The same, as the decisions so far leave them. */
   bags: Map<string, BagRow>;
   writes: Map<string, BagWrite>;
   trail: { action: Action; bag: BagRow }[];
@@ -39,7 +41,7 @@ async function lockMatters(
   within: Context,
   orgId: string,
   chosen: Waiting[],
-  work: (held: Pick<Desk, 'locks' | 'bags'>) => Promise<void>,
+  work: (held: Pick<Desk, 'locks' | 'stored'>) => Promise<void>,
 ): Promise<void> {
   const locks = new Map<string, Locked>();
   const ids = chosen.map(({ bag }) => bag.id);
@@ -53,9 +55,9 @@ async function lockMatters(
         return lockRest(known);
       });
     }
-    const bags = await readLineages(within, orgId, ids);
-    const all = [...bags.values()];
-    return firstUnlocked(all) === undefined ? work({ locks, bags }) : lockRest(all);
+    const stored = await readLineages(within, orgId, ids);
+    const all = [...stored.values()];
+    return firstUnlocked(all) === undefined ? work({ locks, stored }) : lockRest(all);
   }
   return lockRest(chosen.map(({ bag }) => bag));
 }
@@ -68,7 +70,10 @@ function change({ bags, writes }: Desk, bag: BagRow, fields: Partial<BagRow>): v
 
 function voidEarlier(desk: Desk, waiting: Waiting): void {
   const earlier = earlierBags(desk.bags, waiting);
-  if (!canAccept(waiting, earlier, desk.people)) throw new Problem('already_decided');
+  if (!canAccept(waiting, earlier, desk.people)) {
+    const isGoodAlone = canAccept(waiting, earlierBags(desk.stored, waiting), desk.people);
+    throw new Problem(isGoodAlone ? 'decisions_clash' : 'already_decided');
+  }
   for (const bag of earlier.filter(({ deleted }) => deleted === 0)) {
     change(desk, bag, { deleted: 1 });
     if (bag.status === 'counted') desk.trail.push({ action: 'void', bag });
@@ -139,7 +144,8 @@ export function serveDecisions(api: OfficeApi, context: Context): void {
       if (chosen.length < wanted.size) throw new Problem('already_decided');
       const people = await readPeople(within, caller.orgId);
       await lockMatters(within, caller.orgId, chosen, async (held) => {
-        const desk: Desk = { ...held, caller, people, writes: new Map(), trail: [] };
+        const bags = new Map(held.stored);
+        const desk: Desk = { ...held, bags, caller, people, writes: new Map(), trail: [] };
         await closeConflicts(within, caller.orgId, chosen);
         for (const each of chosen) decide(desk, each, accept);
         await store(desk, reason);

@@ -112,7 +112,7 @@ export const correctingRoutes = {
     access: CORRECT,
     body: because.extend({ matterIds: idsSchema.max(MAX_MATTERS_LISTED), accept: z.boolean() }),
     reply: done,
-    problems: ['already_decided'],
+    problems: ['already_decided', 'decisions_clash'],
   },
   listOddness: {
     method: 'GET',

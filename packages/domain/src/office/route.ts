@@ -20,6 +20,7 @@ export const OFFICE_PROBLEMS = {
   instruction_handed_in: { status: 409, message: 'Reopen the instruction to change it.' },
   paper_differs: { status: 409, message: 'These ids were entered before, as other bags.' },
   already_decided: { status: 409, message: 'This has been changed since it was shown.' },
+  decisions_clash: { status: 409, message: 'Some are about one bag, and cannot all be accepted.' },
   has_bags: { status: 409, message: 'A worker who has a bag was present.' },
   period_closed: { status: 409, message: 'The pay sheet of some of these dates is closed.' },
   cannot_close: { status: 409, message: 'A date is still to come, or bags lack hours or a rate.' },

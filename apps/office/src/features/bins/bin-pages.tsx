@@ -1,4 +1,4 @@
-import { formatCount, MAX_BIN_NUMBER_LENGTH } from '@harvest/domain';
+import { MAX_BIN_NUMBER_LENGTH } from '@harvest/domain';
 import { officeRoutes, type BinRow } from '@harvest/domain/office';
 import { useLingui } from '@lingui/react/macro';
 import { Button, TextInput } from '@mantine/core';
@@ -12,6 +12,7 @@ import { useMay, useRead } from '../../api/hooks.ts';
 import { DataTable } from '../../ui/data-table.tsx';
 import { DateChooser, useDate, useParameter } from '../../ui/dates.tsx';
 import { Failure, Figures, Loaded, Page, Panel, Pill, To } from '../../ui/page.tsx';
+import { useCounts } from '../../ui/use-counts.ts';
 import { useFormat } from '../../ui/use-format.ts';
 
 /** Bins, each of which opens on its pickers and its ticket. */
@@ -94,7 +95,7 @@ export function BinsPage(): ReactNode {
 /** One bin: where it is from, who picked into it, and its ticket. */
 export function BinPage(): ReactNode {
   const { t } = useLingui();
-  const format = useFormat();
+  const [format, counts] = [useFormat(), useCounts()];
   const { instructionId = '', id = '' } = useParams();
   const params = { instructionId, id };
   const print = useMutation({
@@ -125,7 +126,7 @@ export function BinPage(): ReactNode {
           <Figures
             figures={[
               [format.decimal(bin.kg), t`Net kg`.toLowerCase()],
-              [formatCount(bin.bags), t`Bags`.toLowerCase()],
+              counts.bags(bin.bags),
               [bin.puc ?? '–', t`PUC`],
             ]}
           />

@@ -1,4 +1,4 @@
-import { formatCount, isOpenCheckout, type RouteReply } from '@harvest/domain';
+import { isOpenCheckout, type RouteReply } from '@harvest/domain';
 import { BAGS_PER_PAGE, officeRoutes, type OfficeRoutes } from '@harvest/domain/office';
 import { useLingui } from '@lingui/react/macro';
 import { Button, Group, NativeSelect, Tabs } from '@mantine/core';
@@ -11,6 +11,7 @@ import { DataTable, Pager } from '../../ui/data-table.tsx';
 import { useParameter } from '../../ui/dates.tsx';
 import { ReasonDialog, useDialog, type Closable } from '../../ui/dialogs.tsx';
 import { Figures, Loaded, Notice, Page, Panel, To } from '../../ui/page.tsx';
+import { useCounts } from '../../ui/use-counts.ts';
 import { useFormat } from '../../ui/use-format.ts';
 import { BinTable } from '../bins/bin-pages.tsx';
 import { HoursPanel } from '../hours/hours-panel.tsx';
@@ -152,7 +153,7 @@ function Checkouts({ checkouts, now }: Detail): ReactNode {
 
 function Details(detail: Detail): ReactNode {
   const { t } = useLingui();
-  const format = useFormat();
+  const [format, counts] = [useFormat(), useCounts()];
   const [shown, setShown] = useParameter('show');
   const [dialog, open] = useDialog();
   const { id, blockName, crop, date, workdayStart, workdayEnd, status, recovered } =
@@ -204,8 +205,8 @@ function Details(detail: Detail): ReactNode {
         figures={[
           [format.weight(detail.picked.kg), t`picked of ${target}`],
           [paceText(paceOf([detail])), t`of the pace to target`],
-          [formatCount(detail.picked.bags), t`Bags`.toLowerCase()],
-          [formatCount(detail.bins), t`Bins`.toLowerCase()],
+          counts.bags(detail.picked.bags),
+          counts.bins(detail.bins),
         ]}
       />
       <Panel>

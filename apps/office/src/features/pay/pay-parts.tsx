@@ -1,5 +1,6 @@
 import { LANGUAGE_NAMES, LOCALES, type PayFigures } from '@harvest/domain';
 import { officeRoutes, type PaySum, type Period } from '@harvest/domain/office';
+import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
 
@@ -45,8 +46,8 @@ export function PayTotals({ totalCents, topUpCents, hours, kg }: PaySum): ReactN
       figures={[
         [format.rand(totalCents), t`to pay`],
         [format.rand(topUpCents), t`of it in top-ups`],
-        [format.round(hours), t`Hours`.toLowerCase()],
-        [format.weight(kg), t`Picked`.toLowerCase()],
+        [format.round(hours), t`${plural(hours, { one: 'hour', other: 'hours' })}`],
+        [format.weight(kg), t`picked`],
       ]}
     />
   );

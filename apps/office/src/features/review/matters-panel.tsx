@@ -1,21 +1,18 @@
 import type { HeldReason } from '@harvest/domain';
-import { officeRoutes, type Matter } from '@harvest/domain/office';
+import type { Matter } from '@harvest/domain/office';
 import type { MessageDescriptor } from '@lingui/core';
-import { msg, plural } from '@lingui/core/macro';
+import { msg } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { Button, Text } from '@mantine/core';
 import { useState, type ReactNode } from 'react';
 
-import { call } from '../../api/client.ts';
 import { tones } from '../../theme.ts';
 import { DataTable } from '../../ui/data-table.tsx';
-import { FormDialog, useDialog, type Closable } from '../../ui/dialogs.tsx';
-import { ReasonInput } from '../../ui/inputs.tsx';
+import { useDialog } from '../../ui/dialogs.tsx';
 import { Notice, Panel, To } from '../../ui/page.tsx';
 import { useFormat } from '../../ui/use-format.ts';
 import { ReassignDialog } from '../instructions/bag-table.tsx';
-
-const { decideMatters } = officeRoutes;
+import { DecideDialog } from './decide-dialog.tsx';
 
 const HELD: Record<HeldReason | 'voided_conflict', MessageDescriptor> = {
   checkout_closed: msg`It came after the check-out was closed.`,
@@ -30,56 +27,6 @@ const HELD: Record<HeldReason | 'voided_conflict', MessageDescriptor> = {
   voided_conflict: msg`Another bag has its id, and its phone has asked to void it.`,
 };
 const REASONS: Partial<Record<string, MessageDescriptor>> = HELD;
-
-function DecideDialog({
-  matters,
-  accept,
-  onClose,
-}: Closable & { matters: Matter[]; accept: boolean }): ReactNode {
-  const { t } = useLingui();
-  const format = useFormat();
-  const bags = matters.filter(({ kind }) => kind !== 'void');
-  const [count, voids, kg] = [
-    bags.length,
-    matters.length - bags.length,
-    format.decimal(bags.reduce((sum, bag) => sum + bag.kg, 0)),
-  ];
-  const overlapping = [
-    ...new Set(bags.filter(({ paperKg }) => paperKg > 0).map(({ name }) => name)),
-  ].join(', ');
-  const what = t`${plural(count, { one: '# bag', other: '# bags' })}, ${kg} kg`;
-  const label = accept ? t`Accept` : t`Dismiss`;
-  return (
-    <FormDialog
-      title={label}
-      submitLabel={label}
-      danger={!accept}
-      onClose={onClose}
-      initial={{ reason: '', accept, matterIds: matters.map(({ matterId }) => matterId) }}
-      schema={decideMatters.body}
-      send={(body) => call(decideMatters, { body })}
-    >
-      {(form) => (
-        <>
-          {count > 0 && (
-            <Text>{accept ? t`Will count: ${what}.` : t`Will not count: ${what}.`}</Text>
-          )}
-          {voids > 0 && (
-            <Text>
-              {accept
-                ? t`Bags that will be voided, as asked: ${voids}.`
-                : t`Bags that will not be voided: ${voids}.`}
-            </Text>
-          )}
-          {accept && overlapping !== '' && (
-            <Notice tone="waiting">{t`Bags were also entered from paper for ${overlapping}. Make sure that these are not the same ones, or they are paid twice.`}</Notice>
-          )}
-          <ReasonInput data-autofocus {...form.getInputProps('reason')} />
-        </>
-      )}
-    </FormDialog>
-  );
-}
 
 function Why({ kind, reason, paperKg, voids }: Matter): ReactNode {
   const { t } = useLingui();

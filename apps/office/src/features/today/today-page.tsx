@@ -1,5 +1,6 @@
 import { formatCount, isOpenCheckout } from '@harvest/domain';
 import { officeRoutes, SILENT_AFTER_MS, type Today } from '@harvest/domain/office';
+import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { CompositeChart } from '@mantine/charts';
 import { Grid, Stack, Text } from '@mantine/core';
@@ -10,6 +11,7 @@ import { colours, tones } from '../../theme.ts';
 import { DataTable } from '../../ui/data-table.tsx';
 import { DateChooser, useDate } from '../../ui/dates.tsx';
 import { Empty, Figures, Loaded, Page, Panel, Pill, To } from '../../ui/page.tsx';
+import { useCounts } from '../../ui/use-counts.ts';
 import { useFormat } from '../../ui/use-format.ts';
 import { PaceBar, paceOf, paceText, PhoneState } from '../instructions/progress-parts.tsx';
 import { TopUpsPanel } from '../pay/top-ups-panel.tsx';
@@ -19,7 +21,7 @@ import { Checklist } from './checklist.tsx';
 
 function DayFigures({ instructions, now }: Today): ReactNode {
   const { t } = useLingui();
-  const format = useFormat();
+  const [format, counts] = [useFormat(), useCounts()];
   const sum = (valueOf: (each: Today['instructions'][number]) => number): number =>
     instructions.reduce((all, each) => all + valueOf(each), 0);
   const phones = instructions.flatMap(({ checkouts }) => checkouts.filter(isOpenCheckout));
@@ -33,10 +35,13 @@ function DayFigures({ instructions, now }: Today): ReactNode {
       figures={[
         [format.weight(sum((each) => each.picked.kg)), t`picked of ${target}`],
         [paceText(paceOf(instructions)), t`of the pace to target`],
-        [formatCount(sum((each) => each.bins)), t`Bins`.toLowerCase()],
+        counts.bins(sum((each) => each.bins)),
         out === 0
           ? ['0', t`phones still out`]
-          : [t`${heard} of ${out}`, t`phones heard from in ${minutes} min`],
+          : [
+              t`${heard} of ${out}`,
+              t`${plural(out, { one: 'phone', other: 'phones' })} heard from in ${minutes} min`,
+            ],
       ]}
     />
   );

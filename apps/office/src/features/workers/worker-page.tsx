@@ -1,4 +1,3 @@
-import { formatCount } from '@harvest/domain';
 import { officeRoutes } from '@harvest/domain/office';
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
@@ -7,12 +6,13 @@ import { useParams } from 'react-router';
 import { useRead } from '../../api/hooks.ts';
 import { DataTable } from '../../ui/data-table.tsx';
 import { Figures, Loaded, Page, Panel, To } from '../../ui/page.tsx';
+import { useCounts } from '../../ui/use-counts.ts';
 import { useFormat } from '../../ui/use-format.ts';
 
 /** One worker's days, each of which opens down to its bags. */
 export function WorkerPage(): ReactNode {
   const { t } = useLingui();
-  const format = useFormat();
+  const [format, counts] = [useFormat(), useCounts()];
   const { id = '' } = useParams();
   return (
     <Loaded query={useRead(officeRoutes.listWorkerDays, { params: { id } })}>
@@ -21,8 +21,8 @@ export function WorkerPage(): ReactNode {
           <Figures
             figures={[
               [format.weight(days.reduce((sum, day) => sum + day.kg, 0)), t`picked`],
-              [formatCount(days.reduce((sum, day) => sum + day.bags, 0)), t`Bags`.toLowerCase()],
-              [formatCount(new Set(days.map((day) => day.date)).size), t`Days`.toLowerCase()],
+              counts.bags(days.reduce((sum, day) => sum + day.bags, 0)),
+              counts.days(new Set(days.map((day) => day.date)).size),
             ]}
           />
           <Panel>
