@@ -89,7 +89,7 @@ export async function describedRoutes(rig) {
         });
         const schema = requestBody?.content['application/json'].schema;
         const body = schema ? valuesOf(schema, '', options) : fc.constant(undefined);
-        return (await fc.sample(fc.tuple(body, ...inAddress), { numRuns, seed: 6 })).map(
+        const requests = (await fc.sample(fc.tuple(body, ...inAddress), { numRuns, seed: 6 })).map(
           ([json, ...values]) => {
             let url = `${path}?`;
             for (const [index, { name, in: place }] of parameters.entries()) {
@@ -102,6 +102,10 @@ export async function describedRoutes(rig) {
             return { method: method.toUpperCase(), url, payload: JSON.stringify(json) };
           },
         );
+        // A read that is made again tests nothing new, and some of them print a PDF.
+        return method === 'get'
+          ? [...new Map(requests.map((request) => [request.url, request])).values()]
+          : requests;
       },
     })),
   );
