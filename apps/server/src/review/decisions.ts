@@ -62,10 +62,10 @@ async function lockMatters(
   return lockRest(chosen.map(({ bag }) => bag));
 }
 
-function change({ bags, writes }: Desk, bag: BagRow, fields: Partial<BagRow>): void {
+function change({ stored, bags, writes }: Desk, bag: BagRow, fields: Partial<BagRow>): void {
   const after = { ...bag, ...fields };
   bags.set(bag.id, after);
-  writes.set(bag.id, { before: writes.get(bag.id)?.before ?? bag, after });
+  writes.set(bag.id, { before: orNotFound(stored.get(bag.id)), after });
 }
 
 function voidEarlier(desk: Desk, waiting: Waiting): void {
