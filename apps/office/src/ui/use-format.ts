@@ -6,6 +6,7 @@ import {
   formatRand,
   type Locale,
 } from '@harvest/domain';
+import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import dayjs from 'dayjs';
 
@@ -20,6 +21,8 @@ export interface Format {
   round: (value: number) => string;
   /** With its unit: tons to one decimal, or under a ton whole kilograms. */
   weight: (kg: number) => string;
+  /** How many bags these weights are, and their sum: `2 bags, 19.00 kg`. */
+  load: (weightsKg: number[]) => string;
   /** With its unit: `R 241.84`. */
   rand: (cents: number) => string;
   date: (isoDate: string, pattern?: string) => string;
@@ -35,6 +38,7 @@ export function useLocale(): Locale {
 
 /** Numbers and dates in the console's language, and times on the farm's clock. */
 export function useFormat(): Format {
+  const { t } = useLingui();
   const locale = useLocale();
   const { timeZone } = useWho().organisation;
   const decimal: Format['decimal'] = (value) => formatDecimal(value, locale);
@@ -47,6 +51,13 @@ export function useFormat(): Format {
     decimalMark: DECIMAL_MARKS[locale],
     decimal,
     round,
+    load: (weightsKg) => {
+      const [count, kg] = [
+        weightsKg.length,
+        decimal(weightsKg.reduce((sum, each) => sum + each, 0)),
+      ];
+      return t`${plural(count, { one: '# bag', other: '# bags' })}, ${kg} kg`;
+    },
     rand: (cents) => formatRand(cents, locale),
     weight: (kg) =>
       kg < 1000

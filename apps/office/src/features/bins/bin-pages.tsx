@@ -125,7 +125,7 @@ export function BinPage(): ReactNode {
           <Failure error={print.error} />
           <Figures
             figures={[
-              [format.decimal(bin.kg), t`Net kg`.toLowerCase()],
+              [format.decimal(bin.kg), t`net kg`],
               counts.bags(bin.bags),
               [bin.puc ?? '–', t`PUC`],
             ]}

@@ -1,6 +1,5 @@
 import { bagWeightFault, kgFromGrams, parseTypedKg } from '@harvest/domain';
 import { officeRoutes } from '@harvest/domain/office';
-import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { Button, Group, Text, TextInput } from '@mantine/core';
 import { Plus } from 'lucide-react';
@@ -65,10 +64,7 @@ export function PaperDialog({
     >
       {(form) => {
         const bags = bagsOf(form.values.lines);
-        const [count, kg] = [
-          bags.length,
-          format.decimal(bags.reduce((sum, bag) => sum + (bag.weightKg ?? 0), 0)),
-        ];
+        const load = format.load(bags.map(({ weightKg }) => weightKg ?? 0));
         const wasTried = 'bags' in form.errors;
         return (
           <>
@@ -88,7 +84,7 @@ export function PaperDialog({
                   placeholder={[12.4, 11.85].map(format.decimal).join(' ')}
                   {...form.getInputProps(`lines.${row}.weights`)}
                   error={
-                    (weightsOf(line).includes(null) || (wasTried && count === 0)) &&
+                    (weightsOf(line).includes(null) || (wasTried && bags.length === 0)) &&
                     t`Each weight must be from 0.1 to 50 kg.`
                   }
                 />
@@ -100,9 +96,7 @@ export function PaperDialog({
                 leftSection={<Plus size={18} />}
                 onClick={() => form.insertListItem('lines', EMPTY_LINE)}
               >{t`Another worker`}</Button>
-              <Text
-                fw={700}
-              >{t`${plural(count, { one: '# bag', other: '# bags' })}, ${kg} kg`}</Text>
+              <Text fw={700}>{load}</Text>
             </Group>
             <TextInput
               label={t`Bin number`}

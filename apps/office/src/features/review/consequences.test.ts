@@ -15,6 +15,7 @@ test('a correction and a conflict each replace a bag, and a plain held bag or a 
     matter('void', null, cas),
   ];
   expect(idsOf(consequencesOf(matters))).toEqual([['Ann', 'Ben'], []]);
+  expect(consequencesOf(matters)).toMatchObject({ bags: matters.slice(0, 3), voids: 1 });
 });
 
 test('a bag that two matters are about is named once', () => {

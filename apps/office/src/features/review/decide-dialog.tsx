@@ -1,5 +1,4 @@
 import { officeRoutes, type Matter } from '@harvest/domain/office';
-import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { Text } from '@mantine/core';
 import type { ReactNode } from 'react';
@@ -13,55 +12,45 @@ import { consequencesOf } from './consequences.ts';
 
 const { decideMatters } = officeRoutes;
 
-interface Decision {
+interface Chosen {
   matters: Matter[];
-  accept: boolean;
 }
 
 function namesOf(bags: Pick<Matter, 'name'>[]): string {
   return [...new Set(bags.map(({ name }) => name))].join(', ');
 }
 
-function useLoadText(): (bags: Pick<Matter, 'kg'>[]) => string {
+function Dismissing({ matters }: Chosen): ReactNode {
   const { t } = useLingui();
   const format = useFormat();
-  return (bags) => {
-    const [count, kg] = [bags.length, format.decimal(bags.reduce((sum, bag) => sum + bag.kg, 0))];
-    return t`${plural(count, { one: '# bag', other: '# bags' })}, ${kg} kg`;
-  };
-}
-
-function Outcome({ matters, accept }: Decision): ReactNode {
-  const { t } = useLingui();
-  const bags = matters.filter(({ kind }) => kind !== 'void');
-  const [what, voids] = [useLoadText()(bags), matters.length - bags.length];
+  const { bags, voids } = consequencesOf(matters);
+  const what = format.load(bags.map(({ kg }) => kg));
   return (
     <>
-      {bags.length > 0 && (
-        <Text>{accept ? t`Will count: ${what}.` : t`Will not count: ${what}.`}</Text>
-      )}
-      {voids > 0 && (
-        <Text>
-          {accept
-            ? t`Bags that will be voided, as asked: ${voids}.`
-            : t`Bags that will not be voided: ${voids}.`}
-        </Text>
-      )}
+      {bags.length > 0 && <Text>{t`Will not count: ${what}.`}</Text>}
+      {voids > 0 && <Text>{t`Bags that will not be voided: ${voids}.`}</Text>}
     </>
   );
 }
 
-function SideEffects({ matters }: Pick<Decision, 'matters'>): ReactNode {
+function Accepting({ matters }: Chosen): ReactNode {
   const { t } = useLingui();
-  const { replaced, contested } = consequencesOf(matters);
-  const [what, names] = [useLoadText()(replaced), namesOf(contested)];
-  const overlapping = namesOf(
-    matters.filter(({ kind, paperKg }) => kind !== 'void' && paperKg > 0),
-  );
+  const format = useFormat();
+  const { bags, voids, replaced, contested } = consequencesOf(matters);
+  const what = format.load(bags.map(({ kg }) => kg));
+  const gone = format.load(replaced.map(({ kg }) => kg));
+  const names = namesOf(contested);
+  const overlapping = namesOf(bags.filter(({ paperKg }) => paperKg > 0));
   return (
     <>
-      {replaced.length > 0 && <Text>{t`Will be voided and replaced: ${what}.`}</Text>}
-      {names !== '' && (
+      {bags.length > 0 && (
+        <Text>
+          {contested.length > 0 ? t`Will count at most: ${what}.` : t`Will count: ${what}.`}
+        </Text>
+      )}
+      {voids > 0 && <Text>{t`Bags that will be voided, as asked: ${voids}.`}</Text>}
+      {replaced.length > 0 && <Text>{t`Will be voided and replaced: ${gone}.`}</Text>}
+      {contested.length > 0 && (
         <Notice tone="waiting">{t`Some of these are about one and the same bag, of ${names}. It counts once at most.`}</Notice>
       )}
       {overlapping !== '' && (
@@ -72,7 +61,11 @@ function SideEffects({ matters }: Pick<Decision, 'matters'>): ReactNode {
 }
 
 /** Says what accepting or dismissing will do, and asks for the reason. */
-export function DecideDialog({ matters, accept, onClose }: Closable & Decision): ReactNode {
+export function DecideDialog({
+  matters,
+  accept,
+  onClose,
+}: Closable & Chosen & { accept: boolean }): ReactNode {
   const { t } = useLingui();
   const label = accept ? t`Accept` : t`Dismiss`;
   return (
@@ -87,8 +80,7 @@ export function DecideDialog({ matters, accept, onClose }: Closable & Decision):
     >
       {(form) => (
         <>
-          <Outcome matters={matters} accept={accept} />
-          {accept && <SideEffects matters={matters} />}
+          {accept ? <Accepting matters={matters} /> : <Dismissing matters={matters} />}
           <ReasonInput data-autofocus {...form.getInputProps('reason')} />
         </>
       )}
